@@ -1,0 +1,31 @@
+const MEGABYTE = 1024 * 1024;
+
+export const LIMITS = {
+  teamsPerEvent: 500,
+  roundsPerEvent: 50,
+  questionsPerEvent: 500,
+  cellsPerEvent: 50_000,
+  questionsPerAccount: 100_000,
+  importBytes: 10 * MEGABYTE,
+  importUnpackedBytes: 100 * MEGABYTE,
+  importRows: 50_000,
+  imageBytes: 15 * MEGABYTE,
+  imagePixels: 50_000_000,
+  nameLength: 100,
+  textLength: 500,
+  pageSize: 500,
+  editsPerRequest: 500,
+  editsOnDevice: 10_000,
+  socketFrameBytes: 16 * 1024,
+  requestsPerMinute: 1200,
+  signedOutRequestsPerMinute: 300,
+  codesPerHour: 5,
+  wrongPasswordsPerHour: 10,
+  /** How many times the hourly sign-in limits are allowed from all IP addresses together. */
+  allAddressesFactor: 5,
+  wrongPairingCodesPerMinute: 10,
+  invitationsPerDay: 50,
+  aiGenerationsPerDay: 100,
+  aiVerificationsPerDay: 500,
+  aiTimeoutMs: 60_000,
+};

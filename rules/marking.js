@@ -1,0 +1,22 @@
+// How far the marking of a night has come, read from its ranking rows.
+
+/** The teams with no mark in a round. */
+export const teamsMissing = (rankings, roundIndex) => rankings.filter((row) => row.roundScores[roundIndex] === null);
+
+export const isRoundMarked = (rankings, roundIndex) => teamsMissing(rankings, roundIndex).length < rankings.length;
+
+/** The teams with no mark all night, which may not have turned up. */
+export const unmarkedTeams = (rankings) => rankings.filter((row) => row.roundScores.every((score) => score === null));
+
+/** `{round, teams}` for each round that some teams have marks in and others lack. */
+export const markingGaps = (event, rankings) =>
+  event.rounds
+    .map((round, index) => ({ round, teams: teamsMissing(rankings, index) }))
+    .filter(({ teams }) => teams.length > 0 && teams.length < rankings.length);
+
+/** `{round, teams}` for each round that nobody has a mark in, but that teams played their joker on. */
+export const wastedJokers = (event, rankings) =>
+  event.rounds
+    .filter((round, index) => !isRoundMarked(rankings, index))
+    .map((round) => ({ round, teams: rankings.filter((row) => row.jokerRoundId === round.id) }))
+    .filter(({ teams }) => teams.length > 0);

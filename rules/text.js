@@ -1,0 +1,27 @@
+/** Trims, collapses runs of spaces and settles on one Unicode spelling. */
+export const tidy = (text) => text.normalize('NFC').trim().replace(/\s+/g, ' ');
+
+/** Equal for two names that count as the same. Going through upper case makes ß and ss, or σ and ς, agree. */
+export const nameKey = (name) => tidy(name.normalize('NFKC').toUpperCase().toLowerCase());
+
+/** What a search compares: no letter case and no accents. */
+export const searchKey = (text) =>
+  nameKey(text)
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[’‘]/g, "'")
+    .replace(/ς/g, 'σ');
+
+export const emailKey = (email) => email.trim().toLowerCase();
+
+/** Counts as PostgreSQL does, so an emoji is not two characters. */
+export const characterCount = (text) => [...text].length;
+
+export const compareNames = new Intl.Collator('en', { sensitivity: 'accent', numeric: true }).compare;
+
+/** "1 team", "1,200 teams". */
+export const countOf = (count, one, many = `${one}s`) => `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
+
+/** "A", "A and B", "A, B and C". */
+export const listOf = (words) =>
+  words.length < 2 ? words.join('') : `${words.slice(0, -1).join(', ')} and ${words.at(-1)}`;
