@@ -1,0 +1,42 @@
+import { z } from 'zod';
+
+const address = (protocol, example) => z.url({ protocol, error: `must be an address such as ${example}` });
+
+/** Fastify takes a boolean, or the proxies' addresses. */
+const proxies = z.union([z.stringbool(), z.string().regex(/^([\da-f.:/]+|loopback|linklocal|uniquelocal|[, ])+$/i)], {
+  error: "must be true, false or the proxies' addresses",
+});
+
+const settings = z
+  .object({
+    DATABASE_URL: z.string('is missing').regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+    PUBLIC_URL: address(/^https?$/, 'https://quiz.example.org'),
+    SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.org'),
+    MAIL_FROM: z.string('is missing').regex(/^[^\r\n]*\S@\S+$/, 'must be an e-mail address'),
+    HOST: z.string().default('127.0.0.1'),
+    PORT: z.coerce.number('must be a number from 0 to 65535').int().min(0).max(65535).default(3000),
+    TRUST_PROXY: proxies.default(false),
+    AI_BASE_URL: address(/^https?$/, 'http://localhost:11434/v1').optional(),
+    AI_MODEL: z.string().optional(),
+    AI_API_KEY: z.string().optional(),
+  })
+  .refine((env) => !env.AI_BASE_URL || env.AI_MODEL, { path: ['AI_MODEL'], error: 'is needed with AI_BASE_URL' });
+
+/** Reads the server's settings, or throws an error that names each one that is missing or malformed. */
+export function readConfig(environment) {
+  const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== ''));
+  const { data: env, error } = settings.safeParse(given);
+  if (error) {
+    const describe = ({ path: [name], message }) => `${name} ${name in given ? message : 'is not set'}`;
+    throw new Error(error.issues.map(describe).join('\n'));
+  }
+  return {
+    databaseUrl: env.DATABASE_URL,
+    publicUrl: new URL(env.PUBLIC_URL).origin,
+    mail: { smtpUrl: env.SMTP_URL, mailFrom: env.MAIL_FROM },
+    host: env.HOST,
+    port: env.PORT,
+    trustProxy: env.TRUST_PROXY,
+    ai: env.AI_BASE_URL ? { baseUrl: env.AI_BASE_URL, model: env.AI_MODEL, apiKey: env.AI_API_KEY } : null,
+  };
+}

@@ -1,0 +1,36 @@
+/**
+ * Allowance: `{key, limit, windowMs, message}`, where `key` is a list such as `['ai-generate', userId]`.
+ * They are counted in PostgreSQL, so they hold across processes and under parallel requests.
+ */
+import { sql } from 'kysely';
+import { tooOften } from './errors.js';
+
+/** Uses one of an allowance, or refuses with 429 when none is left. */
+export async function spend({ db, clock, sign }, { key, limit, windowMs, message }) {
+  const now = clock();
+  const lapsed = sql`allowances.resets_at <= ${now}`;
+  const spent = await db
+    .insertInto('allowances')
+    .values({ key: sign('allowance', ...key), used: 1, resetsAt: new Date(now.getTime() + windowMs) })
+    .onConflict((conflict) =>
+      conflict
+        .column('key')
+        .doUpdateSet({
+          used: sql`case when ${lapsed} then 1 else allowances.used + 1 end`,
+          resetsAt: sql`case when ${lapsed} then excluded.resets_at else allowances.resets_at end`,
+        })
+        .where(sql`${lapsed} or allowances.used < ${limit}`),
+    )
+    .returning('used')
+    .executeTakeFirst();
+  if (!spent) throw tooOften(message);
+}
+
+/** For limits on failures: spend before trying, so that parallel tries count, and refund a success. */
+export async function refund({ db, sign }, { key }) {
+  await db
+    .updateTable('allowances')
+    .set({ used: sql`greatest(used - 1, 0)` })
+    .where('key', '=', sign('allowance', ...key))
+    .execute();
+}

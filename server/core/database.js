@@ -1,0 +1,46 @@
+import { readFile, readdir } from 'node:fs/promises';
+import { userInfo } from 'node:os';
+import { SECOND } from '@tallyho/rules/time';
+import { CamelCasePlugin, Kysely, Migrator, PostgresDialect, sql } from 'kysely';
+import pg from 'pg';
+
+const MIGRATIONS = new URL('../migrations/', import.meta.url);
+
+// Rows come back in the API's own forms: numbers, YYYY-MM-DD dates and ISO times.
+const { NUMERIC, INT8, DATE, TIMESTAMPTZ } = pg.types.builtins;
+const parseTime = pg.types.getTypeParser(TIMESTAMPTZ);
+pg.types.setTypeParser(NUMERIC, Number);
+pg.types.setTypeParser(INT8, Number);
+pg.types.setTypeParser(DATE, String);
+pg.types.setTypeParser(TIMESTAMPTZ, (text) => parseTime(text).toISOString());
+// pg takes its default from USER, which services and containers leave unset.
+pg.defaults.user ??= userInfo().username;
+
+export const connectionSettings = (url) => ({
+  connectionString: url,
+  connectionTimeoutMillis: 5 * SECOND,
+  keepAlive: true,
+});
+
+export function openDatabase(url) {
+  const pool = new pg.Pool(connectionSettings(url));
+  // A broken connection fails its query and leaves the pool. Unheard, its error event would end the process too.
+  const ignore = () => {};
+  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  return new Kysely({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}
+
+async function getMigrations() {
+  const files = (await readdir(MIGRATIONS)).filter((file) => file.endsWith('.sql'));
+  const runFile = (file) => async (db) => sql.raw(await readFile(new URL(file, MIGRATIONS), 'utf8')).execute(db);
+  return Object.fromEntries(files.map((file) => [file, { up: runFile(file) }]));
+}
+
+/** The migrator holds a lock, so processes that start together migrate once. */
+export async function migrate(db) {
+  const { error } = await new Migrator({ db: db.withoutPlugins(), provider: { getMigrations } }).migrateToLatest();
+  if (error) throw error;
+}

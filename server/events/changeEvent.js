@@ -1,0 +1,36 @@
+import { sql } from 'kysely';
+import { loadEvent } from './loadEvent.js';
+
+/**
+ * Whatever changes a night locks its teams first and then its events, each in id order, so that nothing deadlocks and
+ * no mark lands after the close. Only merging or deleting a team needs it `exclusive`.
+ */
+export function lockTeams(db, teamIds, { exclusive = false } = {}) {
+  const teams = db
+    .selectFrom('teams')
+    .select(['id', 'ownerId', 'mergedIntoId'])
+    .where('id', '=', sql`any(${teamIds}::uuid[])`)
+    .orderBy('id');
+  return (exclusive ? teams.forUpdate() : teams.forKeyShare()).execute();
+}
+
+export const lockEvents = (db, eventIds) =>
+  db
+    .selectFrom('events')
+    .select(['id', 'status'])
+    .where('id', '=', sql`any(${eventIds}::uuid[])`)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+
+/** Runs `change(deps, event)` in a transaction that holds the event, and then tells the event's sockets. */
+export async function changeEvent(deps, eventId, change, { teamIds = [] } = {}) {
+  const result = await deps.db.transaction().execute(async (db) => {
+    if (teamIds.length > 0) await lockTeams(db, teamIds);
+    await lockEvents(db, [eventId]);
+    const inTransaction = { ...deps, db };
+    return change(inTransaction, await loadEvent(inTransaction, eventId));
+  });
+  deps.bus.publish({ type: 'event_changed', eventId });
+  return result;
+}

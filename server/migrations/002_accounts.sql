@@ -1,0 +1,24 @@
+create table users (
+  id uuid primary key default gen_random_uuid(),
+  email text not null unique,
+  display_name name_text not null,
+  password_hash text,
+  default_scoring_mode scoring_mode not null default 'checkbox',
+  default_points half_points not null default 1 check (default_points between 0 and 100),
+  created_at timestamptz not null default now()
+);
+
+create table sign_in_codes (
+  email text primary key,
+  code_hash text not null,
+  tries integer not null default 0,
+  expires_at timestamptz not null
+);
+
+create table sign_ins (
+  id uuid primary key default gen_random_uuid(),
+  user_id uuid not null references users on delete cascade,
+  token_hash text not null unique,
+  last_used_at timestamptz not null
+);
+create index on sign_ins (user_id);

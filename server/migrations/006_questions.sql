@@ -1,0 +1,28 @@
+create table questions (
+  id uuid primary key default gen_random_uuid(),
+  owner_id uuid not null references users on delete cascade,
+  type text not null check (type in ('standard', 'multipleChoice', 'bet', 'cascading')),
+  prompt text not null check (char_length(prompt) between 1 and 500),
+  answer text not null check (char_length(answer) between 1 and 500),
+  alternatives text[] not null default '{}',
+  options text[] not null default '{}',
+  clues text[] not null default '{}',
+  image_key uuid,
+  category name_text not null,
+  difficulty integer not null check (difficulty between 1 and 5),
+  tags text[] not null default '{}',
+  status text not null default 'unverified' check (status in ('unverified', 'verified', 'flagged')),
+  ai_note text,
+  source text not null default 'manual' check (source in ('manual', 'ai', 'import')),
+  source_note text,
+  -- The import that brought the question, so that it can be undone.
+  import_id uuid,
+  updated_at timestamptz not null default now(),
+  unique (owner_id, id),
+  foreign key (owner_id, image_key) references media (owner_id, key),
+  check (case when type = 'multipleChoice' then cardinality(options) between 2 and 6 and answer = any (options)
+              else options = '{}' end),
+  check (case when type = 'cascading' then cardinality(clues) between 2 and 5 else clues = '{}' end)
+);
+create index on questions (import_id) where import_id is not null;
+create index on questions (image_key) where image_key is not null;

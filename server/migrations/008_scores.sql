@@ -1,0 +1,25 @@
+-- The entries that stand now. Each kind fills only its own columns.
+create table score_entries (
+  id uuid not null default gen_random_uuid(),
+  event_id uuid not null references events on delete cascade,
+  key text collate "C" not null,
+  kind text not null check (kind in ('answer', 'roundTotal', 'joker', 'adjustment', 'void', 'tieBreak')),
+  team_id uuid,
+  round_id uuid,
+  question_id uuid,
+  adjustment_id uuid,
+  correct boolean,
+  wager integer check (wager between 0 and 10),
+  clue_index integer check (clue_index between 1 and 5),
+  points half_points check (points between -1000 and 1000),
+  reason text,
+  voided boolean,
+  guess double precision,
+  op_id uuid not null,
+  updated_at timestamptz not null,
+  updated_by uuid references users on delete set null,
+  primary key (event_id, key),
+  foreign key (event_id, team_id) references event_teams (event_id, team_id) on delete cascade,
+  foreign key (event_id, round_id) references rounds (event_id, id) on delete cascade,
+  foreign key (event_id, question_id) references event_questions on delete cascade
+);
