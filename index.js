@@ -1,0 +1,17 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import App from './App.js';
+import { newId } from './src/services/device/ids.js';
+import { tokenStorage } from './src/services/device/tokenStorage.js';
+import { createServices } from './src/services/index.js';
+
+const services = createServices({
+  serverUrl: process.env.EXPO_PUBLIC_API_URL || globalThis.location.origin,
+  fetch: (url, options) => fetch(url, options),
+  WebSocket,
+  storage: AsyncStorage,
+  tokenStorage,
+  newId,
+});
+
+registerRootComponent(() => <App services={services} />);

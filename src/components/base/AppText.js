@@ -1,0 +1,18 @@
+import { StyleSheet, Text } from 'react-native';
+import { colors, fonts } from '../../theme.js';
+
+/** All text goes through here, which gives it Montserrat. `variant` names one of the styles below. */
+export function AppText({ variant = 'body', color, center, style, ...props }) {
+  return <Text style={[styles[variant], color && { color }, center && styles.center, style]} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  title: { fontFamily: fonts.black, fontSize: 22, letterSpacing: -0.4, color: colors.text },
+  heading: { fontFamily: fonts.black, fontSize: 17, color: colors.text },
+  strong: { fontFamily: fonts.bold, fontSize: 15, color: colors.text },
+  body: { fontFamily: fonts.medium, fontSize: 15, color: colors.text },
+  caption: { fontFamily: fonts.medium, fontSize: 13, color: colors.textSecondary },
+  label: { fontFamily: fonts.bold, fontSize: 13, color: colors.textSecondary },
+  overline: { fontFamily: fonts.bold, fontSize: 12, textTransform: 'uppercase', color: colors.textSecondary },
+  center: { textAlign: 'center' },
+});

@@ -1,0 +1,34 @@
+import { StyleSheet } from 'react-native';
+import { TOUCH, colors } from '../../theme.js';
+import { AppText } from './AppText.js';
+import { Icon } from './Icon.js';
+import { Stack } from './Layout.js';
+import { Tappable } from './Tappable.js';
+
+/** A yes or no, tappable along its whole row. */
+export function CheckField({ label, hint, value, onChange, disabled }) {
+  return (
+    <Tappable
+      role="checkbox"
+      label={label}
+      aria-checked={Boolean(value)}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
+      <Icon
+        name={value ? 'checkbox-marked' : 'checkbox-blank-outline'}
+        size={28}
+        color={value ? colors.primary : colors.textSecondary}
+      />
+      <Stack fill gap={0}>
+        <AppText variant="strong">{label}</AppText>
+        {Boolean(hint) && <AppText variant="caption">{hint}</AppText>}
+      </Stack>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: TOUCH, flexDirection: 'row', alignItems: 'center', gap: 10 },
+});

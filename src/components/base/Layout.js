@@ -1,0 +1,35 @@
+import { Children } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors } from '../../theme.js';
+
+/** Side by side, centred on one line. `fill` takes the room that is left. */
+export function Row({ gap = 8, wrap, fill, style, ...props }) {
+  return <View style={[styles.row, { gap }, wrap && styles.wrap, fill && styles.fill, style]} {...props} />;
+}
+
+export function Stack({ gap = 10, fill, style, ...props }) {
+  return <View style={[{ gap }, fill && styles.fill, style]} {...props} />;
+}
+
+/** Lays its children out in equal columns. */
+export function Columns({ count, gap = 10, children }) {
+  return (
+    <View style={[styles.columns, { margin: -gap / 2 }]}>
+      {Children.toArray(children).map((child) => (
+        <View key={child.key} style={{ width: `${Math.floor(1e5 / count) / 1e3}%`, padding: gap / 2 }}>
+          {child}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export const Divider = () => <View style={styles.divider} />;
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+  fill: { flex: 1, minWidth: 0 },
+  columns: { flexDirection: 'row', flexWrap: 'wrap' },
+  divider: { height: 1, backgroundColor: colors.border },
+});

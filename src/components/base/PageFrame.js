@@ -1,0 +1,53 @@
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useLayout } from '../../hooks/useLayout.js';
+import { colors, radii, widths } from '../../theme.js';
+import { Backdrop, Rings } from './Backdrop.js';
+import { TopBar } from './TopBar.js';
+
+/**
+ * The frame of every screen: backdrop, top bar (which takes the other props) and outlined panel. Turn `scroll` off
+ * where the content scrolls by itself. `tight` drops the panel on phones, for screens that need every pixel.
+ * `footer` stays put under the content.
+ */
+export function PageFrame({ scroll = true, tight, maxWidth = widths.content, footer, children, ...topBar }) {
+  const { isPhone } = useLayout();
+  const outlined = !(tight && isPhone);
+  const content = [styles.content, outlined && { padding: isPhone ? 12 : 16 }];
+  return (
+    <Backdrop>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <SafeAreaView style={styles.fill}>
+          <View style={[styles.page, { maxWidth }]}>
+            <TopBar {...topBar} />
+            <View role="main" style={[styles.fill, outlined && styles.panel]}>
+              {outlined && <Rings />}
+              {scroll ? (
+                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={content}>
+                  {children}
+                </ScrollView>
+              ) : (
+                <View style={[styles.fill, content]}>{children}</View>
+              )}
+              {Boolean(footer) && <View style={[content, styles.footer]}>{footer}</View>}
+            </View>
+          </View>
+        </SafeAreaView>
+      </KeyboardAvoidingView>
+    </Backdrop>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  page: { flex: 1, width: '100%', alignSelf: 'center', padding: 12, gap: 10 },
+  panel: {
+    overflow: 'hidden',
+    borderRadius: radii.panel,
+    borderWidth: 1.5,
+    borderColor: colors.glassBorder,
+    backgroundColor: colors.panel,
+  },
+  content: { flexGrow: 1, gap: 10 },
+  footer: { flexGrow: 0, paddingTop: 8 },
+});

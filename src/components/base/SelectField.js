@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from './AppText.js';
+import { Field, inputStyles } from './Field.js';
+import { Icon } from './Icon.js';
+import { MenuModal } from './MenuModal.js';
+import { Tappable } from './Tappable.js';
+
+/** One choice among more `options` (`{value, label, hint?}`) than chips would fit. */
+export function SelectField({ label, hint, error, options, value, onChange, disabled, style }) {
+  const [open, setOpen] = useState(false);
+  const chosen = options.find((option) => option.value === value)?.label ?? 'Choose';
+  const asItem = ({ value: offered, ...item }) => ({
+    ...item,
+    selected: offered === value,
+    onPress: () => onChange(offered),
+  });
+  return (
+    <Field label={label} hint={hint} error={error} style={style}>
+      <Tappable
+        label={`${label}: ${chosen}`}
+        disabled={disabled}
+        onPress={() => setOpen(true)}
+        style={[inputStyles.box, styles.box, error && inputStyles.invalid]}
+      >
+        <AppText numberOfLines={1} style={[inputStyles.text, styles.text]}>
+          {chosen}
+        </AppText>
+        <Icon name="chevron-down" />
+      </Tappable>
+      {open && <MenuModal title={label} items={options.map(asItem)} onClose={() => setOpen(false)} />}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { flexDirection: 'row', alignItems: 'center' },
+  text: { flex: 1 },
+});

@@ -1,0 +1,27 @@
+import { Platform, Pressable, StyleSheet } from 'react-native';
+
+/** Anything that can be tapped: it has a role, and shows that it is pressed or disabled. */
+export function Tappable({ role = 'button', label, disabled, style, pressedStyle = styles.pressed, ...props }) {
+  // react-native-web answers Space only on buttons, but it is the key for checkboxes, radios and tabs too.
+  function pressOnSpace(event) {
+    if (event.key !== ' ' || disabled) return;
+    event.preventDefault();
+    props.onPress?.(event);
+  }
+
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      disabled={disabled}
+      onKeyDown={Platform.OS === 'web' && role !== 'button' ? pressOnSpace : undefined}
+      style={({ pressed }) => [style, pressed && pressedStyle, disabled && styles.disabled]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.75, transform: [{ scale: 0.98 }] },
+  disabled: { opacity: 0.5 },
+});

@@ -1,0 +1,30 @@
+import { createContext, use, useCallback } from 'react';
+
+export const OverlayContext = createContext(null);
+
+/**
+ * Gives `ask({title, message, icon, danger, confirm, cancel})`, which resolves to true or false. With
+ * `choices: [{label, value, variant}]` in place of `confirm`, it resolves to the chosen value or false. `body` is drawn
+ * under the message, and `cancel: null` leaves that button out.
+ */
+export const useAsk = () => use(OverlayContext).ask;
+
+/** Gives `toast(message, {tone: 'danger', action: {label, onPress}})`, for the result of an action. */
+export const useToast = () => use(OverlayContext).toast;
+
+/** Gives `attempt(work, doneMessage?)`, for an action outside a form: a failure becomes a toast. */
+export function useAttempt() {
+  const toast = useToast();
+  return useCallback(
+    async (work, doneMessage) => {
+      try {
+        const result = await work();
+        if (doneMessage) toast(doneMessage);
+        return result;
+      } catch (error) {
+        toast(error.message, { tone: 'danger' });
+      }
+    },
+    [toast],
+  );
+}

@@ -1,0 +1,5 @@
+import { PageFrame } from '../components/base/index.js';
+
+export default function LeaguesScreen() {
+  return <PageFrame title="Leagues" />;
+}

@@ -1,0 +1,5 @@
+import { PageFrame } from '../components/base/index.js';
+
+export default function SettingsScreen() {
+  return <PageFrame title="Settings" />;
+}

@@ -1,0 +1,69 @@
+import { createStore } from 'zustand/vanilla';
+
+const USER_KEY = 'tallyho.user';
+const DEVICE_KEY = 'tallyho.device';
+const CO_HOSTED_KEY = 'tallyho.coHosted';
+const TOKEN_KEY = 'tallyho.token';
+const eventTokenKey = (eventId) => `${TOKEN_KEY}.${eventId}`;
+
+const SIGNED_OUT = { user: null, token: null, eventTokens: {} };
+
+/**
+ * Who is signed in on this device, known without a network.
+ * `store` holds `{restored, deviceId, user, token, eventTokens}`, the last being co-host tokens by event id.
+ */
+export function createSession({ storage, tokenStorage, newId }) {
+  const store = createStore(() => ({ restored: false, deviceId: null, ...SIGNED_OUT }));
+
+  async function restore() {
+    const deviceId = (await storage.getItem(DEVICE_KEY)) ?? newId();
+    const token = await tokenStorage.getItem(TOKEN_KEY);
+    const user = token && JSON.parse(await storage.getItem(USER_KEY));
+    const eventTokens = {};
+    for (const eventId of JSON.parse(await storage.getItem(CO_HOSTED_KEY)) ?? []) {
+      eventTokens[eventId] = await tokenStorage.getItem(eventTokenKey(eventId));
+    }
+    store.setState({ restored: true, deviceId, user, token, eventTokens });
+    await storage.setItem(DEVICE_KEY, deviceId);
+  }
+
+  async function setUser(user) {
+    await storage.setItem(USER_KEY, JSON.stringify(user));
+    store.setState({ user });
+  }
+
+  async function start({ token, user }) {
+    await tokenStorage.setItem(TOKEN_KEY, token);
+    store.setState({ token });
+    await setUser(user);
+  }
+
+  /** Keeps a co-host's token for an event, or forgets it when given null. */
+  async function setEventToken(eventId, token) {
+    const { [eventId]: replaced, ...others } = store.getState().eventTokens;
+    const eventTokens = token ? { ...others, [eventId]: token } : others;
+    store.setState({ eventTokens });
+    if (token) await tokenStorage.setItem(eventTokenKey(eventId), token);
+    else await tokenStorage.removeItem(eventTokenKey(eventId));
+    await storage.setItem(CO_HOSTED_KEY, JSON.stringify(Object.keys(eventTokens)));
+  }
+
+  async function end() {
+    const tokenKeys = [TOKEN_KEY, ...Object.keys(store.getState().eventTokens).map(eventTokenKey)];
+    store.setState(SIGNED_OUT);
+    await Promise.all(tokenKeys.map((key) => tokenStorage.removeItem(key)));
+    await storage.multiRemove([USER_KEY, CO_HOSTED_KEY]);
+  }
+
+  /** Forgets a token that the server no longer takes. A co-host's ends only that event, not the sign-in. */
+  async function dropToken(refused) {
+    const { token, eventTokens } = store.getState();
+    if (refused === token) return end();
+    const eventId = Object.keys(eventTokens).find((id) => eventTokens[id] === refused);
+    if (eventId) await setEventToken(eventId, null);
+  }
+
+  const tokenFor = (eventId) => store.getState().eventTokens[eventId] ?? store.getState().token;
+
+  return { store, restore, start, setUser, setEventToken, end, dropToken, tokenFor };
+}
