@@ -4,7 +4,7 @@
  */
 import { LIMITS } from './limits.js';
 import { missing, problemsOf, tooLong } from './problems.js';
-import { nameKey, tidy } from './text.js';
+import { nameKey, searchKey, tidy } from './text.js';
 
 export const TYPE_LABELS = {
   standard: 'Standard',
@@ -13,10 +13,13 @@ export const TYPE_LABELS = {
   cascading: 'Cascading',
 };
 export const QUESTION_TYPES = Object.keys(TYPE_LABELS);
-export const QUESTION_STATUSES = ['unverified', 'verified', 'flagged'];
+export const QUESTION_STATUS_LABELS = { unverified: 'Unverified', verified: 'Verified', flagged: 'Flagged' };
+export const QUESTION_STATUSES = Object.keys(QUESTION_STATUS_LABELS);
+export const QUESTION_SOURCES = ['manual', 'ai', 'import'];
 export const DIFFICULTIES = [1, 2, 3, 4, 5];
 export const OPTION_COUNT = { min: 2, max: 6 };
 export const CLUE_COUNT = { min: 2, max: 5 };
+export const AI_NOTE_LENGTH = 2000;
 const MAX_LIST_LENGTH = 50;
 
 export const optionLetter = (index) => 'ABCDEF'[index];
@@ -68,3 +71,16 @@ export function questionProblems(question) {
 
 /** The same for a question and its repeats. */
 export const repeatKey = ({ prompt, answer }) => `${nameKey(prompt)}\n${nameKey(answer)}`;
+
+/** The same for prompts that differ only in case, accents, spacing or their closing punctuation. */
+export const promptKey = (prompt) => searchKey(prompt).replace(/[ ?.!:]{1,5}$/, '');
+
+/** What a verification vouches for: equal until the prompt, answer, options or clues change. */
+export function factsKey(question) {
+  const { prompt, answer, options, clues } = questionContent(question);
+  return JSON.stringify([prompt, answer, options, clues]);
+}
+
+/** The status that an edit leaves a question in, unless its owner sets one. */
+export const statusAfterEdit = (before, after) =>
+  before.status === 'verified' && factsKey(before) !== factsKey(after) ? 'unverified' : before.status;

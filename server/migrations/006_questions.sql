@@ -17,6 +17,13 @@ create table questions (
   source_note text,
   -- The import that brought the question, so that it can be undone.
   import_id uuid,
+  -- What a search looks in. It has no index: a bank is bounded and quick to scan, and trigrams would slow imports.
+  search_text text not null,
+  -- Equal for prompts that ask the same thing.
+  prompt_hash uuid not null,
+  created_at timestamptz not null default now(),
+  -- Keeps the questions of one import in their file's order.
+  arrival bigint generated always as identity,
   updated_at timestamptz not null default now(),
   unique (owner_id, id),
   foreign key (owner_id, image_key) references media (owner_id, key),
@@ -24,5 +31,7 @@ create table questions (
               else options = '{}' end),
   check (case when type = 'cascading' then cardinality(clues) between 2 and 5 else clues = '{}' end)
 );
+create index on questions (owner_id, created_at desc, arrival);
+create index on questions (owner_id, prompt_hash);
 create index on questions (import_id) where import_id is not null;
 create index on questions (image_key) where image_key is not null;

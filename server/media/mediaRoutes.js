@@ -1,0 +1,48 @@
+import { LIMITS } from '@tallyho/rules/limits';
+import { SECOND } from '@tallyho/rules/time';
+import { z } from 'zod';
+import { badRequest, notFound, tooLarge } from '../core/errors.js';
+import { id } from '../core/shapes.js';
+import { readImage, saveImage } from './images.js';
+import { linkLifetime, mediaLink } from './mediaLinks.js';
+
+const signedLink = z.object({ expires: z.coerce.number().default(0), signature: z.string().default('') });
+
+async function uploadedBytes(request) {
+  try {
+    const file = await request.file({ limits: { fileSize: LIMITS.imageBytes, files: 1, fields: 10 } });
+    if (file) return await file.toBuffer();
+  } catch (error) {
+    if (error.code === 'FST_REQ_FILE_TOO_LARGE')
+      throw tooLarge(`An image can be at most ${LIMITS.imageBytes >> 20} MB`);
+  }
+  throw badRequest('Send one image, as the multipart field "file"');
+}
+
+export default async function mediaRoutes(app, deps) {
+  app.post(
+    '/media',
+    { config: { access: 'account' }, schema: { summary: 'Upload an image, as the multipart field `file`' } },
+    async (request, reply) => {
+      const imageKey = await saveImage(deps, request.caller.userId, await uploadedBytes(request));
+      return reply.code(201).send({ imageKey, imageUrl: mediaLink(deps, imageKey) });
+    },
+  );
+
+  app.get(
+    '/media/:key',
+    {
+      config: { access: 'public' },
+      schema: { summary: 'Fetch an image by its signed link', params: z.object({ key: id }), querystring: signedLink },
+    },
+    async ({ params, query }, reply) => {
+      const lifetime = linkLifetime(deps, params.key, query);
+      if (lifetime === 0) throw notFound('image');
+      const { bytes, contentType } = await readImage(deps.db, params.key);
+      reply.header('cache-control', `private, immutable, max-age=${Math.floor(lifetime / SECOND)}`);
+      // The signature is the permission, and the app may be served from another origin.
+      reply.header('cross-origin-resource-policy', 'cross-origin');
+      return reply.type(contentType).send(bytes);
+    },
+  );
+}

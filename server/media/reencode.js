@@ -1,0 +1,37 @@
+// An upload is never stored as it came: drawing it again drops its metadata and whatever else rode along.
+import { LIMITS } from '@tallyho/rules/limits';
+import { IMAGE_SIDE } from '@tallyho/rules/images';
+import { badRequest, tooLarge } from '../core/errors.js';
+
+// Not SVG, which is a document that can take any time to draw.
+const DECODERS = ['Jpeg', 'Png', 'Webp', 'Nsgif', 'Heif'].map((format) => `VipsForeignLoad${format}Buffer`);
+
+async function loadSharp() {
+  const { default: sharp } = await import('sharp');
+  sharp.cache(false);
+  sharp.block({ operation: ['VipsForeignLoad'] });
+  sharp.unblock({ operation: DECODERS });
+  return sharp;
+}
+
+let loading;
+
+function refuseUnreadable() {
+  throw badRequest('That file is not an image that can be read. Use a JPEG, PNG, WebP, GIF or AVIF.');
+}
+
+/** Gives `{bytes, contentType, width, height}`, upright and no larger than a slide needs. */
+export async function reencode(upload) {
+  if (upload.length === 0) throw badRequest('That file is empty');
+  const sharp = await (loading ??= loadSharp());
+  // The size is checked from the header, before any pixel is decoded.
+  const image = sharp(upload, { autoOrient: true, limitInputPixels: false });
+  const { width, height, format, hasAlpha } = await image.metadata().catch(refuseUnreadable);
+  if (width * height > LIMITS.imagePixels) {
+    throw tooLarge(`An image can be at most ${LIMITS.imagePixels / 1e6} megapixels`);
+  }
+  image.resize(IMAGE_SIDE, IMAGE_SIDE, { fit: 'inside', withoutEnlargement: true });
+  const encoded = format === 'png' || hasAlpha ? image.png() : image.jpeg({ quality: 88 });
+  const { data, info } = await encoded.toBuffer({ resolveWithObject: true }).catch(refuseUnreadable);
+  return { bytes: data, contentType: `image/${info.format}`, width: info.width, height: info.height };
+}

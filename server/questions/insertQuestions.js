@@ -1,0 +1,70 @@
+// Adding to a bank, one question or a whole file's. Work goes in batches, so that live rooms are served in between.
+import { randomUUID } from 'node:crypto';
+import { LIMITS } from '@tallyho/rules/limits';
+import { repeatKey } from '@tallyho/rules/questions';
+import { countOf } from '@tallyho/rules/text';
+import { sql } from 'kysely';
+import { conflict } from '../core/errors.js';
+import { WRITTEN_COLUMNS, promptHash, questionRow, rowsAsTable } from './questionRows.js';
+
+const BATCH_SIZE = 1000;
+
+function* batchesOf(items) {
+  for (let start = 0; start < items.length; start += BATCH_SIZE) yield items.slice(start, start + BATCH_SIZE);
+}
+
+/** Makes other additions to this bank wait until the transaction ends. */
+export const lockBank = (db, ownerId) =>
+  db.selectFrom('users').select('id').where('id', '=', ownerId).forNoKeyUpdate().execute();
+
+async function refuseOverflow(db, ownerId, adding) {
+  const { held } = await db
+    .selectFrom('questions')
+    .select((eb) => eb.fn.countAll().as('held'))
+    .where('ownerId', '=', ownerId)
+    .executeTakeFirst();
+  const room = LIMITS.questionsPerAccount - held;
+  if (adding <= room) return;
+  const left = room > 0 ? `yours has room for ${room.toLocaleString('en')} more` : 'yours is full';
+  throw conflict('bank_full', `A bank holds at most ${countOf(LIMITS.questionsPerAccount, 'question')}, and ${left}`);
+}
+
+/** Saves questions inside the caller's transaction, and gives their ids in order. */
+export async function insertQuestions(db, ownerId, questions, { importId = null } = {}) {
+  await lockBank(db, ownerId);
+  await refuseOverflow(db, ownerId, questions.length);
+  const ids = [];
+  for (const batch of batchesOf(questions)) {
+    const rows = batch.map((question) => questionRow({ ...question, id: question.id ?? randomUUID() }));
+    await db
+      .insertInto('questions')
+      .columns([...WRITTEN_COLUMNS, 'ownerId', 'importId'])
+      .expression(
+        db
+          .selectFrom(rowsAsTable(rows))
+          .selectAll()
+          .select([sql`${ownerId}::uuid`.as('ownerId'), sql`${importId}::uuid`.as('importId')]),
+      )
+      .execute();
+    ids.push(...rows.map((row) => row.id));
+  }
+  return ids;
+}
+
+/** Which of these questions the bank has already: a Map from `repeatKey` to the id of the bank's question. */
+export async function findRepeats(db, ownerId, questions) {
+  const repeats = new Map();
+  const asked = new Set();
+  for (const batch of batchesOf(questions)) {
+    // A prompt such as "Who is this?" may fill a whole file, and its namesakes are read only once.
+    const hashes = batch.map(({ prompt }) => promptHash(prompt)).filter((key) => !asked.has(key) && asked.add(key));
+    const namesakes = await db
+      .selectFrom('questions')
+      .select(['id', 'prompt', 'answer'])
+      .where('ownerId', '=', ownerId)
+      .where('promptHash', '=', sql`any(${hashes}::uuid[])`)
+      .execute();
+    for (const question of namesakes) repeats.set(repeatKey(question), question.id);
+  }
+  return repeats;
+}

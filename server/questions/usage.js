@@ -1,0 +1,45 @@
+/**
+ * Where the bank's questions are used. Use: `{eventId, title, venueName, startsAt, timeZone}`. A question was asked
+ * once its event went live, and is planned until then.
+ */
+import { sql } from 'kysely';
+
+const placesOf = (db) => db.selectFrom('eventQuestions').innerJoin('events', 'events.id', 'eventQuestions.eventId');
+
+const holding = (questionIds) => sql`bank_question_id = any(${questionIds}::uuid[])`;
+const wasAsked = sql`events.locked_at is not null`;
+const askedOrPlanned = sql`(${wasAsked} or events.status <> 'cancelled')`;
+
+/** A condition on `questions`: never asked, and in no night to come. */
+export const neverUsed = (eb) =>
+  eb.not(
+    eb.exists(placesOf(eb).select('eventId').whereRef('bankQuestionId', '=', 'questions.id').where(askedOrPlanned)),
+  );
+
+/** A Map of question id to `{lastUsed?, plannedFor?}`, each the latest such use. */
+export async function usesOf(db, questionIds) {
+  const latest = await placesOf(db)
+    .distinctOn(['bankQuestionId', 'asked'])
+    .select(['bankQuestionId', wasAsked.as('asked'), 'eventId', 'title', 'venueName', 'startsAt', 'timeZone'])
+    .where(holding(questionIds))
+    .where(askedOrPlanned)
+    .orderBy('bankQuestionId')
+    .orderBy('asked')
+    .orderBy('startsAt', 'desc')
+    .execute();
+  const uses = new Map();
+  for (const { bankQuestionId, asked, ...use } of latest) {
+    uses.set(bankQuestionId, { ...uses.get(bankQuestionId), [asked ? 'lastUsed' : 'plannedFor']: use });
+  }
+  return uses;
+}
+
+/** `[{id, title}]` of the events in these statuses that hold any of the questions, earliest first. */
+export const eventsHolding = (db, questionIds, statuses) =>
+  placesOf(db)
+    .select(['events.id', 'title'])
+    .where(holding(questionIds))
+    .where('events.status', 'in', statuses)
+    .groupBy('events.id')
+    .orderBy('startsAt')
+    .execute();
