@@ -1,0 +1,73 @@
+import { HEARTBEAT, LONGEST_SILENCE, REFUSALS } from '@tallyho/rules/sockets';
+import { SECOND } from '@tallyho/rules/time';
+import ReconnectingWebSocket from 'partysocket/ws';
+
+// partysocket copies each message into a MessageEvent, which React Native does not make global.
+globalThis.MessageEvent ??= class extends Event {};
+
+const isRefusal = ({ code }) => Object.values(REFUSALS).includes(code);
+
+/** The sockets of events. They reconnect by themselves, and queue nothing meanwhile. */
+export function createRealtime({ serverUrl, WebSocket, session }) {
+  const address = `${serverUrl.replace(/^http/, 'ws').replace(/\/$/, '')}/ws/present`;
+
+  /**
+   * Joins an event as a `remote`, a `scorer` or, with its pairing `code`, a `display`. `onStatus` hears `connecting`
+   * once, `open` just before the first message of each connection, `offline` after a drop, and `refused` when the
+   * server will not have it. `send` tells whether the message left.
+   */
+  function join({ eventId, role, code, onMessage, onStatus }) {
+    const query = new URLSearchParams({ event: eventId, ...(code && { code }) });
+    const socket = new ReconnectingWebSocket(`${address}?${query}`, null, {
+      WebSocket,
+      maxEnqueuedMessages: 0,
+      // Spread out, so that a restarted server does not get every room back in one instant.
+      minReconnectionDelay: (0.2 + 0.3 * Math.random()) * SECOND,
+      maxReconnectionDelay: SECOND,
+      shouldReconnectOnClose: (closing) => !isRefusal(closing),
+    });
+    let status;
+    let heardAt;
+
+    function report(next) {
+      if (next === status) return;
+      status = next;
+      onStatus?.(next);
+    }
+
+    const isConnected = () => socket.readyState === socket.OPEN;
+    const send = (message) => isConnected() && socket.send(JSON.stringify(message));
+
+    socket.onopen = () => {
+      heardAt = Date.now();
+      if (role === 'display') return;
+      send({ type: 'hello', role, token: session.tokenFor(eventId), deviceId: session.store.getState().deviceId });
+    };
+    socket.onmessage = ({ data }) => {
+      heardAt = Date.now();
+      const message = JSON.parse(data);
+      if (message.type === 'pong') return;
+      report('open');
+      onMessage(message);
+    };
+    socket.onclose = (closing) => report(isRefusal(closing) ? 'refused' : 'offline');
+
+    const heartbeat = setInterval(() => {
+      if (isConnected() && Date.now() - heardAt >= LONGEST_SILENCE) socket.reconnect();
+      else send({ type: 'ping' });
+    }, HEARTBEAT);
+
+    report('connecting');
+    return {
+      send,
+      reconnect: () => socket.reconnect(),
+      close() {
+        clearInterval(heartbeat);
+        socket.onclose = null;
+        socket.close();
+      },
+    };
+  }
+
+  return { join };
+}
