@@ -1,0 +1,28 @@
+import { MINUTE } from '@tallyho/rules/time';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+
+const MAX_STEM_LENGTH = 50;
+
+/** A name made from users' text, cut down to the letters and digits that every file system takes. */
+export function safeFileName(name) {
+  const dot = name.lastIndexOf('.');
+  const words = name.slice(0, dot).match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu) ?? ['tallyho'];
+  return [...words.join('-')].slice(0, MAX_STEM_LENGTH).join('') + name.slice(dot);
+}
+
+export function downloadInBrowser(blob, fileName) {
+  const href = URL.createObjectURL(blob);
+  Object.assign(document.createElement('a'), { href, download: fileName }).click();
+  setTimeout(() => URL.revokeObjectURL(href), MINUTE);
+}
+
+/** A browser downloads the file. A phone offers it in the share sheet, which can also save it. */
+export async function saveFile(bytes, { name, mimeType }) {
+  if (Platform.OS === 'web') return downloadInBrowser(new Blob([bytes], { type: mimeType }), safeFileName(name));
+  const file = new File(Paths.cache, safeFileName(name));
+  file.create({ overwrite: true });
+  file.write(new Uint8Array(bytes));
+  await shareAsync(file.uri, { mimeType });
+}

@@ -1,0 +1,8 @@
+export const leagueService = (api) => ({
+  list: (query) => api.get('/leagues', { query }),
+  get: (id) => api.get(`/leagues/${id}`),
+  standings: (id) => api.get(`/leagues/${id}/standings`),
+  create: (league) => api.post('/leagues', league),
+  update: ({ id, ...changes }) => api.patch(`/leagues/${id}`, changes),
+  remove: (id) => api.delete(`/leagues/${id}`),
+});
