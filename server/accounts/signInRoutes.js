@@ -1,30 +1,48 @@
 import { z } from 'zod';
-import { unauthorized } from '../core/errors.js';
 import { text } from '../core/shapes.js';
-import { redeemCode, sendCode } from './codes.js';
-import { startSignIn } from './tokens.js';
-import { findOrCreateUser } from './users.js';
+import { proof } from './proof.js';
+import { readEmail } from './readEmail.js';
+import { sendSignInCode, signIn } from './signIn.js';
+import { keepSweeping } from './sweep.js';
+import { signOut } from './tokens.js';
 
-const email = z.string().trim().toLowerCase().max(254).pipe(z.email());
-const config = { access: 'public', limitByAddress: true };
+const signedOut = { access: 'public', limitByAddress: true };
+const signedIn = { access: 'account' };
+
+const visitorOf = ({ body, ip }) => ({ email: readEmail(body.email), ip });
 
 export default async function signInRoutes(app, deps) {
+  app.addHook('onClose', keepSweeping(deps));
+
   app.post(
     '/auth/code',
-    { config, schema: { summary: 'E-mail a sign-in code', body: z.object({ email }) } },
-    async ({ body }, reply) => {
-      await sendCode(deps, body.email);
+    { config: signedOut, schema: { summary: 'E-mail a sign-in code', body: z.object({ email: text }) } },
+    async (request, reply) => {
+      await sendSignInCode(deps, visitorOf(request));
       return reply.code(204).send();
     },
   );
 
   app.post(
     '/auth/login',
-    { config, schema: { summary: 'Sign in', body: z.object({ email, code: text }) } },
-    async ({ body }) => {
-      if (!(await redeemCode(deps, body.email, body.code))) throw unauthorized('That code is wrong or has expired');
-      const user = await findOrCreateUser(deps.db, body.email);
-      return { token: await startSignIn(deps, user.id), user };
+    {
+      config: signedOut,
+      schema: { summary: 'Sign in with a code or a password', body: z.object({ email: text, ...proof }) },
+    },
+    async (request) => signIn(deps, visitorOf(request), request.body),
+  );
+
+  app.post('/auth/logout', { config: signedIn, schema: { summary: 'End this sign-in' } }, async ({ caller }, reply) => {
+    await signOut(deps, caller);
+    return reply.code(204).send();
+  });
+
+  app.post(
+    '/auth/logout-everywhere',
+    { config: signedIn, schema: { summary: 'End every sign-in of the account' } },
+    async ({ caller }, reply) => {
+      await signOut(deps, caller, { everywhere: true });
+      return reply.code(204).send();
     },
   );
 }

@@ -18,6 +18,19 @@ export async function startSignIn({ db, clock }, userId) {
   return token;
 }
 
+/** Open sockets check their tokens again when they hear this. */
+export const announceEndedTokens = ({ bus }, userId) => bus.publish({ type: 'tokens_ended', userId });
+
+/** Ends the caller's sign-in, or all of the account's, and with them their co-host tokens. */
+export async function signOut(deps, { userId, signInId }, { everywhere = false } = {}) {
+  await deps.db
+    .deleteFrom('signIns')
+    .where('userId', '=', userId)
+    .$if(!everywhere, (query) => query.where('id', '=', signInId))
+    .execute();
+  announceEndedTokens(deps, userId);
+}
+
 /** The caller that a token stands for, or null. */
 export async function findCaller({ db, clock }, token) {
   const tokenHash = hashToken(token);

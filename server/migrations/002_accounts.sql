@@ -8,11 +8,14 @@ create table users (
   created_at timestamptz not null default now()
 );
 
+-- A signed-in user's code is kept apart, so that a stranger who knows the address cannot replace it or use it up.
 create table sign_in_codes (
-  email text primary key,
+  email text not null,
+  purpose text not null check (purpose in ('signIn', 'confirm')),
   code_hash text not null,
   tries integer not null default 0,
-  expires_at timestamptz not null
+  expires_at timestamptz not null,
+  primary key (email, purpose)
 );
 
 create table sign_ins (

@@ -7,6 +7,7 @@ create table invitations (
   unique (event_id, email)
 );
 create index on invitations (email);
+create index on invitations (accepted_by);
 
 -- A token limited to one event. It ends with its invitation, or with the sign-in that accepted it.
 create table co_host_tokens (
