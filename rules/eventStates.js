@@ -24,6 +24,16 @@ export const canMove = (from, to) => NEXT_STATUSES[from].includes(to);
 
 export const canPresent = (status) => status !== 'draft' && status !== 'cancelled';
 
+export const canDelete = (status) => status === 'draft' || status === 'cancelled';
+
+export const isOver = (status) => status === 'completed' || status === 'cancelled';
+
+/** Rounds, their questions and their points are fixed from the first time an event goes live. */
+export const canChangeRounds = (status) => status === 'draft' || status === 'scheduled';
+
+/** Reopening a night that was played asks for nothing, even if its no-shows have left it one team. */
+export const needsConditions = (from, to) => canChangeRounds(from) && to !== 'cancelled';
+
 /** What an event lacks before it can be scheduled or go live. */
 export const unmetConditions = (event) =>
   [

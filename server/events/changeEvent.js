@@ -23,13 +23,17 @@ export const lockEvents = (db, eventIds) =>
     .forNoKeyUpdate()
     .execute();
 
-/** Runs `change(deps, event)` in a transaction that holds the event, and then tells the event's sockets. */
-export async function changeEvent(deps, eventId, change, { teamIds = [] } = {}) {
+/**
+ * Runs `change(deps, event, prepared)` in a transaction that holds the event, and then tells the event's sockets.
+ * `prepare(db)` runs before the event is locked, which is the time to lock teams.
+ */
+export async function changeEvent(deps, eventId, change, { teamIds = [], prepare } = {}) {
   const result = await deps.db.transaction().execute(async (db) => {
     if (teamIds.length > 0) await lockTeams(db, teamIds);
+    const prepared = await prepare?.(db);
     await lockEvents(db, [eventId]);
     const inTransaction = { ...deps, db };
-    return change(inTransaction, await loadEvent(inTransaction, eventId));
+    return change(inTransaction, await loadEvent(inTransaction, eventId), prepared);
   });
   deps.bus.publish({ type: 'event_changed', eventId });
   return result;

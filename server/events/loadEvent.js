@@ -2,8 +2,9 @@
  * Event: `{id, ownerId, leagueId, leagueName, title, venueName, startsAt, timeZone, scoringMode, defaultPoints, status,
  * answerAfterEachQuestion, tieBreakPrompt, tieBreakAnswer, lockedAt, coHostIds, publicSlug, publishedAt, rounds, teams}`.
  *
- * Round: `{id, eventId, index, title, pointsPerQuestion, showStandings, breakAfter, questionIds, questions}`. Each of its
- * questions has the fields of `COPIED_FIELDS`, with `id`, `imageKey`, `imageUrl` and `correction`.
+ * Round: `{id, eventId, index, title, pointsPerQuestion, showStandings, breakAfter, usualCount, usualCategory,
+ * questionIds, questions}`. Each of its questions has the fields of `COPIED_FIELDS`, with `id`, `imageKey`, `imageUrl`
+ * and `correction`.
  *
  * Event team, in check-in order: `{id, eventId, teamId, name, colour, tableLabel}`.
  */
@@ -46,13 +47,14 @@ const selectQuestions = (db, eventId) =>
     .where('eventId', '=', eventId)
     .orderBy('position');
 
-const selectTeams = (db, eventId) =>
+export const loadEventTeams = (db, eventId) =>
   db
     .selectFrom('eventTeams')
     .innerJoin('teams', 'teams.id', 'teamId')
     .select(['eventTeams.id', 'eventId', 'teamId', 'name', 'colour', 'tableLabel'])
     .where('eventId', '=', eventId)
-    .orderBy('arrival');
+    .orderBy('arrival')
+    .execute();
 
 function asEventQuestion(deps, { questionId, roundId, copy, copyImageKey, ...inBank }) {
   const imageKey = copy ? copyImageKey : inBank.imageKey;
@@ -71,6 +73,6 @@ export async function loadEvent(deps, eventId) {
       const own = questions.filter((row) => row.roundId === round.id).map((row) => asEventQuestion(deps, row));
       return { ...round, questionIds: own.map((question) => question.id), questions: own };
     }),
-    teams: await selectTeams(db, eventId).execute(),
+    teams: await loadEventTeams(db, eventId),
   };
 }

@@ -32,6 +32,9 @@ create table rounds (
   points_per_question half_points check (points_per_question between 0 and 100),
   show_standings boolean not null default true,
   break_after boolean not null default false,
+  -- How the round was last filled, or what it held on the night that it was copied from.
+  usual_count integer check (usual_count >= 0),
+  usual_category name_text,
   unique (event_id, id),
   unique (event_id, index) deferrable initially deferred
 );

@@ -1,0 +1,84 @@
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+import { roundProblems } from '@tallyho/rules/events';
+import { placeAt } from '@tallyho/rules/ordering';
+import { tidy } from '@tallyho/rules/text';
+import { sql } from 'kysely';
+import { refuseProblems } from '../core/errors.js';
+import { oneOr404 } from '../core/records.js';
+import { changeEvent } from './changeEvent.js';
+import { loadEvent } from './loadEvent.js';
+import { refuseIfRoundsFixed, refusePastLimits, roundOr404 } from './refusals.js';
+import { placeQuestions } from './roundQuestions.js';
+
+/** The others, a round's standings and its break, can still be switched on the night. */
+const FIXED_ONCE_LIVE = ['title', 'pointsPerQuestion', 'index', 'questionIds'];
+
+export function roundColumns(round) {
+  const columns = {
+    title: tidy(round.title),
+    pointsPerQuestion: round.pointsPerQuestion ?? null,
+    showStandings: round.showStandings ?? true,
+    breakAfter: round.breakAfter ?? false,
+    usualCount: round.usualCount ?? null,
+    usualCategory: round.usualCategory ?? null,
+  };
+  refuseProblems(roundProblems(columns));
+  return columns;
+}
+
+const numberRounds = (db, roundIds) =>
+  db
+    .updateTable('rounds')
+    .set({ index: sql`array_position(${roundIds}::uuid[], id) - 1` })
+    .where('id', '=', sql`any(${roundIds}::uuid[])`)
+    .execute();
+
+const roundIdsOf = (event) => event.rounds.map((round) => round.id);
+
+/** Like `changeEvent`, but gives the round as it then stands. */
+const changeRound = (deps, eventId, roundId, change) =>
+  changeEvent(deps, eventId, async (inTransaction, event) => {
+    await change(inTransaction.db, event);
+    return roundOr404(await loadEvent(inTransaction, eventId), roundId);
+  });
+
+export const addRound = (deps, eventId, { id = randomUUID(), questionIds, ...round }) =>
+  changeRound(deps, eventId, id, async (db, event) => {
+    if (roundIdsOf(event).includes(id)) return;
+    refuseIfRoundsFixed(event);
+    refusePastLimits(event, { rounds: 1 });
+    const row = { id, eventId, index: event.rounds.length, ...roundColumns(round) };
+    const insert = db.insertInto('rounds').values(row);
+    await oneOr404(insert.onConflict((clash) => clash.column('id').doNothing()).returning('id'), 'round');
+    const rounds = [...event.rounds, { ...row, questionIds: [] }];
+    await placeQuestions(db, { ...event, rounds }, new Map([[id, questionIds]]));
+  });
+
+export const updateRound = (deps, eventId, roundId, changes) =>
+  changeRound(deps, eventId, roundId, async (db, event) => {
+    const round = roundOr404(event, roundId);
+    const changed = { ...round, ...changes };
+    const differs = (field) => !isDeepStrictEqual(changed[field], round[field]);
+    if (FIXED_ONCE_LIVE.some(differs)) refuseIfRoundsFixed(event);
+    await db.updateTable('rounds').set(roundColumns(changed)).where('id', '=', roundId).execute();
+    if (differs('index')) await numberRounds(db, placeAt(roundIdsOf(event), roundId, changed.index));
+    if (differs('questionIds')) await placeQuestions(db, event, new Map([[roundId, changed.questionIds]]));
+  });
+
+/** Adds questions at the end of a round. Those that it has already stay where they are. */
+export const addQuestions = (deps, eventId, roundId, questionIds) =>
+  changeRound(deps, eventId, roundId, async (db, event) => {
+    const round = roundOr404(event, roundId);
+    refuseIfRoundsFixed(event);
+    await placeQuestions(db, event, new Map([[roundId, [...new Set([...round.questionIds, ...questionIds])]]]));
+  });
+
+export const deleteRound = (deps, eventId, roundId) =>
+  changeEvent(deps, eventId, async ({ db }, event) => {
+    roundOr404(event, roundId);
+    refuseIfRoundsFixed(event);
+    const remaining = roundIdsOf(event).filter((id) => id !== roundId);
+    await db.deleteFrom('rounds').where('id', '=', roundId).execute();
+    await numberRounds(db, remaining);
+  });
