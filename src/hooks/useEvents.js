@@ -1,0 +1,25 @@
+import { useMutation } from '@tanstack/react-query';
+import { eventService } from '../services/eventService.js';
+import { usePagedList } from './usePagedList.js';
+import { useService } from './useServices.js';
+
+/** A mutation for `call(eventId, input)`. Changes to one event are sent one at a time, in the order they were made. */
+export const useEventMutation = (eventId, call) =>
+  useMutation({ scope: { id: eventId }, mutationFn: (input) => call(eventId, input) });
+
+/** Filters: `status` (one or a list), `leagueId`, `search`. Live nights come first, then the next, then the past. */
+export const useEvents = (filters) => usePagedList('events', filters, useService(eventService).list);
+
+export const useCreateEvent = () => useMutation({ mutationFn: useService(eventService).create });
+
+export const useUpdateEvent = (eventId) => useEventMutation(eventId, useService(eventService).update);
+
+export const useDeleteEvent = (eventId) => useEventMutation(eventId, useService(eventService).remove);
+
+export const useChangeStatus = (eventId) => useEventMutation(eventId, useService(eventService).changeStatus);
+
+export const useAddEventTeam = (eventId) => useEventMutation(eventId, useService(eventService).addTeam);
+
+export const useSeatTeam = (eventId) => useEventMutation(eventId, useService(eventService).seatTeam);
+
+export const useRemoveEventTeam = (eventId) => useEventMutation(eventId, useService(eventService).removeTeam);
