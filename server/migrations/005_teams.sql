@@ -3,6 +3,7 @@ create table teams (
   owner_id uuid not null references users on delete cascade,
   name name_text not null,
   name_key text not null,
+  search_key text not null,
   captain_nickname name_text,
   colour text not null check (colour ~* '^#[0-9a-f]{6}$'),
   -- Always the surviving team itself, never another merged one.

@@ -1,7 +1,9 @@
 import { defaultColour, teamProblems } from '@tallyho/rules/teams';
-import { nameKey, tidy } from '@tallyho/rules/text';
+import { nameKey, searchKey, tidy } from '@tallyho/rules/text';
+import { sql } from 'kysely';
 import { conflict, refuseProblems } from '../core/errors.js';
 import { oneOr404, ownedBy, pageOf } from '../core/records.js';
+import { changeTeams } from './changeTeams.js';
 
 const TEAM_FIELDS = ['id', 'ownerId', 'name', 'captainNickname', 'colour', 'mergedIntoId', 'archivedAt'];
 
@@ -15,6 +17,7 @@ function teamColumns(team) {
   const columns = {
     name,
     nameKey: nameKey(name),
+    searchKey: searchKey(name),
     captainNickname: tidy(team.captainNickname ?? '') || null,
     colour: team.colour ?? defaultColour(name),
   };
@@ -26,8 +29,21 @@ const selectTeams = (db) => db.selectFrom('teams').select(TEAM_FIELDS);
 
 export const getTeam = (db, ownerId, id) => oneOr404(selectTeams(db).$call(ownedBy(ownerId, id)), 'team');
 
-export const listTeams = (db, ownerId, page) =>
-  pageOf(selectTeams(db).where('ownerId', '=', ownerId).where('mergedIntoId', 'is', null).orderBy('nameKey'), page);
+export function refuseIfMerged(team) {
+  if (team.mergedIntoId) throw conflict('team_merged', `${team.name} has been merged into another team`);
+}
+
+export function listTeams(db, ownerId, { search = '', archived, ...page }) {
+  const teams = selectTeams(db)
+    .select(sql`(select count(*) from event_results where team_id = teams.id)`.as('eventsPlayed'))
+    .where('ownerId', '=', ownerId)
+    .where('mergedIntoId', 'is', null)
+    .where('archivedAt', archived ? 'is not' : 'is', null)
+    .where(sql`strpos(search_key, ${searchKey(search)}) > 0`)
+    .orderBy('searchKey')
+    .orderBy('id');
+  return pageOf(teams, page);
+}
 
 /** A retry that brings the same `id` gets the team that its first try made. */
 export async function createTeam(db, ownerId, { id, ...team }) {
@@ -43,6 +59,21 @@ export async function createTeam(db, ownerId, { id, ...team }) {
   if (!idIsUsed) throw nameTaken(columns.name);
   return getTeam(db, ownerId, id);
 }
+
+export const updateTeam = ({ db, bus, clock }, ownerId, id, { archived, ...changes }) =>
+  changeTeams({ db, bus }, ownerId, [id], async (transaction) => {
+    const team = await getTeam(transaction, ownerId, id);
+    refuseIfMerged(team);
+    const columns = teamColumns({ ...team, ...changes });
+    const archivedAt = (archived ?? team.archivedAt) ? (team.archivedAt ?? clock()) : null;
+    return transaction
+      .updateTable('teams')
+      .set({ ...columns, archivedAt })
+      .where('id', '=', id)
+      .returning(TEAM_FIELDS)
+      .executeTakeFirst()
+      .catch((error) => Promise.reject(error.constraint === 'teams_name' ? nameTaken(columns.name) : error));
+  });
 
 /**
  * The id of the team that stands for `teamId`, following a merge. A new id that comes with a `name`, as from a device
