@@ -20,7 +20,7 @@ const digitsOf = (text) => text.replace(/\D/g, '');
 /** The teams whose names are the same as this one or a slip away from it, nearest first. */
 export function similarTeams(name, teams) {
   const wanted = core(name);
-  const allowedSlips = Math.min(2, Math.floor(wanted.length / 6));
+  const allowedSlips = Math.min(2, Math.floor(wanted.length / 5));
   return teams
     .map((team) => ({ team, other: core(team.name) }))
     .filter(({ other }) => digitsOf(other) === digitsOf(wanted))
