@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { hues } from '../../theme.js';
+import { SectionCard } from '../account/SectionCard.js';
+import { Button, QueryState } from '../base/index.js';
+import { InvitationRow } from './InvitationRow.js';
+
+const ROWS_AT_FIRST = 5;
+
+/** The card around a query of invitations, with the way to invite as its children. */
+export function CoHostList({ invitations, withEvents, children }) {
+  const [expanded, setExpanded] = useState(false);
+  const showMore = () => (expanded ? invitations.fetchNextPage() : setExpanded(true));
+
+  function list({ items, total }) {
+    const rows = expanded ? items : items.slice(0, ROWS_AT_FIRST);
+    return (
+      <>
+        {rows.map((invitation) => (
+          <InvitationRow key={invitation.id} invitation={invitation} withEvent={withEvents} />
+        ))}
+        {(expanded ? invitations.hasNextPage : total > rows.length) && (
+          <Button variant="link" title="Show more" busy={invitations.isFetchingNextPage} onPress={showMore} />
+        )}
+      </>
+    );
+  }
+
+  return (
+    <SectionCard
+      icon="account-multiple-plus"
+      color={hues.indigo}
+      title="Co-hosts"
+      caption="A friend marks sheets or drives the slides from their own phone."
+    >
+      <QueryState plain query={invitations}>
+        {list}
+      </QueryState>
+      {children}
+    </SectionCard>
+  );
+}
