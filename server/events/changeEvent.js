@@ -3,16 +3,16 @@ import { loadEvent } from './loadEvent.js';
 
 /**
  * Whatever changes a night locks its teams first and then its events, each in id order, so that nothing deadlocks and
- * no mark lands after the close. Only merging or deleting a team needs it `exclusive`.
+ * no mark lands after the close.
  */
-export function lockTeams(db, teamIds, { exclusive = false } = {}) {
-  const teams = db
+export const lockTeams = (db, teamIds) =>
+  db
     .selectFrom('teams')
     .select(['id', 'ownerId', 'mergedIntoId'])
     .where('id', '=', sql`any(${teamIds}::uuid[])`)
-    .orderBy('id');
-  return (exclusive ? teams.forUpdate() : teams.forKeyShare()).execute();
-}
+    .orderBy('id')
+    .forKeyShare()
+    .execute();
 
 export const lockEvents = (db, eventIds) =>
   db

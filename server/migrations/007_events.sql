@@ -83,3 +83,4 @@ create table event_results (
   primary key (event_id, team_id),
   foreign key (event_id, team_id) references event_teams (event_id, team_id) on delete cascade
 );
+create index on event_results (team_id);
