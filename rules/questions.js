@@ -17,6 +17,7 @@ export const QUESTION_STATUS_LABELS = { unverified: 'Unverified', verified: 'Ver
 export const QUESTION_STATUSES = Object.keys(QUESTION_STATUS_LABELS);
 export const QUESTION_SOURCES = ['manual', 'ai', 'import'];
 export const DIFFICULTIES = [1, 2, 3, 4, 5];
+export const QUESTION_DEFAULTS = { type: 'standard', category: 'General', difficulty: 3, status: 'unverified' };
 export const OPTION_COUNT = { min: 2, max: 6 };
 export const CLUE_COUNT = { min: 2, max: 5 };
 export const AI_NOTE_LENGTH = 2000;
@@ -28,7 +29,7 @@ const filled = (texts) => (texts ?? []).map((text) => text.trim()).filter(Boolea
 
 /** What was written of a question, trimmed, with its defaults and without the lists of other types. */
 export function questionContent(question) {
-  const type = question.type ?? 'standard';
+  const type = question.type ?? QUESTION_DEFAULTS.type;
   return {
     type,
     prompt: question.prompt?.trim() ?? '',
@@ -36,8 +37,8 @@ export function questionContent(question) {
     alternatives: filled(question.alternatives),
     options: type === 'multipleChoice' ? filled(question.options) : [],
     clues: type === 'cascading' ? filled(question.clues) : [],
-    category: tidy(question.category ?? '') || 'General',
-    difficulty: question.difficulty ?? 3,
+    category: tidy(question.category ?? '') || QUESTION_DEFAULTS.category,
+    difficulty: question.difficulty ?? QUESTION_DEFAULTS.difficulty,
     tags: [...new Set(filled(question.tags).map(tidy))],
     sourceNote: question.sourceNote?.trim() || null,
   };
@@ -84,3 +85,7 @@ export function factsKey(question) {
 /** The status that an edit leaves a question in, unless its owner sets one. */
 export const statusAfterEdit = (before, after) =>
   before.status === 'verified' && factsKey(before) !== factsKey(after) ? 'unverified' : before.status;
+
+/** Whether an event in this status keeps its questions from being edited, or deleted, in the bank. */
+export const blocksEditing = (eventStatus) => eventStatus === 'live' || eventStatus === 'scoringClosed';
+export const blocksDeleting = (eventStatus) => eventStatus !== 'completed';

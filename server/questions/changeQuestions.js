@@ -1,6 +1,6 @@
 // Creating, editing and deleting. A change to many questions happens to all of them or to none.
 import { EVENT_STATUSES } from '@tallyho/rules/eventStates';
-import { statusAfterEdit } from '@tallyho/rules/questions';
+import { blocksDeleting, blocksEditing, statusAfterEdit } from '@tallyho/rules/questions';
 import { listOf } from '@tallyho/rules/text';
 import { sql } from 'kysely';
 import { conflict, notFound } from '../core/errors.js';
@@ -11,12 +11,12 @@ import { eventsHolding } from './usage.js';
 
 const BLOCKS_EDITING = {
   code: 'question_in_play',
-  statuses: ['live', 'scoringClosed'],
+  statuses: EVENT_STATUSES.filter(blocksEditing),
   advice: 'Questions cannot be edited while their night is being played.',
 };
 const BLOCKS_DELETING = {
   code: 'question_in_use',
-  statuses: EVENT_STATUSES.filter((status) => status !== 'completed'),
+  statuses: EVENT_STATUSES.filter(blocksDeleting),
   advice: 'A question can be deleted once no unfinished event holds it.',
 };
 

@@ -1,8 +1,12 @@
-/** Reading the bank. Each question comes with `lastUsed` and `plannedFor`, a use or null. */
+/**
+ * Reading the bank. Each question comes with `lastUsed` and `plannedFor`, a use or null, and with `stats`:
+ * `{right, teams}` once a completed night has marked it.
+ */
 import { searchKey } from '@tallyho/rules/text';
 import { sql } from 'kysely';
 import { oneOr404, pageOf } from '../core/records.js';
 import { mediaLink } from '../media/mediaLinks.js';
+import { questionStats } from '../sharing/questionStats.js';
 import { promptHash, selectQuestions } from './questionRows.js';
 import { neverUsed, usesOf } from './usage.js';
 
@@ -24,10 +28,11 @@ export const matching =
 
 async function withDetails(deps, rows) {
   const ids = rows.map((row) => row.id);
-  const uses = await usesOf(deps.db, ids);
+  const [uses, stats] = await Promise.all([usesOf(deps.db, ids), questionStats(deps.db, ids)]);
   return rows.map((row) => ({
     ...row,
     imageUrl: mediaLink(deps, row.imageKey),
+    stats: stats.get(row.id) ?? null,
     lastUsed: null,
     plannedFor: null,
     ...uses.get(row.id),

@@ -5,7 +5,7 @@ import { repeatKey } from '@tallyho/rules/questions';
 import { countOf } from '@tallyho/rules/text';
 import { sql } from 'kysely';
 import { conflict } from '../core/errors.js';
-import { WRITTEN_COLUMNS, promptHash, questionRow, rowsAsTable } from './questionRows.js';
+import { WRITTEN_COLUMNS, promptHash, questionRow, questionsAsking, rowsAsTable } from './questionRows.js';
 
 const BATCH_SIZE = 1000;
 
@@ -58,13 +58,7 @@ export async function findRepeats(db, ownerId, questions) {
   for (const batch of batchesOf(questions)) {
     // A prompt such as "Who is this?" may fill a whole file, and its namesakes are read only once.
     const hashes = batch.map(({ prompt }) => promptHash(prompt)).filter((key) => !asked.has(key) && asked.add(key));
-    const namesakes = await db
-      .selectFrom('questions')
-      .select(['id', 'prompt', 'answer'])
-      .where('ownerId', '=', ownerId)
-      .where('promptHash', '=', sql`any(${hashes}::uuid[])`)
-      .execute();
-    for (const question of namesakes) repeats.set(repeatKey(question), question.id);
+    for (const question of await questionsAsking(db, ownerId, hashes)) repeats.set(repeatKey(question), question.id);
   }
   return repeats;
 }

@@ -1,6 +1,6 @@
 // How a question is laid out in its table.
 import { hash } from 'node:crypto';
-import { promptKey, questionContent, questionProblems } from '@tallyho/rules/questions';
+import { QUESTION_DEFAULTS, promptKey, questionContent, questionProblems } from '@tallyho/rules/questions';
 import { searchKey } from '@tallyho/rules/text';
 import { sql } from 'kysely';
 import { refuseProblems } from '../core/errors.js';
@@ -32,6 +32,15 @@ export const selectQuestions = (db, ownerId) =>
 
 export const promptHash = (prompt) => hash('sha256', promptKey(prompt)).slice(0, 32);
 
+/** `[{id, prompt, answer}]` of the bank's questions with any of these prompts, found through an index. */
+export const questionsAsking = (db, ownerId, promptHashes) =>
+  db
+    .selectFrom('questions')
+    .select(['id', 'prompt', 'answer'])
+    .where('ownerId', '=', ownerId)
+    .where('promptHash', '=', sql`any(${promptHashes}::uuid[])`)
+    .execute();
+
 /** The row for a question as it was written, or a refusal that names its problems. */
 export function questionRow(question) {
   const content = questionContent(question);
@@ -41,7 +50,7 @@ export function questionRow(question) {
     ...content,
     id: question.id,
     imageKey: question.imageKey,
-    status: question.status ?? 'unverified',
+    status: question.status ?? QUESTION_DEFAULTS.status,
     aiNote: question.aiNote,
     source: question.source ?? 'manual',
     searchText: searchKey([prompt, answer, ...alternatives, ...options, ...clues, category, ...tags].join(' ')),

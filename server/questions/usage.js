@@ -1,6 +1,6 @@
 /**
- * Where the bank's questions are used. Use: `{eventId, title, venueName, startsAt, timeZone}`. A question was asked
- * once its event went live, and is planned until then.
+ * Where the bank's questions are used. Use: `{eventId, title, venueName, startsAt, timeZone, status}`. A question was
+ * asked once its event went live, and is planned until then.
  */
 import { sql } from 'kysely';
 
@@ -20,7 +20,7 @@ export const neverUsed = (eb) =>
 export async function usesOf(db, questionIds) {
   const latest = await placesOf(db)
     .distinctOn(['bankQuestionId', 'asked'])
-    .select(['bankQuestionId', wasAsked.as('asked'), 'eventId', 'title', 'venueName', 'startsAt', 'timeZone'])
+    .select(['bankQuestionId', wasAsked.as('asked'), 'eventId', 'title', 'venueName', 'startsAt', 'timeZone', 'status'])
     .where(holding(questionIds))
     .where(askedOrPlanned)
     .orderBy('bankQuestionId')
