@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { SECOND } from '@tallyho/rules/time';
 import closeWithGrace from 'close-with-grace';
+import { createAiClient } from './ai/aiClient.js';
 import { readConfig } from './config.js';
 import { createSmtpMailer } from './core/mailer.js';
 import { webApp } from './core/webApp.js';
@@ -11,6 +12,7 @@ try {
   const { app } = await startServer({
     ...config,
     mailer: createSmtpMailer(mail),
+    ai: ai && createAiClient(ai),
     web: webApp(fileURLToPath(new URL('../dist', import.meta.url))),
   });
   closeWithGrace({ delay: 10 * SECOND }, async ({ err }) => {
