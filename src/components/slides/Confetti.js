@@ -1,0 +1,25 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, hues } from '../../theme.js';
+
+const COLOURS = [colors.accent, colors.white, ...Object.values(hues), colors.accent];
+
+// Multiples of an irrational number scatter evenly, and the same way on every display.
+const scatter = (index, step) => (index * step) % 1;
+
+/** In the margins on both sides, where it crosses no name and no QR code. */
+const PIECES = Array.from({ length: 44 }, (_, index) => ({
+  [index % 2 ? 'left' : 'right']: 4 + scatter(index, Math.SQRT2) * 36,
+  top: `${1 + index * 2.2}%`,
+  width: 12 + scatter(index, Math.E) * 10,
+  backgroundColor: COLOURS[index % COLOURS.length],
+  transform: [{ rotate: `${index * 67}deg` }],
+}));
+
+export const Confetti = memo(function Confetti() {
+  return PIECES.map((piece, index) => <View key={index} style={[styles.piece, piece]} />);
+});
+
+const styles = StyleSheet.create({
+  piece: { position: 'absolute', height: 9, borderRadius: 2 },
+});

@@ -1,0 +1,58 @@
+import { useLayoutEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SlideText } from './SlideText.js';
+import { SMALLEST, narrowSearch, sizeForWholeWords, startSearch } from './textSizes.js';
+
+/**
+ * Draws `children(size)` at the largest size, up to `largest`, at which they fit a box. The box takes the room that is
+ * left, or the `height` given. `texts` are those whose words should not be split to gain size.
+ *
+ * Browsers and React Native both lay out on demand inside a layout effect, so the search ends before anything is
+ * painted. `adjustsFontSizeToFit` would serve only one text, and only on phones.
+ */
+export function Fit({ largest, height, texts = [], style, children }) {
+  const box = useRef(null);
+  const content = useRef(null);
+  const [progress, setProgress] = useState(null);
+  // A new function means that the parent has drawn again, perhaps with other words or in other room.
+  const search = progress?.draw === children ? progress.search : startSearch(largest);
+
+  const overflows = () => content.current?.offsetHeight > box.current?.offsetHeight;
+
+  useLayoutEffect(() => {
+    if (search.done) return;
+    const tooLarge = overflows() || search.size > sizeForWholeWords(texts, box.current?.offsetWidth, largest);
+    if (tooLarge || search.size < largest) setProgress({ draw: children, search: narrowSearch(search, !tooLarge) });
+  }, [search, children, texts, largest]);
+
+  // Safari lets the app start before its fonts have come, and they are wider than those that stand in.
+  const fitAgain = () => search.size > SMALLEST && overflows() && setProgress({ draw: null });
+
+  return (
+    <View ref={box} testID="fit" style={[styles.box, height ? { height } : styles.fill, style]}>
+      <View ref={content} style={styles.content} onLayout={fitAgain}>
+        {children(search.size)}
+      </View>
+    </View>
+  );
+}
+
+/** One text, as large as its box allows. */
+export function FitText({ largest, height, style, children: text, ...type }) {
+  return (
+    <Fit largest={largest} height={height} texts={[text]} style={style}>
+      {(size) => (
+        <SlideText size={size} align="left" {...type}>
+          {text}
+        </SlideText>
+      )}
+    </Fit>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { alignSelf: 'stretch', justifyContent: 'center' },
+  fill: { flex: 1 },
+  // Out of the flow, or React Native would squeeze it to the box and it would always seem to fit.
+  content: { position: 'absolute', left: 0, right: 0 },
+});

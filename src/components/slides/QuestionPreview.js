@@ -1,0 +1,30 @@
+import { questionContent } from '@tallyho/rules/questions';
+import { questionFace } from '@tallyho/rules/slides';
+import { useDeferredValue, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useUser } from '../../hooks/useServices.js';
+import { radii } from '../../theme.js';
+import { Slide } from './Slide.js';
+
+function slideOf(question, points) {
+  const content = questionContent(question);
+  const written = { ...content, prompt: content.prompt || 'Your question', imageUrl: question.imageUrl };
+  return { kind: 'question', title: content.category, ...questionFace(written, { points, revealed: content.answer }) };
+}
+
+/** A question, however little of it is written, as the room will see it with its answer. */
+export function QuestionPreview({ question }) {
+  const points = useUser()?.defaultPoints ?? 1;
+  // Typing comes first, and the preview catches up.
+  const settled = useDeferredValue(question);
+  const slide = useMemo(() => slideOf(settled, points), [settled, points]);
+  return (
+    <View accessible role="img" aria-label="Preview of the slide" style={styles.screen}>
+      <Slide slide={slide} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { width: '100%', aspectRatio: 16 / 9, overflow: 'hidden', borderRadius: radii.control },
+});

@@ -1,0 +1,81 @@
+import { countOf } from '@tallyho/rules/text';
+import { StyleSheet, View } from 'react-native';
+import { Stack, TYPE_ICONS } from '../base/index.js';
+import { Fit } from './Fit.js';
+import { Answer, Clues, Correction, Options } from './QuestionParts.js';
+import { SlideFrame, roundHeading } from './SlideFrame.js';
+import { SlidePicture } from './SlidePicture.js';
+import { SlideText } from './SlideText.js';
+import { shareOfSize, sizeForWholeWords, withFewLines } from './textSizes.js';
+
+const VOID_NOTICE = 'This question does not count';
+const BODY_WIDTH = 1152;
+const GUTTER = 36;
+
+/** A picture gets most of the slide, and gives it up as the words grow. */
+const pictureShare = (length) => (length < 90 ? 0.56 : length < 300 ? 0.46 : length < 900 ? 0.34 : 0.22);
+
+function noteOf({ type, points, clues, answer }, given) {
+  if (type === 'bet') return 'Win or lose your wager';
+  if (type !== 'cascading') return countOf(points, 'point');
+  return answer || given === 0 ? `Up to ${countOf(points, 'point')}` : `Clue ${given} of ${clues.length}`;
+}
+
+/** Gives the size of some texts, in a column of this `width`, for each size that the whole slide is tried at. */
+function sizer(texts, { largest, weight, width }) {
+  const most = Math.min(largest, sizeForWholeWords(texts, width, largest));
+  return (size) => Math.min(most, size * weight * shareOfSize(texts));
+}
+
+export function QuestionSlide({ slide }) {
+  const { type, prompt, options, clues, answer, imageUrl } = slide;
+  const given = clues.map((clue) => clue.text).filter((text) => text !== null);
+  const answerText = answer && answer.optionIndex < 0 ? answer.text : '';
+  const correction = slide.voided ? VOID_NOTICE : (answer?.correction ?? '');
+
+  // Neither the answer nor each new clue moves the picture, unless there is a great deal of them.
+  const asked = [prompt, ...options].join('').length + (options.length + clues.length) * 24;
+  const share = imageUrl ? pictureShare(Math.max(asked, [...given, answerText, correction].join('').length)) : 0;
+  const width = BODY_WIDTH * (1 - share) - (imageUrl ? GUTTER : 0);
+  const columns = share > 0.4 ? 1 : 2;
+
+  const promptSize = sizer([prompt], { largest: answerText || clues.length > 0 ? 60 : 76, weight: 1, width });
+  const listSize = sizer([...options, ...given], { largest: 40, weight: 0.62, width: width / columns - 170 });
+  const answerSize = sizer([answerText], { largest: 84, weight: 1.05, width: width - 160 });
+  const correctionSize = sizer([correction], { largest: 32, weight: 0.55, width: width - 110 });
+
+  return (
+    <SlideFrame
+      slide={slide}
+      tag={slide.round ? `Question ${slide.number}` : 'Question'}
+      icon={(type === 'bet' || type === 'cascading') && TYPE_ICONS[type].name}
+      heading={slide.round && roundHeading(slide.round)}
+      note={noteOf(slide, given.length)}
+    >
+      <View style={styles.sideBySide}>
+        <Fit largest={110}>
+          {(size) => (
+            <Stack gap={Math.min(40, size * 0.36)}>
+              <SlideText role="heading" size={promptSize(size)} weight="black">
+                {withFewLines(prompt)}
+              </SlideText>
+              {options.length > 0 && (
+                <Options options={options} rightIndex={answer?.optionIndex} columns={columns} size={listSize(size)} />
+              )}
+              {clues.length > 0 && (
+                <Clues clues={clues} newestIndex={answer ? null : given.length - 1} size={listSize(size)} />
+              )}
+              {Boolean(answerText) && <Answer text={answerText} size={answerSize(size)} />}
+              {Boolean(correction) && <Correction text={correction} size={correctionSize(size)} />}
+            </Stack>
+          )}
+        </Fit>
+        {Boolean(imageUrl) && <SlidePicture key={imageUrl} imageUrl={imageUrl} style={{ width: `${share * 100}%` }} />}
+      </View>
+    </SlideFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  sideBySide: { flex: 1, flexDirection: 'row', gap: GUTTER },
+});

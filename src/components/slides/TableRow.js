@@ -1,0 +1,74 @@
+import { formatPoints } from '@tallyho/rules/points';
+import { SEPARATION_LABELS } from '@tallyho/rules/rankings';
+import { formatRank } from '@tallyho/rules/ranks';
+import { StyleSheet } from 'react-native';
+import { colors } from '../../theme.js';
+import { Row, TeamShield } from '../base/index.js';
+import { Fit } from './Fit.js';
+import { PLATE_INKS, Plate } from './Plate.js';
+import { SlideIcon, SlideText } from './SlideText.js';
+
+const MOVEMENT_INKS = {
+  lit: { up: colors.black, down: colors.black },
+  white: { up: colors.primary, down: colors.danger },
+  glass: { up: colors.rising, down: colors.falling },
+};
+
+function Movement({ places, tone, size }) {
+  const way = places > 0 ? 'up' : 'down';
+  const ink = MOVEMENT_INKS[tone][way];
+  return (
+    <Row gap={0}>
+      <SlideIcon name={`arrow-${way}-bold`} label={way} size={size} color={ink} />
+      <SlideText size={size} weight="black" color={ink}>
+        {Math.abs(places)}
+      </SlideText>
+    </Row>
+  );
+}
+
+/** `rankLength` is that of the longest rank on the page, so that the names line up. */
+export function TableRow({ row, tone, size, rankLength }) {
+  const { name, colour, total, movement, separatedBy } = row;
+  const ink = PLATE_INKS[tone];
+  return (
+    <Plate role="listitem" tone={tone} size={size * 0.85} style={styles.row}>
+      <SlideText size={size} weight="black" color={ink} style={{ minWidth: rankLength * size * 0.68 }}>
+        {formatRank(row)}
+      </SlideText>
+      <TeamShield name={name} colour={colour} size={size * 1.5} />
+      <Fit largest={size} texts={[name]} style={styles.name}>
+        {(fitted) => (
+          <>
+            <SlideText size={fitted} color={ink} align="left">
+              {name}
+            </SlideText>
+            {Boolean(separatedBy) && (
+              <SlideText size={Math.min(18, fitted * 0.8)} color={ink}>
+                {SEPARATION_LABELS[separatedBy]}
+              </SlideText>
+            )}
+          </>
+        )}
+      </Fit>
+      {movement !== 0 && <Movement places={movement} tone={tone} size={size * 0.72} />}
+      <SlideText size={size * 1.1} weight="black" color={ink} align="right" style={{ minWidth: size * 1.6 }}>
+        {formatPoints(total)}
+      </SlideText>
+    </Plate>
+  );
+}
+
+/** A podium place, kept secret until the finale calls it. */
+export const HeldRow = ({ size }) => (
+  <Plate role="listitem" tone="empty" size={size * 0.85} style={[styles.row, styles.held]}>
+    <SlideIcon name="trophy" size={size * 1.2} color={colors.accent} />
+    <SlideText size={size}>Still to come</SlideText>
+  </Plate>
+);
+
+const styles = StyleSheet.create({
+  row: { height: '18%' },
+  name: { marginVertical: 3 },
+  held: { justifyContent: 'center' },
+});
