@@ -1,0 +1,45 @@
+import { colors } from '@tallyho/rules/palette';
+import { paperRounds, placeAndDate } from './paperRounds.js';
+
+/** As many answers as fit on half a page, and the lines that a round with no questions gets. */
+const HALF_PAGE_LINES = 10;
+
+// The heights leave room to spare on Letter, the shorter paper, because iOS prints a millimetre 7% larger.
+const css = `
+  .slip { display: flex; flex-direction: column; min-height: 230mm }
+  .slip.half { min-height: 113mm; break-inside: avoid }
+  .answer { flex: 1; min-height: 8mm; max-height: 16mm; break-inside: avoid }
+  .mark { margin-left: 3mm; border-style: dotted }
+  .foot { margin-top: auto; padding-top: 2mm }
+  .cut { margin: 5mm 0; border-top: 0.6pt dashed ${colors.inputBorder} }
+  .cut:last-child { display: none }
+`;
+
+const template = `
+{{#rounds}}
+<section class="sheet">
+  {{#copies}}
+  <div class="slip {{#isHalf}}half{{/isHalf}}">
+    {{> sheetHead}}
+    {{#lines}}
+    <div class="row answer"><span class="number">{{number}}</span>{{> answerSpace}}<span class="box mark"></span></div>
+    {{/lines}}
+    <div class="row small foot"><span class="fill"><bdi>{{eventTitle}}</bdi> · {{placeAndDate}}</span><b>TALLYHO</b></div>
+  </div>
+  <div class="cut"></div>
+  {{/copies}}
+</section>
+{{/rounds}}`;
+
+const blankLines = Array.from({ length: HALF_PAGE_LINES }, (_, index) => ({ number: index + 1 }));
+
+/** A page for each round, which gives away no question. A short round is on it twice, to be cut in half. */
+export function answerSheets(event, roundId) {
+  const rounds = paperRounds(event, roundId).map((round) => {
+    const lines = round.questions.length > 0 ? round.questions : blankLines;
+    const isHalf = lines.length <= HALF_PAGE_LINES;
+    return { ...round, lines, isHalf, copies: isHalf ? [1, 2] : [1] };
+  });
+  const view = { rounds, eventTitle: event.title, placeAndDate: placeAndDate(event) };
+  return { title: `Answer sheets · ${event.title}`, css, template, view };
+}
