@@ -73,3 +73,6 @@ export function settledFieldProblems(event, changed, { hasMarks }) {
     tieBreakAnswer: differs('tieBreakAnswer') && tieBreakSettled,
   });
 }
+
+/** `date` is the event's day on the pub's own calendar. */
+export const isOutsideSeason = (date, league) => date < league.seasonStart || date > league.seasonEnd;

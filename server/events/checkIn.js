@@ -7,7 +7,7 @@ import { conflict, notFound, refuseProblems } from '../core/errors.js';
 import { loadEntries } from '../scores/loadEntries.js';
 import { resolveTeam } from '../teams/teams.js';
 import { changeEvent, lockTeams } from './changeEvent.js';
-import { loadEventTeams } from './loadEvent.js';
+import { selectEventTeams } from './loadEvent.js';
 import { refuseIfOver, refusePastLimits } from './refusals.js';
 
 function tableLabelOf(text) {
@@ -43,7 +43,7 @@ export const checkIn = (deps, ownerId, eventId, { tableLabel, ...team }) =>
     refuseIfOver(event);
     refusePastLimits(event, { teams: 1 });
     await insertEventTeams(db, event, [{ teamId, tableLabel }]);
-    return findTeam(await loadEventTeams(db, eventId), teamId);
+    return findTeam(await selectEventTeams(db, eventId).execute(), teamId);
   });
 
 export const seatTeam = (deps, ownerId, eventId, { tableLabel: text, ...team }) =>

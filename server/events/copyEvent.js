@@ -3,7 +3,9 @@ import { sql } from 'kysely';
 import { notFound } from '../core/errors.js';
 import { lockTeams } from './changeEvent.js';
 import { createDraft } from './createDraft.js';
-import { loadEvent } from './loadEvent.js';
+import { loadEvent, selectEventTeams } from './loadEvent.js';
+
+const activeTeamsOf = (db, eventId) => selectEventTeams(db, eventId).where('archivedAt', 'is', null).execute();
 
 /** The owner's teams that stand for these, each once, safe from merging until the transaction ends. */
 async function holdTeams(db, ownerId, teams) {
@@ -34,7 +36,7 @@ const carryCorrections = (db, sourceId, copyId) =>
         or source.copy @> jsonb_build_object('prompt', prompt, 'answer', answer, 'alternatives', alternatives))
   `.execute(db);
 
-/** A new draft with an event's settings and rounds, these `teams`, and its questions and tie-break if asked for. */
+/** A new draft like an event, but for the given fields and `teams`. Its questions and tie-break come if asked for. */
 export async function copyEvent(deps, eventId, { id, withQuestions, teams, ...fields }) {
   const copyId = await deps.db.transaction().execute(async (db) => {
     const source = await loadEvent({ ...deps, db }, eventId);
@@ -44,7 +46,7 @@ export async function copyEvent(deps, eventId, { id, withQuestions, teams, ...fi
       ...(!withQuestions && { tieBreakPrompt: null, tieBreakAnswer: null }),
       ...fields,
       id,
-      teams: await holdTeams(db, source.ownerId, teams),
+      teams: await holdTeams(db, source.ownerId, teams ?? (await activeTeamsOf(db, eventId))),
       rounds: source.rounds.map((round) => ({
         ...round,
         ...usualContent(source, round),

@@ -47,14 +47,13 @@ const selectQuestions = (db, eventId) =>
     .where('eventId', '=', eventId)
     .orderBy('position');
 
-export const loadEventTeams = (db, eventId) =>
+export const selectEventTeams = (db, eventId) =>
   db
     .selectFrom('eventTeams')
     .innerJoin('teams', 'teams.id', 'teamId')
     .select(['eventTeams.id', 'eventId', 'teamId', 'name', 'colour', 'tableLabel'])
     .where('eventId', '=', eventId)
-    .orderBy('arrival')
-    .execute();
+    .orderBy('arrival');
 
 function asEventQuestion(deps, { questionId, roundId, copy, copyImageKey, ...inBank }) {
   const imageKey = copy ? copyImageKey : inBank.imageKey;
@@ -73,6 +72,6 @@ export async function loadEvent(deps, eventId) {
       const own = questions.filter((row) => row.roundId === round.id).map((row) => asEventQuestion(deps, row));
       return { ...round, questionIds: own.map((question) => question.id), questions: own };
     }),
-    teams: await loadEventTeams(db, eventId),
+    teams: await selectEventTeams(db, eventId).execute(),
   };
 }

@@ -14,7 +14,7 @@ const copy = eventFields.partial({ title: true, venueName: true }).extend({
   teams: z
     .array(z.object({ teamId: id, tableLabel: text.nullish() }))
     .max(LIMITS.teamsPerEvent)
-    .default([]),
+    .optional(),
 });
 
 const draw = z.object({

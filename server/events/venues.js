@@ -17,7 +17,8 @@ const nightsByVenue = (ownerId, condition) => sql`(
 export async function listVenues(db, ownerId) {
   const [latest, visitors] = await Promise.all([
     sql`
-      select venue, venue_name as name, league_id, starts_at, time_zone
+      select venue, venue_name as name, starts_at, time_zone,
+        (select id from leagues where leagues.id = league_id and leagues.status = 'active') as league_id
       from ${nightsByVenue(ownerId, sql`status <> 'cancelled'`)}
       where recency = 1 order by starts_at desc limit ${LIMITS.pageSize}`.execute(db),
     sql`

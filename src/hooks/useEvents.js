@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { eventService } from '../services/eventService.js';
 import { usePagedList } from './usePagedList.js';
 import { useService } from './useServices.js';
@@ -10,7 +10,17 @@ export const useEventMutation = (eventId, call) =>
 /** Filters: `status` (one or a list), `leagueId`, `search`. Live nights come first, then the next, then the past. */
 export const useEvents = (filters) => usePagedList('events', filters, useService(eventService).list);
 
+export const useVenues = () => useQuery({ queryKey: ['venues'], queryFn: useService(eventService).venues });
+
+/** Those of an event's questions that its venue has heard before. */
+export function useRepeats(eventId, { enabled } = {}) {
+  const { repeats } = useService(eventService);
+  return useQuery({ queryKey: ['events', eventId, 'repeats'], queryFn: () => repeats(eventId), enabled });
+}
+
 export const useCreateEvent = () => useMutation({ mutationFn: useService(eventService).create });
+
+export const useCopyEvent = (eventId) => useEventMutation(eventId, useService(eventService).copy);
 
 export const useUpdateEvent = (eventId) => useEventMutation(eventId, useService(eventService).update);
 

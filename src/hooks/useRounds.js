@@ -8,6 +8,8 @@ export const useUpdateRound = (eventId) => useEventMutation(eventId, useService(
 
 export const useDeleteRound = (eventId) => useEventMutation(eventId, useService(roundService).remove);
 
+export const useFillRounds = (eventId) => useEventMutation(eventId, useService(roundService).fill);
+
 export const useAddQuestions = (eventId) => useEventMutation(eventId, useService(roundService).addQuestions);
 
 export const useMoveQuestion = (eventId) => useEventMutation(eventId, useService(roundService).moveQuestion);

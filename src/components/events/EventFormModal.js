@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { SCORING_MODE_LABELS } from '@tallyho/rules/events';
+import { nextEvening } from '@tallyho/rules/wallClock';
+import { useState } from 'react';
+import { useCreateEvent, useUpdateEvent } from '../../hooks/useEvents.js';
+import { useRecordForm } from '../../hooks/useRecordForm.js';
+import { useUser } from '../../hooks/useServices.js';
+import { SCORING_MODE_HINTS } from '../../utils/eventText.js';
+import { ChoiceField, FormModal, TextField } from '../base/index.js';
+import { EventFields } from './EventFields.js';
+import { checkValues, deviceTimeZone, eventOf, valuesOf } from './eventForm.js';
+
+const MODES = Object.entries(SCORING_MODE_LABELS).map(([value, label]) => ({ value, label }));
+
+const blankEvent = (user) => ({
+  title: '',
+  venueName: '',
+  startsAt: nextEvening(deviceTimeZone(), Date.now()),
+  timeZone: deviceTimeZone(),
+  leagueId: null,
+  scoringMode: user.defaultScoringMode,
+  defaultPoints: user.defaultPoints,
+});
+
+/** Edits `event`. Without one it creates an event, starting from any `initial` fields, and opens it. */
+export function EventFormModal({ event, initial, onClose }) {
+  const navigation = useNavigation();
+  const user = useUser();
+  const createEvent = useCreateEvent();
+  const updateEvent = useUpdateEvent(event?.id);
+  const [start] = useState(() => valuesOf(event ?? { ...blankEvent(user), ...initial }));
+
+  async function save(values, id) {
+    await (event ? updateEvent.mutateAsync(eventOf(values)) : createEvent.mutateAsync({ id, ...eventOf(values) }));
+    onClose();
+    if (!event) navigation.navigate('Event', { eventId: id });
+  }
+
+  const form = useRecordForm({ initial: start, check: checkValues, save });
+  const pointsAreFixed = Boolean(event?.lockedAt);
+
+  function offerLeague(venue) {
+    if (venue && !event && !form.values.leagueId) form.set('leagueId', venue.leagueId);
+  }
+
+  return (
+    <FormModal
+      title={event ? 'Edit event' : 'New event'}
+      submitTitle={event ? 'Save' : 'Create event'}
+      form={form}
+      onClose={onClose}
+    >
+      <EventFields form={form} autoFocus={!event} onVenue={offerLeague} />
+      <ChoiceField
+        label="Scoring mode"
+        options={MODES}
+        hint={SCORING_MODE_HINTS[form.values.scoringMode]}
+        {...form.field('scoringMode')}
+      />
+      <TextField
+        label="Points per question"
+        inputMode="decimal"
+        readOnly={pointsAreFixed}
+        hint={pointsAreFixed ? 'Fixed since the event went live' : 'A round can have its own'}
+        onSubmit={form.submit}
+        {...form.field('defaultPoints')}
+      />
+    </FormModal>
+  );
+}
