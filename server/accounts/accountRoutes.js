@@ -1,12 +1,20 @@
+import { SCORING_MODES } from '@tallyho/rules/events';
+import { MINUTE } from '@tallyho/rules/time';
 import { z } from 'zod';
 import { text } from '../core/shapes.js';
 import { countHoldings, deleteAccount } from './deleteAccount.js';
+import { exportAccount } from './exportAccount.js';
 import { proof, sendConfirmationCode } from './proof.js';
+import { setPassword } from './setPassword.js';
 import { getUser, updateProfile } from './users.js';
 
 const config = { access: 'account' };
 const profile = z
-  .object({ displayName: text, defaultScoringMode: z.enum(['checkbox', 'manual']), defaultPoints: z.number() })
+  .object({
+    displayName: text,
+    defaultScoringMode: z.enum(SCORING_MODES),
+    defaultPoints: z.number(),
+  })
   .partial();
 
 export default async function accountRoutes(app, deps) {
@@ -27,6 +35,28 @@ export default async function accountRoutes(app, deps) {
       await sendConfirmationCode(deps, caller.userId);
       return reply.code(204).send();
     },
+  );
+
+  app.put(
+    '/me/password',
+    {
+      config,
+      schema: { summary: 'Set the password, ending other sign-ins', body: z.object({ newPassword: text, ...proof }) },
+    },
+    ({ caller, body }) => setPassword(deps, caller, body),
+  );
+
+  app.get(
+    '/me/export',
+    { config, exposeHeadRoute: false, schema: { summary: 'Download all that the account owns, as a zip' } },
+    ({ caller }, reply) =>
+      exportAccount(deps, caller.userId, (zip) => {
+        reply.raw.setTimeout(MINUTE, () => reply.raw.destroy());
+        return reply
+          .type('application/zip')
+          .header('content-disposition', 'attachment; filename="tallyho.zip"')
+          .send(zip);
+      }),
   );
 
   app.get('/me/holdings', { config, schema: { summary: 'Count what the account owns' } }, ({ caller }) =>

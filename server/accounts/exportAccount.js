@@ -1,0 +1,75 @@
+// "Download my data": a zip with a JSON file for each table and a file for each image, read from one snapshot of the
+// database and only as fast as the other end takes it.
+import { Readable, addAbortSignal } from 'node:stream';
+import { HOUR } from '@tallyho/rules/time';
+import { sql } from 'kysely';
+import { tooOften } from '../core/errors.js';
+import { EXPORTED_TABLES } from './exportedTables.js';
+
+const ROWS_A_FETCH = 1000;
+// Each download holds one of the pool's connections, and live nights need the rest.
+const DOWNLOADS_AT_ONCE = 3;
+
+const downloading = new Set();
+
+async function* tableAsJson(run, rows, omit = []) {
+  const blanks = Object.fromEntries(omit.map((column) => [column, undefined]));
+  const nextBatch = () => run(sql`fetch ${sql.lit(ROWS_A_FETCH)} from exported`);
+  await run(sql`declare exported no scroll cursor for ${rows}`);
+  yield '[';
+  for (let batch = await nextBatch(), comma = ''; batch.length > 0; batch = await nextBatch(), comma = ',') {
+    yield comma + batch.map((row) => `\n${JSON.stringify({ ...row, ...blanks })}`).join(',');
+  }
+  await run(sql`close exported`);
+  yield '\n]\n';
+}
+
+async function* imageBytes(run, key) {
+  const [{ bytes }] = await run(sql`select bytes from media where key = ${key}`);
+  yield bytes;
+}
+
+async function zipSnapshot(db, userId, send) {
+  const { ZipFile } = await import('yazl');
+  const zip = new ZipFile();
+  let isOver = false;
+
+  // The zip reads ahead, and must not query a connection that a dropped download has given back to the pool.
+  async function run(query) {
+    if (isOver) throw new Error('The download was dropped');
+    return (await query.execute(db)).rows;
+  }
+  const fail = (error) => zip.outputStream.destroy(error);
+  const add = (name, chunks, options) =>
+    zip.addReadStreamLazy(name, options, (use) =>
+      use(null, Readable.from(chunks, { objectMode: false }).on('error', fail)),
+    );
+
+  const images = await db.selectFrom('media').select(['key', 'contentType']).where('ownerId', '=', userId).execute();
+  for (const [table, { whose, omit }] of Object.entries(EXPORTED_TABLES)) {
+    add(`${table}.json`, tableAsJson(run, db.selectFrom(table).selectAll().where(whose(userId)), omit));
+  }
+  for (const { key, contentType } of images) {
+    add(`images/${key}.${contentType.split('/')[1]}`, imageBytes(run, key), { compress: false });
+  }
+  zip.end();
+  try {
+    await send(addAbortSignal(AbortSignal.timeout(HOUR), zip.outputStream));
+  } finally {
+    isOver = true;
+  }
+}
+
+/** `send(stream)` must resolve once the stream has been sent or dropped. */
+export async function exportAccount({ db }, userId, send) {
+  if (downloading.has(userId)) throw tooOften('Your data is being downloaded already. Wait for that to finish.');
+  if (downloading.size >= DOWNLOADS_AT_ONCE) {
+    throw tooOften(`The server sends ${DOWNLOADS_AT_ONCE} downloads at a time. Try again in a minute.`);
+  }
+  downloading.add(userId);
+  await db
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .execute((snapshot) => zipSnapshot(snapshot, userId, send))
+    .finally(() => downloading.delete(userId));
+}

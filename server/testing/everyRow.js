@@ -1,0 +1,15 @@
+import { sql } from 'kysely';
+
+const camelCase = (name) => name.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
+
+/** The whole database as `{[table]: rows}`, each row as JSON text. It finds the tables by itself, new ones too. */
+export async function everyRow(db) {
+  const dump = {};
+  for (const { name } of await db.withoutPlugins().introspection.getTables()) {
+    const { rows } = await sql`select to_jsonb(whole)::text as text from ${sql.id(name)} as whole order by 1`.execute(
+      db,
+    );
+    dump[camelCase(name)] = rows.map(({ text }) => text);
+  }
+  return dump;
+}
