@@ -6,11 +6,12 @@ const CO_HOSTED_KEY = 'tallyho.coHosted';
 const TOKEN_KEY = 'tallyho.token';
 const eventTokenKey = (eventId) => `${TOKEN_KEY}.${eventId}`;
 
-const SIGNED_OUT = { user: null, token: null, eventTokens: {} };
+const SIGNED_OUT = { user: null, token: null, eventTokens: {}, lapsed: false };
 
 /**
  * Who is signed in on this device, known without a network.
- * `store` holds `{restored, deviceId, user, token, eventTokens}`, the last being co-host tokens by event id.
+ * `store` holds `{restored, deviceId, user, token, eventTokens, lapsed}`. `eventTokens` are co-host tokens by event id,
+ * and `lapsed` says that it was the server, not the user, that ended the last sign-in.
  */
 export function createSession({ storage, tokenStorage, newId }) {
   const store = createStore(() => ({ restored: false, deviceId: null, ...SIGNED_OUT }));
@@ -23,19 +24,21 @@ export function createSession({ storage, tokenStorage, newId }) {
     for (const eventId of JSON.parse(await storage.getItem(CO_HOSTED_KEY)) ?? []) {
       eventTokens[eventId] = await tokenStorage.getItem(eventTokenKey(eventId));
     }
-    store.setState({ restored: true, deviceId, user, token, eventTokens });
+    store.setState({ restored: true, deviceId, user, token: user && token, eventTokens });
     await storage.setItem(DEVICE_KEY, deviceId);
-  }
-
-  async function setUser(user) {
-    await storage.setItem(USER_KEY, JSON.stringify(user));
-    store.setState({ user });
   }
 
   async function start({ token, user }) {
     await tokenStorage.setItem(TOKEN_KEY, token);
-    store.setState({ token });
-    await setUser(user);
+    await storage.setItem(USER_KEY, JSON.stringify(user));
+    store.setState({ ...SIGNED_OUT, token, user });
+  }
+
+  /** An answer that arrives after signing out must not sign the user in again. */
+  async function setUser(user) {
+    if (user.id !== store.getState().user?.id) return;
+    store.setState({ user });
+    await storage.setItem(USER_KEY, JSON.stringify(user));
   }
 
   /** Keeps a co-host's token for an event, or forgets it when given null. */
@@ -48,9 +51,9 @@ export function createSession({ storage, tokenStorage, newId }) {
     await storage.setItem(CO_HOSTED_KEY, JSON.stringify(Object.keys(eventTokens)));
   }
 
-  async function end() {
+  async function end({ lapsed = false } = {}) {
     const tokenKeys = [TOKEN_KEY, ...Object.keys(store.getState().eventTokens).map(eventTokenKey)];
-    store.setState(SIGNED_OUT);
+    store.setState({ ...SIGNED_OUT, lapsed });
     await Promise.all(tokenKeys.map((key) => tokenStorage.removeItem(key)));
     await storage.multiRemove([USER_KEY, CO_HOSTED_KEY]);
   }
@@ -58,7 +61,12 @@ export function createSession({ storage, tokenStorage, newId }) {
   /** Forgets a token that the server no longer takes. A co-host's ends only that event, not the sign-in. */
   async function dropToken(refused) {
     const { token, eventTokens } = store.getState();
-    if (refused === token) return end();
+    if (refused === token) {
+      // Another window may have signed in since, and its token is not this one's to remove.
+      const stored = await tokenStorage.getItem(TOKEN_KEY);
+      if (refused !== store.getState().token) return;
+      return stored && stored !== refused ? restore() : end({ lapsed: true });
+    }
     const eventId = Object.keys(eventTokens).find((id) => eventTokens[id] === refused);
     if (eventId) await setEventToken(eventId, null);
   }
