@@ -24,11 +24,13 @@ export const OPENING_STATE = {
   countdown: null,
 };
 
+export const voidedIdsOf = (entries) => entries.filter((entry) => entry.voided).map((entry) => entry.questionId);
+
 /** `leagueRows` are the league's standings, and `resultsUrl` is the public page. Both matter only once completed. */
 export const showOf = (event, entries, { leagueRows = [], resultsUrl = null } = {}) => ({
   event,
   deck: buildDeck(event),
-  voidedIds: entries.filter((entry) => entry.voided).map((entry) => entry.questionId),
+  voidedIds: voidedIdsOf(entries),
   rankingsAfter: (roundCount) => rankEvent(event, entries, { roundCount }),
   leagueRows,
   resultsUrl,

@@ -1,11 +1,11 @@
-import { HEARTBEAT, LONGEST_SILENCE, REFUSALS } from '@tallyho/rules/sockets';
+import { HEARTBEAT, LONGEST_SILENCE, REFUSED } from '@tallyho/rules/sockets';
 import { SECOND } from '@tallyho/rules/time';
 import ReconnectingWebSocket from 'partysocket/ws';
 
 // partysocket copies each message into a MessageEvent, which React Native does not make global.
 globalThis.MessageEvent ??= class extends Event {};
 
-const isRefusal = ({ code }) => Object.values(REFUSALS).includes(code);
+const isRefusal = ({ code }) => code === REFUSED;
 
 /** The sockets of events. They reconnect by themselves, and queue nothing meanwhile. */
 export function createRealtime({ serverUrl, WebSocket, session }) {
