@@ -1,7 +1,7 @@
 import { authorize } from '../core/access.js';
 import { notFound } from '../core/errors.js';
 import { oneOr404 } from '../core/records.js';
-import { findDisplay } from './pairings.js';
+import { findDisplay, renewDisplays } from './pairings.js';
 
 /**
  * Refuses a pass, which is a display's `{code}` or a `hello`, or gives `{member, userIds}`: who it is in the room, and
@@ -13,6 +13,7 @@ export async function admit(deps, eventId, { code, token, role, deviceId }) {
   if (code) {
     const display = await findDisplay(deps, eventId, code);
     if (!display) throw notFound('pairing');
+    await renewDisplays(deps, [display.id]);
     return { member: { role: 'display', displayId: display.id }, userIds: [ownerId] };
   }
   const { userId } = await authorize(deps, token, 'eventStaff', eventId);

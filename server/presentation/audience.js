@@ -1,3 +1,5 @@
+const CONTROL_BUSY = JSON.stringify({ type: 'control_busy' });
+
 /** This process's connections to one room, each of which is told only what is new to it. */
 export class Audience {
   /** Connections that are told nothing until the room has counted them in. */
@@ -86,6 +88,11 @@ export class Audience {
 
   #all() {
     return [...this.#told.keys(), ...this.#waiting];
+  }
+
+  #tellIfBusy(connection) {
+    const { role, deviceId } = connection.member;
+    if (role === 'remote' && deviceId !== this.#view.controllerId) connection.send(CONTROL_BUSY);
   }
 
   #frame(head) {

@@ -22,6 +22,7 @@ export class Room {
   #isShared = false;
   #changed = null;
   #turn = Promise.resolve();
+  #retry = null;
   #isClosed = false;
 
   /** `deps` also has this process's `processId`. */
@@ -92,8 +93,10 @@ export class Room {
 
   #recover(error) {
     if (error instanceof Refusal) return this.audience.dismiss(error);
-    this.#deps.log.error({ code: error.code, stack: error.stack }, 'A presentation could not be loaded or stored');
-    setTimeout(() => this.refresh({ stored: true, ownMembers: true }), SECOND).unref();
+    if (this.#state || !this.#retry) this.#deps.log.error({ code: error.code, stack: error.stack }, error.message);
+    this.#state = null;
+    clearTimeout(this.#retry);
+    this.#retry = setTimeout(() => this.refresh({ ownMembers: true }), SECOND).unref();
   }
 
   #publish(message) {
@@ -102,6 +105,7 @@ export class Room {
 
   async #apply({ role, deviceId }, command) {
     const show = this.#show;
+    if (!this.#state) await this.#load({ ownMembers: true });
     const isInTurn = this.#state && acceptsCommand(this.#state, { deviceId, seq: command.seq }, this.#displayCount);
     const next = role === 'remote' && isInTurn && applyCommand(show, this.#state, command, Date.now());
     if (!next) return false;
@@ -125,7 +129,7 @@ export class Room {
     this.#changed = null;
     if (this.audience.size > 0) return this.#load(changed);
     await this.#announce();
-    if (this.audience.size > 0) return;
+    if (this.audience.size > 0) return this.#load(changed);
     this.#isClosed = true;
     this.#onEmpty();
   }
