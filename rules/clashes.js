@@ -1,0 +1,91 @@
+/**
+ * Clash: `{id, type, winner, loser}`, two scorers' entries that disagree. The winner replaced the loser (`override`),
+ * is a round total that hides it (`total`), or is the same bonus or penalty again (`repeat`). A scorer is one account
+ * on one device, since a host often lends a second device to a friend.
+ */
+import { ENTRY_KINDS, beats, entryKey, isCleared, isMark } from './entries.js';
+
+/** How many of an event's latest clashes are sent to a device and kept there. */
+export const KEPT_CLASHES = 200;
+
+export const sameValues = (a, b) => ENTRY_KINDS[a.kind].values.every((field) => a[field] === b[field]);
+
+export const sameScorer = (a, b) =>
+  a.updatedBy === b.updatedBy && (!a.deviceId || !b.deviceId || a.deviceId === b.deviceId);
+
+const totalKey = ({ teamId, roundId }) => entryKey({ kind: 'roundTotal', teamId, roundId });
+
+const answerKeys = (event, { teamId, roundId }) =>
+  (event.rounds.find((round) => round.id === roundId)?.questionIds ?? []).map((questionId) =>
+    entryKey({ teamId, questionId }),
+  );
+
+const marksUnder = (total, event, standing) =>
+  answerKeys(event, total)
+    .map((key) => standing.get(key))
+    .filter((entry) => entry && isMark(entry));
+
+/** The keys of the entries that an entry can replace or clash with, other adjustments aside. */
+export function rivalKeys(entry, event) {
+  if (entry.kind === 'answer') return [entryKey(entry), totalKey(entry)];
+  return [entryKey(entry), ...(entry.kind === 'roundTotal' ? answerKeys(event, entry) : [])];
+}
+
+const clash = (type, id, winner, loser) => ({ id: `${type}:${id}`, type, winner, loser });
+
+function contradicts(winner, loser) {
+  if (isCleared(loser)) return false;
+  // Adding the verdict to a wager or clue that someone else noted is teamwork.
+  if (loser.kind === 'answer' && !isMark(loser)) {
+    return winner.wager !== loser.wager || winner.clueIndex !== loser.clueIndex;
+  }
+  return !sameValues(winner, loser);
+}
+
+/** Between two edits of one entry. */
+export const overrides = (winner, loser) =>
+  loser && !sameScorer(winner, loser) && contradicts(winner, loser)
+    ? [clash('override', loser.opId, winner, loser)]
+    : [];
+
+const hides = (total, marks) =>
+  marks
+    .filter((mark) => !sameScorer(total, mark))
+    .map((mark) => clash('total', `${total.opId}:${mark.deviceId ?? mark.updatedBy}`, total, mark));
+
+/** Between an entry that has just been applied and the others that stand, which `standing` has by key. */
+export function clashesAround(entry, event, standing) {
+  if (entry.kind === 'adjustment' && entry.points !== null) {
+    const isTwin = (other) =>
+      other.kind === 'adjustment' && other.teamId === entry.teamId && other.points === entry.points;
+    const twin = [...standing.values()].find((other) => isTwin(other) && !sameScorer(other, entry));
+    if (!twin) return [];
+    return [beats(entry, twin) ? clash('repeat', entry.opId, entry, twin) : clash('repeat', twin.opId, twin, entry)];
+  }
+  if (!isMark(entry)) return [];
+  if (entry.kind === 'roundTotal') return hides(entry, marksUnder(entry, event, standing));
+  const total = standing.get(totalKey(entry));
+  return total && isMark(total) ? hides(total, [entry]) : [];
+}
+
+/** What the marks that a round total hides add up to. */
+export const pointsUnder = (total, event, standing) =>
+  marksUnder(total, event, standing).reduce((sum, mark) => sum + mark.points, 0);
+
+/** A clash is over once either scorer has changed the entry again, or the marks add up to the total after all. */
+export function isUnsettled({ type, winner, loser }, event, standing) {
+  const stands = (entry) => standing.get(entryKey(entry))?.updatedAt === entry.updatedAt;
+  if (!stands(winner)) return false;
+  if (type === 'repeat') return stands(loser);
+  return type === 'override' || pointsUnder(winner, event, standing) !== winner.points;
+}
+
+/** The edit that takes a clash back. */
+export function undoOf({ type, winner, loser }) {
+  const { key, along, values } = ENTRY_KINDS[winner.kind];
+  const restores = type === 'override';
+  return Object.fromEntries([
+    ...['kind', ...key, ...along].map((field) => [field, (restores ? loser : winner)[field]]),
+    ...values.map((field) => [field, restores ? loser[field] : null]),
+  ]);
+}

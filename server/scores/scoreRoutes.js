@@ -1,0 +1,82 @@
+import { LIMITS } from '@tallyho/rules/limits';
+import { rankEvent } from '@tallyho/rules/rankings';
+import { z } from 'zod';
+import { id, idParams, paging, text } from '../core/shapes.js';
+import { loadEvent } from '../events/loadEvent.js';
+import { correctScores, receiveBatch } from './batches.js';
+import { loadChanges } from './changes.js';
+import { editValues, revision } from './editShape.js';
+import { listHistory } from './history.js';
+import { loadEntries } from './loadEntries.js';
+
+// A full batch of adjustments, each with the longest reason, is over the usual megabyte.
+const bodyLimit = 2 * 1024 * 1024;
+const config = { access: 'eventStaff' };
+const batchOf = (edit) =>
+  z.object({ edits: z.array(edit).max(LIMITS.editsPerRequest), deviceId: text.max(LIMITS.nameLength).optional() });
+const scorerOf = ({ caller, body }) => ({ updatedBy: caller.userId, deviceId: body.deviceId ?? null });
+
+export default async function scoreRoutes(app, deps) {
+  const { db, clock } = deps;
+
+  app.post(
+    '/events/:id/scores',
+    {
+      config,
+      bodyLimit,
+      schema: { summary: 'Send score edits, each answered on its own', params: idParams, body: batchOf(z.unknown()) },
+    },
+    async (request) => {
+      const answer = await receiveBatch(deps, request.params.id, request.body.edits, scorerOf(request));
+      return { ...answer, serverTime: clock() };
+    },
+  );
+
+  app.get(
+    '/events/:id/scores',
+    {
+      config,
+      schema: {
+        summary: 'List the score entries, or those changed since a revision',
+        params: idParams,
+        querystring: z.object({ since: z.coerce.number().pipe(revision).default(0) }),
+      },
+    },
+    async ({ params, query }) => {
+      const { entries, ...changes } = await loadChanges(db, params.id, query.since);
+      return { items: entries, total: entries.length, ...changes, serverTime: clock() };
+    },
+  );
+
+  app.get(
+    '/events/:id/rankings',
+    { config, schema: { summary: 'Rank every registered team', params: idParams } },
+    async ({ params }) => {
+      const items = rankEvent(await loadEvent(deps, params.id), await loadEntries(db, params.id));
+      return { items, total: items.length };
+    },
+  );
+
+  app.get(
+    '/events/:id/history',
+    {
+      config,
+      schema: {
+        summary: 'List every score edit, with who made it and when',
+        params: idParams,
+        querystring: z.object({ teamId: id.optional(), ...paging }),
+      },
+    },
+    ({ params, query }) => listHistory(db, params.id, query),
+  );
+
+  app.post(
+    '/events/:id/score-corrections',
+    {
+      config: { access: 'eventOwner' },
+      bodyLimit,
+      schema: { summary: 'Correct the scores of a completed event', params: idParams, body: batchOf(editValues) },
+    },
+    (request) => correctScores(deps, request.params.id, request.body.edits, scorerOf(request)),
+  );
+}
