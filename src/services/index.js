@@ -1,12 +1,16 @@
 import { createApiClient } from './apiClient.js';
+import { createNights } from './nights.js';
+import { createRealtime } from './realtime.js';
 import { createSession } from './session.js';
 
 /**
- * Builds the services that hold state, from the parts of a platform:
- * `{serverUrl, fetch, WebSocket, storage, tokenStorage, newId}`. Each `xService` holds none, and is made from `api`.
+ * Builds the services that hold state, from the parts of a platform: `{serverUrl, fetch, WebSocket, storage,
+ * tokenStorage, newId, now?, onNetworkChange?, onStorageChange?}`. Each `xService` holds none, and is made from `api`.
  */
 export function createServices(platform) {
   const session = createSession(platform);
   const api = createApiClient({ ...platform, session });
-  return { platform, session, api };
+  const realtime = createRealtime({ ...platform, session });
+  const nights = createNights({ platform, session, api, realtime });
+  return { platform, session, api, realtime, nights };
 }

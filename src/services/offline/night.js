@@ -1,0 +1,95 @@
+import { sameScorer } from '@tallyho/rules/clashes';
+import { entryKey } from '@tallyho/rules/entries';
+import { stampAfter } from '@tallyho/rules/stamps';
+import { tidy } from '@tallyho/rules/text';
+import { describeTarget } from '../../utils/describeEdit.js';
+import { createNightView } from './nightView.js';
+import { createScorerLink } from './scorerLink.js';
+import { createServerCopy, isKept } from './serverCopy.js';
+
+/** One event on this device, shared by every screen that shows it. */
+export function createNight(account, eventId) {
+  const { queue, records, clock, newId, scorer } = account;
+  let dismissed = new Set();
+
+  const concernsMe = ({ id, winner, loser }) =>
+    !dismissed.has(id) && (sameScorer(winner, scorer) || sameScorer(loser, scorer));
+  const view = createNightView(scorer.updatedBy, concernsMe);
+  const show = () => view.showAll(copy, queue.waitingFor(eventId));
+  const copy = createServerCopy(account, eventId, { onChange: show, keep: view.keep });
+  queue.store.subscribe(() => view.showQueue(copy, queue.waitingFor(eventId)));
+
+  async function restoreDismissed() {
+    dismissed = new Set(await records.loadDismissed(eventId));
+    show();
+  }
+
+  // The event comes last, so that it is never on show without its marks.
+  const restored = account.restored.then(restoreDismissed).then(copy.restoreScores).then(copy.restoreEvent);
+
+  async function refresh() {
+    await restored;
+    await copy.fetchEvent();
+    if (isKept(copy.event) && copy.event.role === 'owner') account.keepTeams();
+    if (isKept(copy.event) || link.isFollowed()) await copy.catchUp();
+  }
+
+  const link = createScorerLink(account, eventId, { copy, view, restored, refresh });
+
+  async function enqueue(items) {
+    const stored = queue.add(items.map((item) => ({ opId: newId(), eventId, ...item })));
+    account.flush(eventId);
+    return stored;
+  }
+
+  /** Shows the edits at once and stores them. Gives false, and takes none, if the queue is at its limit. */
+  function record(edits) {
+    if (!queue.hasRoomFor(edits.length)) return false;
+    const { event } = view.store.getState();
+    const latest = new Map();
+    const items = edits.map((values) => {
+      const edit = { kind: 'answer', ...values };
+      const { entry, problem } = view.read(edit);
+      const key = entryKey(entry ?? edit);
+      const updatedAt = stampAfter(clock.now(), latest.get(key), view.get(key), copy.ledger.held.get(key));
+      const item = { updatedAt, about: describeTarget(entry ?? edit, event), edit, problem };
+      latest.set(key, item);
+      return item;
+    });
+    enqueue(items);
+    return true;
+  }
+
+  function takeStep(step, about) {
+    const lastStep = queue.waitingFor(eventId).findLast((item) => item.step);
+    return enqueue([{ updatedAt: stampAfter(clock.now(), lastStep), about, step }]);
+  }
+
+  async function addTeam({ teamId, name, colour, tableLabel }) {
+    const team = { teamId: teamId ?? newId(), name: tidy(name), colour: colour ?? undefined, tableLabel };
+    await takeStep({ type: 'addTeam', team }, team.name);
+    return team;
+  }
+
+  function dismissClashes(clashes) {
+    clashes.forEach((clash) => dismissed.add(clash.id));
+    show();
+    // With storage full, they are only shown once more after a restart.
+    records.saveDismissed(eventId, [...dismissed]).catch(() => {});
+  }
+
+  /** Follows what another window has stored. */
+  function notice(part, text) {
+    if (part === 'revision') return copy.restoreScores();
+    if (part === 'dismissed') return restoreDismissed();
+    if (part === 'event') return text === null ? link.refreshQuietly() : copy.restoreEvent();
+  }
+
+  const actions = {
+    record,
+    addTeam,
+    goLive: () => takeStep({ type: 'goLive' }, view.store.getState().event.title),
+    flush: () => account.flush(eventId),
+  };
+  return { store: view.store, standing: view, copy, link, restored, refresh, notice, dismissClashes, actions };
+}

@@ -1,0 +1,98 @@
+import { isUnsettled } from '@tallyho/rules/clashes';
+import { indexEvent, readEdit } from '@tallyho/rules/edits';
+import { entryKey } from '@tallyho/rules/entries';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { shallow } from 'zustand/vanilla/shallow';
+import { createStore } from 'zustand/vanilla';
+import { countDistinct } from '../scoreQueue.js';
+import { emptyLedger } from './ledger.js';
+import { createBoard, laySteps } from './overlay.js';
+
+const unlessEqual = (before, list) =>
+  before.length === list.length && list.every((item, place) => item === before[place]) ? before : list;
+
+/**
+ * Works out what the screens show of one night. `store` holds `{event, refusal, entries, hasScores, pendingCount,
+ * held, clashes}`, and whatever has not changed keeps its identity.
+ */
+export function createNightView(userId, concernsMe) {
+  const store = createStore(() => ({
+    event: undefined,
+    refusal: null,
+    entries: [],
+    hasScores: false,
+    pendingCount: 0,
+    held: [],
+    clashes: [],
+  }));
+  let board = createBoard(emptyLedger());
+  let laid = [];
+  let aliases = {};
+  let index;
+
+  /** Reads an edit against the event on show: `{entry}` or `{problem}`. */
+  const read = (edit) => readEdit({ ...edit, teamId: aliases[edit.teamId] ?? edit.teamId }, index);
+
+  function entriesOf(edits) {
+    return edits.flatMap((edit) => {
+      const { entry } = read(edit);
+      return entry ? board.keep(entryKey(entry), Object.assign(entry, { updatedBy: edit.updatedBy })) : [];
+    });
+  }
+
+  const editsOf = (items) =>
+    items.flatMap(({ edit, opId, updatedAt }) => (edit ? { ...edit, opId, updatedAt, updatedBy: userId } : []));
+
+  function publish({ ledger, refusal }, waiting) {
+    laid = waiting;
+    const before = store.getState();
+    const event = index?.event;
+    const isOpen = (clash) => event?.status === 'live' && concernsMe(clash) && isUnsettled(clash, event, board);
+    const next = {
+      event,
+      refusal,
+      entries: unlessEqual(before.entries, board.entries),
+      hasScores: ledger.revision !== null,
+      pendingCount: countDistinct(waiting),
+      held: unlessEqual(before.held, [...ledger.held.values()]),
+      clashes: unlessEqual(before.clashes, ledger.clashes.filter(isOpen)),
+    };
+    if (!shallow(before, next)) store.setState(next);
+  }
+
+  function showEvent(copy, waiting) {
+    const shown = laySteps(copy.event, waiting, copy.aliases);
+    const event = replaceEqualDeep(index?.event, shown.event);
+    aliases = shown.aliases;
+    return event === index?.event ? index : indexEvent(event);
+  }
+
+  function showAll(copy, waiting) {
+    index = copy.event && showEvent(copy, waiting);
+    // Marks that only wait for the event to go live are as good as made.
+    const early = [...copy.ledger.held.values()].filter((edit) => edit.heldFor === 'notLive');
+    const entries = index ? entriesOf([...early, ...editsOf(waiting)]) : [];
+    board = createBoard(copy.ledger);
+    board.lay(entries);
+    publish(copy, waiting);
+  }
+
+  /** After a change of the queue. A tap only adds to its end, so only that much is laid. */
+  function showQueue(copy, waiting) {
+    const added = waiting.slice(laid.length);
+    const onlyGrew = waiting[laid.length - 1] === laid.at(-1);
+    if (onlyGrew && added.length === 0) return;
+    if (!index || !onlyGrew || added.some((item) => item.step)) return showAll(copy, waiting);
+    board.lay(entriesOf(editsOf(added)));
+    publish(copy, waiting);
+  }
+
+  return {
+    store,
+    read,
+    showAll,
+    showQueue,
+    get: (key) => board.get(key),
+    keep: (key, entry) => board.keep(key, entry),
+  };
+}

@@ -1,0 +1,50 @@
+// What a scorer sees: the server's event and entries, with what still waits in the queue laid over them.
+import { sameValues } from '@tallyho/rules/clashes';
+import { beats, entryKey } from '@tallyho/rules/entries';
+import { defaultColour } from '@tallyho/rules/teams';
+import { nameKey } from '@tallyho/rules/text';
+
+/** Gives the event as its waiting steps will leave it, and `aliases` with each new team that is there already. */
+export function laySteps(serverEvent, waiting, knownAliases) {
+  const event = { ...serverEvent, teams: [...serverEvent.teams] };
+  const aliases = { ...knownAliases };
+  for (const { type, team } of waiting.flatMap((item) => item.step ?? [])) {
+    if (type === 'goLive' && event.status === 'scheduled') event.status = 'live';
+    if (type !== 'addTeam') continue;
+    const { teamId, name, colour = defaultColour(name), tableLabel = null } = team;
+    const same = event.teams.find((other) => other.teamId === teamId || nameKey(other.name) === nameKey(name));
+    if (same) aliases[teamId] = same.teamId;
+    else event.teams.push({ id: teamId, eventId: event.id, teamId, name, colour, tableLabel });
+  }
+  return { event, aliases };
+}
+
+/** A ledger's entries, to lay more over. A tap costs one copy of the array, however many entries there are. */
+export function createBoard({ entries: standing, places }) {
+  const count = standing.length;
+  const added = new Map();
+  // The ledger's places grow after a board is made.
+  const placeOf = (key) => added.get(key) ?? (places.get(key) < count ? places.get(key) : undefined);
+
+  const board = {
+    entries: standing.slice(),
+    get: (key) => board.entries[placeOf(key)],
+
+    lay(entries) {
+      board.entries = board.entries.slice();
+      for (const entry of entries) {
+        const key = entryKey(entry);
+        if (placeOf(key) === undefined) added.set(key, board.entries.length);
+        if (beats(entry, board.get(key))) board.entries[placeOf(key)] = entry;
+      }
+    },
+
+    /** The entry on show if it equals this one, so that the server's echo of a mark redraws nothing. */
+    keep(key, entry) {
+      const shown = board.get(key);
+      const isEqual = shown?.updatedAt === entry.updatedAt && shown.teamId === entry.teamId && sameValues(shown, entry);
+      return isEqual ? shown : entry;
+    },
+  };
+  return board;
+}

@@ -1,0 +1,69 @@
+import { LIMITS } from '@tallyho/rules/limits';
+import { isPassing } from './connection.js';
+import { inTurns } from './inTurns.js';
+
+// After a failure: few enough to get through a weak signal, and to give up on soon if it still hangs.
+const CAUTIOUS_BATCH = 50;
+
+/** Refusals of the caller rather than of what was sent, which therefore stays in the queue. */
+const isShutOut = ({ status }) => status === 401 || status === 404;
+
+/** Gives `flush()` for one event's part of the queue, steps first. It resolves to whether nothing is left waiting. */
+export function createSender({ queue, remote, night, noteBlocked }, eventId) {
+  let batchSize = LIMITS.editsPerRequest;
+
+  async function sendStep(item, copy) {
+    const { team } = item.step;
+    let refusal;
+    try {
+      const answer = await (team ? remote.addTeam(eventId, team) : remote.goLive(eventId));
+      if (team && answer.teamId !== team.teamId) copy.addAlias(team.teamId, answer.teamId);
+    } catch (error) {
+      if (isPassing(error)) throw error;
+      refusal = error;
+    }
+    // This throws if it is the event that is out of reach, and the step keeps waiting.
+    await copy.fetchEvent();
+    await (refusal ? queue.replace([item], [{ ...item, problem: refusal.message }]) : queue.remove([item]));
+  }
+
+  async function sendEdits(items, copy) {
+    const edits = items.map(({ edit, opId, updatedAt }) => ({ ...edit, opId, updatedAt }));
+    const { results, changes } = await remote.sendEdits(eventId, edits);
+    // Stored first, so that a restart finds each edit in the night or in the queue.
+    await copy.receive(changes);
+
+    const answers = new Map(results.map((result) => [result.opId, result]));
+    const answered = items.filter((item) => answers.has(item.opId));
+    const isRejected = (item) => answers.get(item.opId).outcome === 'rejected';
+    const rejected = answered.filter(isRejected);
+    const withReasons = rejected.map((item) => ({ ...item, problem: answers.get(item.opId).message }));
+    await queue.remove(answered.filter((item) => !isRejected(item)));
+    await queue.replace(rejected, withReasons);
+  }
+
+  async function drain() {
+    const { copy, restored } = night(eventId);
+    await restored;
+    for (let waiting; (waiting = queue.waitingFor(eventId)).length > 0;) {
+      await queue.settled();
+      const step = waiting.find((item) => item.step);
+      await (step ? sendStep(step, copy) : sendEdits(waiting.slice(0, batchSize), copy));
+      batchSize = LIMITS.editsPerRequest;
+    }
+    // Leaving the queue may have made the room that the night lacked.
+    await copy.save();
+  }
+
+  return inTurns(async () => {
+    try {
+      await drain();
+      noteBlocked(eventId, null);
+    } catch (error) {
+      batchSize = CAUTIOUS_BATCH;
+      if (isShutOut(error)) noteBlocked(eventId, 'The event was deleted, or you are no longer its co-host');
+      else if (error.status && !isPassing(error)) noteBlocked(eventId, error.message);
+    }
+    return queue.waitingFor(eventId).length === 0;
+  });
+}
