@@ -1,0 +1,44 @@
+import { SECOND } from '@tallyho/rules/time';
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import { countDistinct, isWaiting } from '../services/scoreQueue.js';
+import { useOfflineAccount, useOnline } from './useNight.js';
+
+const WORTH_TELLING_AFTER = 2 * SECOND;
+
+/** Whether the same item has been at the head of the queue for longer than a mark usually takes to send. */
+function useIsOverdue(opId) {
+  const [overdueId, setOverdueId] = useState(null);
+  useEffect(() => {
+    const timer = opId && setTimeout(() => setOverdueId(opId), WORTH_TELLING_AFTER);
+    return () => clearTimeout(timer);
+  }, [opId]);
+  return opId === overdueId;
+}
+
+/** How this device's queue stands, for one event or for all. `blocked` items wait on an event that is out of reach. */
+export function useSyncStatus(eventId) {
+  const { queue, store } = useOfflineAccount();
+  const { items, unsavedCount } = useStore(queue.store);
+  const { blocked: reasons, unstored } = useStore(store);
+  const online = useOnline();
+
+  const own = eventId ? items.filter((item) => item.eventId === eventId) : items;
+  const waiting = own.filter((item) => isWaiting(item) && !reasons[item.eventId]);
+  const overdue = useIsOverdue(waiting[0]?.opId);
+  return {
+    online,
+    waiting,
+    pendingCount: online && !overdue ? 0 : countDistinct(waiting),
+    rejected: own.filter((item) => !isWaiting(item)),
+    blocked: own
+      .filter((item) => isWaiting(item) && reasons[item.eventId])
+      .map((item) => ({ ...item, reason: reasons[item.eventId] })),
+    storageFull: unsavedCount > 0 || Boolean(unstored[eventId]),
+  };
+}
+
+export function useQueueActions() {
+  const { queue, retryItems, flushAll } = useOfflineAccount();
+  return { retry: retryItems, dismiss: queue.remove, sendNow: flushAll };
+}
