@@ -2,10 +2,12 @@ import { z } from 'zod';
 
 const address = (protocol, example) => z.url({ protocol, error: `must be an address such as ${example}` });
 
-/** Fastify takes a boolean, or the proxies' addresses. */
-const proxies = z.union([z.stringbool(), z.string().regex(/^([\da-f.:/]+|loopback|linklocal|uniquelocal|[, ])+$/i)], {
-  error: "must be true, false or the proxies' addresses",
-});
+const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'linklocal', 'uniquelocal'])]);
+const proxyList = z
+  .string()
+  .transform((list) => list.split(',').map((item) => item.trim()))
+  .pipe(z.array(proxy));
+const proxies = z.union([z.stringbool(), proxyList], "must be true, false or the proxies' addresses");
 
 const settings = z
   .object({

@@ -19,16 +19,24 @@ const MAX_NOTIFY_BYTES = 7999;
 export async function openBus(databaseUrl) {
   const sender = randomUUID();
   const local = new EventEmitter();
+  const outbox = [];
+  let sending = Promise.resolve();
   let client;
   let retry;
   let closed = false;
 
+  // One query at a time, carrying all that was published meanwhile.
+  async function sendOutbox() {
+    const notifyAll = 'select pg_notify($1, payload) from unnest($2::text[]) as payload';
+    // A notice lost with the connection is made up for by the resync that follows reconnecting.
+    await client.query(notifyAll, [CHANNEL, outbox.splice(0)]).catch(() => {});
+  }
+
   function notify(message) {
     const whole = JSON.stringify({ sender, message });
     const brief = () => JSON.stringify({ sender, message: { type: message.type, eventId: message.eventId } });
-    const payload = Buffer.byteLength(whole) > MAX_NOTIFY_BYTES ? brief() : whole;
-    // A notice lost with the connection is made up for by the resync that follows reconnecting.
-    client.query('select pg_notify($1, $2)', [CHANNEL, payload]).catch(() => {});
+    outbox.push(Buffer.byteLength(whole) > MAX_NOTIFY_BYTES ? brief() : whole);
+    if (outbox.length === 1) sending = sending.then(sendOutbox);
   }
 
   function publish(message) {
@@ -50,11 +58,12 @@ export async function openBus(databaseUrl) {
     await client.query(`listen ${CHANNEL}`);
   }
 
-  const reconnect = () =>
-    connect().then(
+  function reconnect() {
+    sending = connect().then(
       () => publish({ type: 'resync' }),
       () => {},
     );
+  }
 
   await connect();
   return {
@@ -63,6 +72,7 @@ export async function openBus(databaseUrl) {
     async close() {
       closed = true;
       clearTimeout(retry);
+      await sending;
       await client.end();
     },
   };

@@ -1,0 +1,29 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { readConfig } from './config.js';
+
+const REQUIRED = {
+  DATABASE_URL: 'postgres://localhost/tallyho',
+  PUBLIC_URL: 'https://quiz.example.org/',
+  SMTP_URL: 'smtp://127.0.0.1:2525',
+  MAIL_FROM: 'Tallyho <quiz@example.org>',
+};
+
+test('by default the server listens on loopback, trusts no proxy and has no AI', () => {
+  const { host, trustProxy, ai, publicUrl } = readConfig({ ...REQUIRED, AI_BASE_URL: '' });
+  assert.deepEqual([host, trustProxy, ai, publicUrl], ['127.0.0.1', false, null, 'https://quiz.example.org']);
+});
+
+test('each missing setting is named', () => {
+  const message = Object.keys(REQUIRED)
+    .map((name) => `${name} is not set`)
+    .join('\n');
+  assert.throws(() => readConfig({}), { message });
+});
+
+test('a malformed setting is named, and its value is not repeated', () => {
+  for (const name of [...Object.keys(REQUIRED), 'PORT', 'TRUST_PROXY', 'AI_BASE_URL']) {
+    const namesOnlyIt = ({ message }) => message.startsWith(`${name} must`) && !message.includes('hunter2');
+    assert.throws(() => readConfig({ ...REQUIRED, [name]: 'ftp://hunter2' }), namesOnlyIt, name);
+  }
+});
