@@ -20,8 +20,9 @@ export const DIFFICULTIES = [1, 2, 3, 4, 5];
 export const QUESTION_DEFAULTS = { type: 'standard', category: 'General', difficulty: 3, status: 'unverified' };
 export const OPTION_COUNT = { min: 2, max: 6 };
 export const CLUE_COUNT = { min: 2, max: 5 };
+export const ALTERNATIVE_COUNT = { min: 0, max: 50 };
+const TAG_COUNT = { min: 0, max: 50 };
 export const AI_NOTE_LENGTH = 2000;
-const MAX_LIST_LENGTH = 50;
 
 export const optionLetter = (index) => 'ABCDEF'[index];
 
@@ -44,7 +45,7 @@ export function questionContent(question) {
   };
 }
 
-function listProblem(texts, { min = 0, max = MAX_LIST_LENGTH }, countMessage, label, limit = LIMITS.textLength) {
+function listProblem(texts, { min, max }, countMessage, label, limit = LIMITS.textLength) {
   if (texts.length < min || texts.length > max) return countMessage;
   return texts.map((text) => tooLong(text, label, limit)).find(Boolean);
 }
@@ -62,10 +63,10 @@ export function questionProblems(question) {
       tooLong(answer, 'An answer', LIMITS.textLength) ||
       (isChoice && !options.includes(answer) && 'The answer must be one of the options'),
     clues: type === 'cascading' && listProblem(question.clues, CLUE_COUNT, 'Cascading needs 2 to 5 clues', 'A clue'),
-    alternatives: listProblem(question.alternatives, {}, `Give at most ${MAX_LIST_LENGTH} alternatives`, 'An answer'),
+    alternatives: listProblem(question.alternatives, ALTERNATIVE_COUNT, 'Give at most 50 alternatives', 'An answer'),
     category: tooLong(question.category, 'A category', LIMITS.nameLength),
     difficulty: !DIFFICULTIES.includes(question.difficulty) && 'Difficulty is a whole number from 1 to 5',
-    tags: listProblem(question.tags, {}, `Give at most ${MAX_LIST_LENGTH} tags`, 'A tag', LIMITS.nameLength),
+    tags: listProblem(question.tags, TAG_COUNT, 'Give at most 50 tags', 'A tag', LIMITS.nameLength),
     sourceNote: tooLong(question.sourceNote, 'A source note', LIMITS.textLength),
   });
 }

@@ -1,6 +1,5 @@
 // An upload is never stored as it came: drawing it again drops its metadata and whatever else rode along.
-import { LIMITS } from '@tallyho/rules/limits';
-import { IMAGE_SIDE } from '@tallyho/rules/images';
+import { IMAGE_SIDE, pixelsProblem } from '@tallyho/rules/images';
 import { badRequest, tooLarge } from '../core/errors.js';
 
 // Not SVG, which is a document that can take any time to draw.
@@ -26,10 +25,9 @@ export async function reencode(upload) {
   const sharp = await (loading ??= loadSharp());
   // The size is checked from the header, before any pixel is decoded.
   const image = sharp(upload, { autoOrient: true, limitInputPixels: false });
-  const { width, height, format, hasAlpha } = await image.metadata().catch(refuseUnreadable);
-  if (width * height > LIMITS.imagePixels) {
-    throw tooLarge(`An image can be at most ${LIMITS.imagePixels / 1e6} megapixels`);
-  }
+  const { format, hasAlpha, ...size } = await image.metadata().catch(refuseUnreadable);
+  const problem = pixelsProblem(size);
+  if (problem) throw tooLarge(problem);
   image.resize(IMAGE_SIDE, IMAGE_SIDE, { fit: 'inside', withoutEnlargement: true });
   const encoded = format === 'png' || hasAlpha ? image.png() : image.jpeg({ quality: 88 });
   const { data, info } = await encoded.toBuffer({ resolveWithObject: true }).catch(refuseUnreadable);
