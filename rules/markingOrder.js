@@ -1,0 +1,22 @@
+// What a scorer turns to next.
+import { isRoundMarked, teamsMissing, unmarkedTeams } from './marking.js';
+
+/** Whether a round waits for no more sheets. After the first round, nobody waits for a team that has no mark at all. */
+export function isRoundDone(rankings, roundIndex) {
+  const missing = teamsMissing(rankings, roundIndex).length;
+  const followsAnother = roundIndex > 0 && isRoundMarked(rankings, roundIndex - 1);
+  return missing === (followsAnother ? unmarkedTeams(rankings).length : 0);
+}
+
+/** The index of the latest round with marks, or of the one after it once that is done. */
+export function roundToMark(rankings) {
+  const { roundScores } = rankings[0];
+  const latest = roundScores.findLastIndex((_, index) => isRoundMarked(rankings, index));
+  return latest < 0 || isRoundDone(rankings, latest) ? Math.min(latest + 1, roundScores.length - 1) : latest;
+}
+
+/** The first of the `wanted` teams after this one in check-in order, going round to the start. */
+export function teamAfter(teams, teamId, wanted) {
+  const place = teams.findIndex((team) => team.teamId === teamId);
+  return [...teams.slice(place + 1), ...teams.slice(0, Math.max(0, place))].find(wanted);
+}
