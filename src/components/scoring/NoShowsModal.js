@@ -1,0 +1,37 @@
+import { unmarkedTeams } from '@tallyho/rules/marking';
+import { useRemoveEventTeam } from '../../hooks/useEvents.js';
+import { useNight } from '../../hooks/useNight.js';
+import { useAttempt } from '../../hooks/useOverlays.js';
+import { AppText, Button, EmptyState, ModalFrame, Row } from '../base/index.js';
+import { TeamName } from './TeamName.js';
+
+/** Offers to take the teams with no marks off the night. */
+export function NoShowsModal({ eventId, onClose }) {
+  const attempt = useAttempt();
+  const removeTeam = useRemoveEventTeam(eventId);
+  const unmarked = unmarkedTeams(useNight(eventId).rankings);
+  return (
+    <ModalFrame title="No-shows" footer={<Button title="Done" onPress={onClose} />} onClose={onClose}>
+      {unmarked.length === 0 ? (
+        <EmptyState plain icon="account-check-outline" title="Every team has a mark" />
+      ) : (
+        <AppText variant="caption">
+          These teams have no marks yet. Remove any that did not turn up, or they come last on the TV and earn league
+          points.
+        </AppText>
+      )}
+      {unmarked.map((team) => (
+        <Row key={team.teamId}>
+          <TeamName team={team} />
+          <Button
+            variant="warning"
+            title="Remove"
+            label={`Remove ${team.name}`}
+            busy={removeTeam.isPending && removeTeam.variables === team.teamId}
+            onPress={() => attempt(() => removeTeam.mutateAsync(team.teamId), `${team.name} removed from tonight`)}
+          />
+        </Row>
+      ))}
+    </ModalFrame>
+  );
+}
