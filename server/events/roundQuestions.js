@@ -1,6 +1,6 @@
 // Which questions stand where in an event.
 import { correctionProblems, questionIdsOf } from '@tallyho/rules/events';
-import { placeAt } from '@tallyho/rules/ordering';
+import { withQuestionMoved } from '@tallyho/rules/ordering';
 import { conflict, notFound, refuseProblems } from '../core/errors.js';
 import { changeEvent } from './changeEvent.js';
 import { refuseIfOver, refuseIfRoundsFixed, refusePastLimits, roundOr404 } from './refusals.js';
@@ -54,24 +54,23 @@ export async function placeQuestions(db, event, lists) {
     .execute();
 }
 
-const without = (round, questionId) => [round.id, round.questionIds.filter((id) => id !== questionId)];
-
 /** Moves a question to a place in its own round or another. Gives where it now stands. */
 export const moveQuestion = (deps, eventId, questionId, { roundId, position }) =>
   changeEvent(deps, eventId, async ({ db }, event) => {
     const from = roundHoldingOr404(event, questionId);
     const to = roundOr404(event, roundId ?? from.id);
     refuseIfRoundsFixed(event);
-    const questionIds = placeAt(to.questionIds, questionId, position);
-    await placeQuestions(db, event, new Map([without(from, questionId), [to.id, questionIds]]));
-    return { questionId, roundId: to.id, position: questionIds.indexOf(questionId) };
+    const rounds = withQuestionMoved(event.rounds, { questionId, roundId: to.id, position });
+    const lists = new Map([from, to].map(({ id, index }) => [id, rounds[index].questionIds]));
+    await placeQuestions(db, event, lists);
+    return { questionId, roundId: to.id, position: lists.get(to.id).indexOf(questionId) };
   });
 
 export const removeQuestion = (deps, eventId, questionId) =>
   changeEvent(deps, eventId, async ({ db }, event) => {
     const round = roundHoldingOr404(event, questionId);
     refuseIfRoundsFixed(event);
-    await placeQuestions(db, event, new Map([without(round, questionId)]));
+    await placeQuestions(db, event, new Map([[round.id, round.questionIds.filter((id) => id !== questionId)]]));
   });
 
 /** An empty correction takes it away. */

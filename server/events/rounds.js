@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { roundProblems } from '@tallyho/rules/events';
-import { placeAt } from '@tallyho/rules/ordering';
+import { withRoundMoved } from '@tallyho/rules/ordering';
 import { tidy } from '@tallyho/rules/text';
 import { sql } from 'kysely';
 import { refuseProblems } from '../core/errors.js';
@@ -27,14 +27,14 @@ export function roundColumns(round) {
   return columns;
 }
 
-const numberRounds = (db, roundIds) =>
-  db
+function numberRounds(db, rounds) {
+  const ids = rounds.map((round) => round.id);
+  return db
     .updateTable('rounds')
-    .set({ index: sql`array_position(${roundIds}::uuid[], id) - 1` })
-    .where('id', '=', sql`any(${roundIds}::uuid[])`)
+    .set({ index: sql`array_position(${ids}::uuid[], id) - 1` })
+    .where('id', '=', sql`any(${ids}::uuid[])`)
     .execute();
-
-const roundIdsOf = (event) => event.rounds.map((round) => round.id);
+}
 
 /** Like `changeEvent`, but gives the round as it then stands. */
 const changeRound = (deps, eventId, roundId, change) =>
@@ -45,7 +45,7 @@ const changeRound = (deps, eventId, roundId, change) =>
 
 export const addRound = (deps, eventId, { id = randomUUID(), questionIds, ...round }) =>
   changeRound(deps, eventId, id, async (db, event) => {
-    if (roundIdsOf(event).includes(id)) return;
+    if (event.rounds.some((other) => other.id === id)) return;
     refuseIfRoundsFixed(event);
     refusePastLimits(event, { rounds: 1 });
     const row = { id, eventId, index: event.rounds.length, ...roundColumns(round) };
@@ -62,7 +62,7 @@ export const updateRound = (deps, eventId, roundId, changes) =>
     const differs = (field) => !isDeepStrictEqual(changed[field], round[field]);
     if (FIXED_ONCE_LIVE.some(differs)) refuseIfRoundsFixed(event);
     await db.updateTable('rounds').set(roundColumns(changed)).where('id', '=', roundId).execute();
-    if (differs('index')) await numberRounds(db, placeAt(roundIdsOf(event), roundId, changed.index));
+    if (differs('index')) await numberRounds(db, withRoundMoved(event.rounds, round, changed.index));
     if (differs('questionIds')) await placeQuestions(db, event, new Map([[roundId, changed.questionIds]]));
   });
 
@@ -78,7 +78,7 @@ export const deleteRound = (deps, eventId, roundId) =>
   changeEvent(deps, eventId, async ({ db }, event) => {
     roundOr404(event, roundId);
     refuseIfRoundsFixed(event);
-    const remaining = roundIdsOf(event).filter((id) => id !== roundId);
+    const remaining = event.rounds.filter(({ id }) => id !== roundId);
     await db.deleteFrom('rounds').where('id', '=', roundId).execute();
     await numberRounds(db, remaining);
   });

@@ -2,6 +2,7 @@ import { STATUS_LABELS, canMove, needsConditions, unmetConditions } from '@tally
 import { questionIdsOf } from '@tallyho/rules/events';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
 import { conflict } from '../core/errors.js';
+import { applyEditsHeldUntilLive } from '../scores/heldEdits.js';
 import { changeEvent } from './changeEvent.js';
 import { withdrawTeams } from './checkIn.js';
 import { COPIED_FIELDS, loadEvent } from './loadEvent.js';
@@ -42,9 +43,8 @@ async function moveEvent(deps, event, { status, noShowTeamIds }) {
   refuseMove(event, status);
   await withdrawTeams(deps.db, event, status === 'completed' ? noShowTeamIds : []);
   await deps.db.updateTable('events').set({ status }).where('id', '=', event.id).execute();
-  if (status === 'live' && !event.lockedAt) {
-    await keepOwnCopy(deps, event);
-  }
+  if (status === 'live' && !event.lockedAt) await keepOwnCopy(deps, event);
+  if (status === 'live') await applyEditsHeldUntilLive(deps, event.id);
   if (status === 'completed' || event.status === 'completed') await syncResults(deps, event.id);
 }
 
