@@ -11,6 +11,8 @@ export const STATUS_LABELS = {
 
 export const EVENT_STATUSES = Object.keys(STATUS_LABELS);
 
+export const MAIN_PATH = EVENT_STATUSES.filter((status) => status !== 'cancelled');
+
 const NEXT_STATUSES = {
   draft: ['scheduled', 'cancelled'],
   scheduled: ['live', 'cancelled'],
@@ -40,3 +42,20 @@ export const unmetConditions = (event) =>
     event.teams.length < 2 && 'Add at least two teams',
     !event.rounds.some((round) => round.questions.length > 0) && 'Add at least one round with a question',
   ].filter(Boolean);
+
+/**
+ * The questions that are `flagged`, `repeated` at this venue or `unverified`, each as `{question, round, position,
+ * repeat}`. `repeats` are the nights on which the venue heard them, by `questionId`.
+ */
+export function questionsToReview(event, repeats) {
+  const repeatOf = new Map(repeats.map((repeat) => [repeat.questionId, repeat]));
+  const items = event.rounds.flatMap((round) =>
+    round.questions.map((question, position) => ({ question, round, position, repeat: repeatOf.get(question.id) })),
+  );
+  const withStatus = (status) => items.filter(({ question }) => question.status === status);
+  return {
+    flagged: withStatus('flagged'),
+    repeated: items.filter(({ repeat }) => repeat),
+    unverified: withStatus('unverified'),
+  };
+}

@@ -1,0 +1,40 @@
+import { formatPoints } from '@tallyho/rules/points';
+import { formatRank } from '@tallyho/rules/ranks';
+import { StyleSheet, View } from 'react-native';
+import { useNight } from '../../hooks/useNight.js';
+import { colors } from '../../theme.js';
+import { AppText, Card, QueryState } from '../base/index.js';
+import { TeamLine } from './TeamLine.js';
+
+export function FinalPlaces({ eventId }) {
+  const { query, rankings } = useNight(eventId);
+  const lineOf = (row) => (
+    <TeamLine
+      key={row.teamId}
+      team={row}
+      before={
+        <AppText variant="heading" style={styles.rank}>
+          {formatRank(row)}
+        </AppText>
+      }
+    >
+      <AppText variant="heading" color={colors.primary}>
+        {formatPoints(row.total)}
+      </AppText>
+    </TeamLine>
+  );
+  return (
+    <Card>
+      <AppText role="heading" aria-level={2} variant="heading">
+        Final standings
+      </AppText>
+      <QueryState plain quiet query={query}>
+        {() => <View role="list">{rankings.map(lineOf)}</View>}
+      </QueryState>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  rank: { minWidth: 30, textAlign: 'center' },
+});
