@@ -10,6 +10,8 @@ async function hasResults(db, teamId) {
       exists (select from events where id = event_teams.event_id and status = 'completed')
       or exists (select from score_entries
                  where event_id = event_teams.event_id and team_id = ${teamId} and points is not null))
+    union all
+    select from held_edits where team_id = ${teamId}
     limit 1`.execute(db);
   return rows.length > 0;
 }

@@ -1,14 +1,25 @@
-import { AppText, Card, Row, Stack, TeamShield } from '../base/index.js';
+import { countOf } from '@tallyho/rules/text';
+import { AppText, Card, IconButton, Row, Stack, TeamShield } from '../base/index.js';
+import { colors } from '../../theme.js';
 
-export function TeamCard({ team }) {
+export function TeamCard({ team, onEdit, onMore }) {
+  const { name, colour, captainNickname, eventsPlayed } = team;
+  const facts = [
+    captainNickname && `Captain ${captainNickname}`,
+    eventsPlayed ? countOf(eventsPlayed, 'night') : 'No nights yet',
+  ];
   return (
     <Card>
-      <Row gap={12}>
-        <TeamShield name={team.name} colour={team.colour} size={48} />
-        <Stack fill gap={0}>
-          <AppText variant="heading">{team.name}</AppText>
-          {team.captainNickname && <AppText variant="caption">Captain {team.captainNickname}</AppText>}
-        </Stack>
+      <Row gap={0}>
+        <Row fill gap={10}>
+          <TeamShield name={name} colour={colour} size={48} />
+          <Stack fill gap={0}>
+            <AppText variant="heading">{name}</AppText>
+            <AppText variant="caption">{facts.filter(Boolean).join(' · ')}</AppText>
+          </Stack>
+        </Row>
+        <IconButton icon="pencil" color={colors.primary} label={`Edit ${name}`} onPress={onEdit} />
+        <IconButton icon="dots-horizontal" label={`More for ${name}`} onPress={onMore} />
       </Row>
     </Card>
   );
