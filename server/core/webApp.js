@@ -15,6 +15,8 @@ export const webApp = (webRoot) => async (app) => {
   app.get('/app/*', (request, reply) => {
     const file = request.params['*'];
     if (HASHED_FILE.test(file)) return reply.sendFile(file, { maxAge: '1y', immutable: true });
+    // So that the short addresses, / and /tv, open offline too.
+    if (file === 'sw.js') reply.header('service-worker-allowed', '/');
     if (path.extname(file)) return reply.sendFile(file);
     if (!existsSync(webRoot)) throw new Refusal(404, 'not_built', 'The web app is not built. Run "npm run build".');
     return reply.sendFile('index.html');
