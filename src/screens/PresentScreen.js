@@ -1,5 +1,41 @@
-import { PageFrame } from '../components/base/index.js';
+import { canPresent } from '@tallyho/rules/eventStates';
+import { EmptyState, Loading, PageFrame, QueryState } from '../components/base/index.js';
+import { Presenter } from '../components/display/Presenter.js';
+import { useLastPresentation } from '../hooks/useLastPresentation.js';
+import { useNight } from '../hooks/useNight.js';
 
-export default function PresentScreen() {
-  return <PageFrame title="Present" />;
+export default function PresentScreen({ navigation, route }) {
+  const { eventId } = route.params;
+  const night = useNight(eventId);
+  const last = useLastPresentation(eventId);
+
+  if (night.event && canPresent(night.event.status) && last.loaded) {
+    return (
+      <Presenter
+        night={night}
+        last={last}
+        onHandBack={() => navigation.popTo('Remote', { eventId, handBack: 'true' })}
+        onLeave={() => (navigation.canGoBack() ? navigation.goBack() : navigation.replace('Home'))}
+      />
+    );
+  }
+  return (
+    <PageFrame title="Present">
+      <QueryState query={night.query}>
+        {({ status }) =>
+          canPresent(status) ? (
+            <Loading onBackdrop />
+          ) : (
+            <EmptyState
+              icon="television-off"
+              title="Nothing to present"
+              message={
+                status === 'draft' ? 'Schedule this event, and its slides are ready.' : 'This event was cancelled.'
+              }
+            />
+          )
+        }
+      </QueryState>
+    </PageFrame>
+  );
 }
