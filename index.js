@@ -2,8 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import App from './App.js';
 import { newId } from './src/services/device/ids.js';
+import { onNetworkChange } from './src/services/device/network.js';
+import { onStorageChange } from './src/services/device/otherWindows.js';
+import { keepAppOffline } from './src/services/device/serviceWorker.js';
 import { tokenStorage } from './src/services/device/tokenStorage.js';
 import { createServices } from './src/services/index.js';
+import { forgetPicturesAtSignOut } from './src/services/pictureService.js';
 
 const services = createServices({
   serverUrl: process.env.EXPO_PUBLIC_API_URL || globalThis.location.origin,
@@ -12,6 +16,10 @@ const services = createServices({
   storage: AsyncStorage,
   tokenStorage,
   newId,
+  onNetworkChange,
+  onStorageChange,
 });
 
+forgetPicturesAtSignOut(services.session);
+keepAppOffline();
 registerRootComponent(() => <App services={services} />);

@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import { LIMITS } from '@tallyho/rules/limits';
 import { rankEvent } from '@tallyho/rules/rankings';
 import { z } from 'zod';
@@ -18,6 +19,13 @@ const scorerOf = ({ caller, body }) => ({ updatedBy: caller.userId, deviceId: bo
 
 export default async function scoreRoutes(app, deps) {
   const { db, clock } = deps;
+  // A night's entries are mostly the same ids over and over, and travel by pub Wi-Fi.
+  await app.register(compress, {
+    encodings: ['gzip'],
+    zlibOptions: { level: 1 },
+    threshold: 8192,
+    globalDecompression: false,
+  });
 
   app.post(
     '/events/:id/scores',

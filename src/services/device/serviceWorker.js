@@ -1,0 +1,39 @@
+// A new build waits behind the old one, which goes on serving the windows that run it. It takes over once they have
+// all closed, or as soon as the only window has just been opened.
+import { MINUTE } from '@tallyho/rules/time';
+import { Platform } from 'react-native';
+
+const WINDOW_LOCK = 'tallyho.window';
+
+async function isOnlyWindow() {
+  const { held } = await navigator.locks.query();
+  return held.filter((lock) => lock.name === WINDOW_LOCK).length === 1;
+}
+
+async function register(isUnused) {
+  const { serviceWorker } = navigator;
+  const registration = await serviceWorker.register('/app/sw.js');
+
+  async function switchIfHarmless() {
+    if (!registration.waiting || !serviceWorker.controller || !isUnused() || !(await isOnlyWindow())) return;
+    serviceWorker.addEventListener('controllerchange', () => location.reload());
+    registration.waiting.postMessage({ type: 'SKIP_WAITING' });
+  }
+
+  const watchInstall = () => registration.installing?.addEventListener('statechange', switchIfHarmless);
+  registration.addEventListener('updatefound', watchInstall);
+  watchInstall();
+  await switchIfHarmless();
+  await registration.update();
+}
+
+/** Lets the built web app start with no network. Browsers allow it only over https or on localhost. */
+export function keepAppOffline() {
+  if (Platform.OS !== 'web' || process.env.NODE_ENV !== 'production' || !navigator.serviceWorker) return;
+  navigator.locks.request(WINDOW_LOCK, { mode: 'shared' }, () => new Promise(() => {}));
+  let touched = false;
+  for (const name of ['pointerdown', 'keydown', 'input']) addEventListener(name, () => (touched = true), true);
+  const isUnused = () => !touched && performance.now() < MINUTE;
+  // With no network, the build that is installed stays.
+  addEventListener('load', () => register(isUnused).catch(() => {}));
+}
