@@ -72,13 +72,25 @@ export function clashesAround(entry, event, standing) {
 export const pointsUnder = (total, event, standing) =>
   marksUnder(total, event, standing).reduce((sum, mark) => sum + mark.points, 0);
 
-/** A clash is over once either scorer has changed the entry again, or the marks add up to the total after all. */
-export function isUnsettled({ type, winner, loser }, event, standing) {
+/** The clashes that still matter: neither scorer has given way, and marks under a total do not add up to it. */
+export function unsettledClashes(clashes, event, standing) {
   const stands = (entry) => standing.get(entryKey(entry))?.updatedAt === entry.updatedAt;
-  if (!stands(winner)) return false;
-  if (type === 'repeat') return stands(loser);
-  return type === 'override' || pointsUnder(winner, event, standing) !== winner.points;
+  const latest = new Map(clashes.map((one) => [one.type === 'override' ? entryKey(one.winner) : one.id, one]));
+  return [...latest].flatMap(([key, one]) => {
+    const { type, winner, loser } = one;
+    if (type === 'repeat') return stands(winner) && stands(loser) ? one : [];
+    if (type === 'total') return stands(winner) && pointsUnder(winner, event, standing) !== winner.points ? one : [];
+    if (stands(winner)) return one;
+    // The winner has changed the entry again, and may disagree still.
+    const now = standing.get(key);
+    return now?.updatedBy === winner.updatedBy && contradicts(now, loser)
+      ? { ...one, winner: { ...winner, ...now } }
+      : [];
+  });
 }
+
+/** Undoing a clash overrides its winner in turn. This is the id that the new clash will have. */
+export const echoIdOf = ({ winner }) => clash('override', winner.opId).id;
 
 /** The edit that takes a clash back. */
 export function undoOf({ type, winner, loser }) {

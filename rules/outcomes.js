@@ -1,5 +1,5 @@
 // What becomes of the edits that reach an event.
-import { clashesAround, overrides } from './clashes.js';
+import { clashesAround, overrides, sameScorer } from './clashes.js';
 import { indexEvent, readEdit } from './edits.js';
 import { beats, entryKey } from './entries.js';
 
@@ -45,6 +45,7 @@ export function contest(event, entries, rivals) {
   const applied = new Set();
   const clashes = new Map();
   const report = (found) => found.forEach((clash) => clashes.set(clash.id, clash));
+  const lastOfEach = new Map(entries.map((entry) => [entryKey(entry), entry]));
 
   for (const entry of entries) {
     const key = entryKey(entry);
@@ -54,7 +55,11 @@ export function contest(event, entries, rivals) {
       changed.set(key, entry);
       applied.add(entry.opId);
       report([...overrides(entry, before), ...clashesAround(entry, event, standing)]);
-    } else report(overrides(before, entry));
+    } else {
+      const last = lastOfEach.get(key);
+      // A slip that its own scorer went on to correct is no disagreement.
+      if (entry === last || !sameScorer(entry, last)) report(overrides(before, entry));
+    }
   }
   return { applied, entries: [...changed.values()], clashes: [...clashes.values()] };
 }

@@ -47,6 +47,7 @@ create table held_edits (
   op_id uuid not null,
   revision integer not null,
   held_for text not null check (held_for in ('notLive', 'closed', 'teamRemoved', 'roundDropped', 'unfit')),
+  key text not null,
   team_id uuid,
   entry json not null,
   updated_by uuid references users on delete set null,

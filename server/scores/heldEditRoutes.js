@@ -2,12 +2,18 @@ import { HOLD_MESSAGES } from '@tallyho/rules/outcomes';
 import { z } from 'zod';
 import { id, idParams } from '../core/shapes.js';
 import { revision } from './editShape.js';
-import { applyHeldEdits, discardHeldEdits, listHeldEdits } from './heldEdits.js';
+import { applyHeldEdits, discardHeldEdits, listEventsWithHeldEdits, listHeldEdits } from './heldEdits.js';
 
 const body = z.object({ heldFor: z.enum(Object.keys(HOLD_MESSAGES)), teamId: id, upTo: revision }).partial();
 const decision = (summary) => ({ config: { access: 'eventOwner' }, schema: { summary, params: idParams, body } });
 
 export default async function heldEditRoutes(app, deps) {
+  app.get(
+    '/held-edits',
+    { config: { access: 'account' }, schema: { summary: 'List the events whose held edits await a decision' } },
+    ({ caller }) => listEventsWithHeldEdits(deps.db, caller.userId),
+  );
+
   app.get(
     '/events/:id/held-edits',
     { config: { access: 'eventStaff' }, schema: { summary: 'List the score edits that are held', params: idParams } },

@@ -2,6 +2,7 @@
  * A choice of held edits is `{heldFor?, teamId?, upTo?}`. `upTo` is the revision that the owner was shown, so that an
  * edit which arrives a moment later is never applied or discarded unseen.
  */
+import { beats } from '@tallyho/rules/entries';
 import { HOLD_MESSAGES } from '@tallyho/rules/outcomes';
 import { conflict } from '../core/errors.js';
 import { changeEvent } from '../events/changeEvent.js';
@@ -23,6 +24,20 @@ export async function listHeldEdits(db, eventId) {
   return { items, total: items.length };
 }
 
+/** The owner's events whose held edits need a decision, each with the `count` of entries that they are for. */
+export async function listEventsWithHeldEdits(db, ownerId) {
+  const items = await db
+    .selectFrom('heldEdits')
+    .innerJoin('events', 'events.id', 'eventId')
+    .select((eb) => ['events.id', 'title', eb.fn.count('key').distinct().as('count')])
+    .where('ownerId', '=', ownerId)
+    .where((eb) => eb('heldFor', '<>', 'notLive').or('status', '<>', 'scheduled'))
+    .groupBy('events.id')
+    .orderBy('startsAt', 'desc')
+    .execute();
+  return { items, total: items.length };
+}
+
 function takeHeld(db, eventId, { upTo, ...alike }) {
   return db
     .deleteFrom('heldEdits')
@@ -36,7 +51,7 @@ async function release(deps, event, choice) {
   const taken = await takeHeld(deps.db, event.id, choice);
   if (taken.length === 0) return 0;
   const revision = await nextRevision(deps.db, event.id, { rebuilt: true });
-  const edits = taken.map(({ entry, updatedBy }) => ({ ...entry, updatedBy }));
+  const edits = taken.map(({ entry, updatedBy }) => ({ ...entry, updatedBy })).sort((a, b) => (beats(a, b) ? 1 : -1));
   const { history } = await settleEdits(deps, event, edits, { revision, wasHeld: true });
   return history.filter((row) => !row.heldFor).length;
 }

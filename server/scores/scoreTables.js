@@ -35,9 +35,9 @@ export const appendHistory = withRows(
 
 export const saveHeld = withRows(
   (shared, rows) => sql`
-    insert into held_edits (event_id, revision, op_id, held_for, team_id, entry, updated_by)
+    insert into held_edits (event_id, revision, op_id, held_for, key, team_id, entry, updated_by)
     select ${shared}, * from json_to_recordset(${rows}) as sent (
-      "opId" uuid, "heldFor" text, "teamId" uuid, entry json, "updatedBy" uuid)`,
+      "opId" uuid, "heldFor" text, key text, "teamId" uuid, entry json, "updatedBy" uuid)`,
 );
 
 export const saveClashes = withRows(

@@ -1,12 +1,11 @@
-import { pointsUnder, sameScorer, undoOf } from '@tallyho/rules/clashes';
+import { sameScorer } from '@tallyho/rules/clashes';
 import { useStore } from 'zustand';
-import { useFollowedNight, useNightActions, useOfflineAccount } from './useNight.js';
+import { useFollowedNight, useOfflineAccount } from './useNight.js';
 
 /** Where this scorer and another disagree. Each clash says who its `winnerName` and `loserName` are to the reader. */
 export function useClashes(eventId) {
   const { scorer } = useOfflineAccount();
   const night = useFollowedNight(eventId);
-  const { record } = useNightActions(eventId);
   const clashes = useStore(night.store, (state) => state.clashes);
 
   function nameOf(entry, name) {
@@ -20,8 +19,6 @@ export function useClashes(eventId) {
       winnerName: nameOf(clash.winner, clash.winnerName),
       loserName: nameOf(clash.loser, clash.loserName),
     })),
-    pointsUnder: (total) => pointsUnder(total, night.store.getState().event, night.standing),
-    undo: (chosen) => record(chosen.map(undoOf)),
-    keep: night.dismissClashes,
+    ...night.clashActions,
   };
 }

@@ -23,6 +23,10 @@ function inGroups({ items }) {
 /** How many entries have an edit held on the server. Known with no network too. */
 export const useHeldCount = (eventId) => useStore(useFollowedNight(eventId).store, (state) => state.held.length);
 
+/** `[{id, title, count}]`, so that marks which arrive the morning after are noticed without opening their event. */
+export const useEventsWithHeld = () =>
+  useQuery({ queryKey: ['eventsWithHeld'], queryFn: useService(scoreService).eventsWithHeld }).data?.items ?? [];
+
 export function useHeldGroups(eventId) {
   const scores = useService(scoreService);
   return useQuery({

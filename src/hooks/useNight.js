@@ -47,7 +47,7 @@ export function useNight(eventId) {
   const { data, ...query } = useEvent(eventId);
   const { entries, hasScores, pendingCount } = useStore(useFollowedNight(eventId).store);
   const online = useOnline();
-  const event = hasScores || (!online && isKept(data)) ? data : undefined;
+  const event = hasScores ? data : undefined;
   const rankings = event ? rankingsOf(event, entries) : NO_RANKINGS;
   return { query: { ...query, data: event }, event, entries, rankings, online, pendingCount };
 }

@@ -1,5 +1,6 @@
 import { SECOND } from '@tallyho/rules/time';
-import { useEffect, useState } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 import { countDistinct, isWaiting } from '../services/scoreQueue.js';
 import { useOfflineAccount, useOnline } from './useNight.js';
@@ -16,6 +17,19 @@ function useIsOverdue(opId) {
   return opId === overdueId;
 }
 
+/** Lists that failed during an outage, or that queued steps have changed, are fetched again once it is all over. */
+function useRefreshAfterOutage(online, allSent) {
+  const queryClient = useQueryClient();
+  const wasOffline = useRef(false);
+  useEffect(() => {
+    if (!online) wasOffline.current = true;
+    else if (wasOffline.current && allSent) {
+      wasOffline.current = false;
+      queryClient.invalidateQueries();
+    }
+  }, [online, allSent, queryClient]);
+}
+
 /** How this device's queue stands, for one event or for all. `blocked` items wait on an event that is out of reach. */
 export function useSyncStatus(eventId) {
   const { queue, store } = useOfflineAccount();
@@ -26,6 +40,7 @@ export function useSyncStatus(eventId) {
   const own = eventId ? items.filter((item) => item.eventId === eventId) : items;
   const waiting = own.filter((item) => isWaiting(item) && !reasons[item.eventId]);
   const overdue = useIsOverdue(waiting[0]?.opId);
+  useRefreshAfterOutage(online, waiting.length === 0);
   return {
     online,
     waiting,

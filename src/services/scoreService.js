@@ -9,6 +9,7 @@ export const scoreService = (api) => ({
   since: (eventId, since) => api.get(`/events/${eventId}/scores`, { query: { since }, timeout: SCORES_PATIENCE }),
   history: (eventId, query) => api.get(`/events/${eventId}/history`, { query }),
   correct: (eventId, edits) => api.post(`/events/${eventId}/score-corrections`, { edits }),
+  eventsWithHeld: () => api.get('/held-edits'),
   held: (eventId) => api.get(`/events/${eventId}/held-edits`),
   applyHeld: (eventId, choice) => api.post(`/events/${eventId}/held-edits/apply`, choice),
   discardHeld: (eventId, choice) => api.post(`/events/${eventId}/held-edits/discard`, choice),

@@ -20,7 +20,7 @@ function outlook({ heldFor }, { status, role }) {
   return `These change nothing until ${role === 'owner' ? 'you decide' : 'the organizer decides'}.`;
 }
 
-function HeldGroup({ group, event }) {
+function HeldGroup({ group, event, eventTitle }) {
   const apply = useApplyHeld(event);
   const discard = useDiscardHeld(event);
   const attempt = useAttempt();
@@ -48,7 +48,12 @@ function HeldGroup({ group, event }) {
   );
 
   return (
-    <ChangeList title={title} explanation={`${cause}. ${outlook(group, event)}`} items={latest} renderItem={row}>
+    <ChangeList
+      title={eventTitle ? `${eventTitle}: ${title}` : title}
+      explanation={`${cause}. ${outlook(group, event)}`}
+      items={latest}
+      renderItem={row}
+    >
       {event.role === 'owner' && (
         <>
           <Button fill variant="warning" title="Discard" busy={discard.isPending} onPress={discardAll} />
@@ -59,11 +64,13 @@ function HeldGroup({ group, event }) {
   );
 }
 
-export function HeldEdits({ eventId }) {
+export function HeldEdits({ eventId, eventTitle }) {
   const { data: event } = useEvent(eventId);
   return (
     <QueryState plain query={useHeldGroups(eventId)}>
-      {(groups) => groups.map((group) => <HeldGroup key={group.id} group={group} event={event} />)}
+      {(groups) =>
+        event && groups.map((group) => <HeldGroup key={group.id} group={group} event={event} eventTitle={eventTitle} />)
+      }
     </QueryState>
   );
 }

@@ -8,7 +8,7 @@ const STORAGE_FULL =
 const OFFLINE = 'Carry on scoring. Marks are sent by themselves when the connection returns.';
 
 export function SyncModal({ eventId, status, allSaved, onClose }) {
-  const { online, storageFull, pendingCount, waiting, rejected, blocked, clashCount, heldCount } = status;
+  const { online, storageFull, pendingCount, waiting, rejected, blocked, clashCount, heldEvents } = status;
   return (
     <ModalFrame wide title="Score changes" onClose={onClose}>
       <Notice text={storageFull && STORAGE_FULL} />
@@ -16,7 +16,9 @@ export function SyncModal({ eventId, status, allSaved, onClose }) {
       {rejected.length > 0 && <RejectedItems items={rejected} />}
       {blocked.length > 0 && <BlockedItems items={blocked} />}
       {clashCount > 0 && <Clashes eventId={eventId} />}
-      {heldCount > 0 && <HeldEdits eventId={eventId} />}
+      {heldEvents.map(({ id, title }) => (
+        <HeldEdits key={id} eventId={id} eventTitle={title} />
+      ))}
       {pendingCount > 0 && <WaitingItems items={waiting} />}
       {allSaved && <EmptyState plain icon="cloud-check-outline" title="Nothing left to settle" />}
     </ModalFrame>

@@ -23,12 +23,12 @@ export function openAccount({ platform, api, realtime }, { userId, deviceId }) {
   const connection = createConnection();
   const clock = createServerClock(platform);
   const queue = createScoreQueue(platform, userId);
-  const records = createStoredRecords(platform.storage, userId);
   const nights = new Map();
   let open = true;
   let retry = null;
 
   const isOpen = () => open;
+  const records = createStoredRecords(platform.storage, userId, isOpen);
   const remote = createRemote({ api, connection, clock, deviceId, isOpen });
   const restored = Promise.all([clock.restore(), queue.restore()]);
   const night = madeOnce(nights, (eventId) => createNight(account, eventId));
@@ -43,7 +43,7 @@ export function openAccount({ platform, api, realtime }, { userId, deviceId }) {
   const loadTeams = inTurns(async () => {
     const teams = (await remote.teams()).filter((team) => !team.archivedAt);
     // With storage full, a late team can still be added by name.
-    if (open) await records.saveTeams(teams).catch(() => {});
+    await records.saveTeams(teams).catch(() => {});
     return teams;
   });
 

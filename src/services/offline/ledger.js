@@ -5,7 +5,13 @@ import { beats, entryKey } from '@tallyho/rules/entries';
  * Ledger: an event's scores as the server had them at one `revision`. `places` finds an entry in `entries` by its key,
  * and `held` has the latest held edit of each entry.
  */
-export const emptyLedger = () => ({ revision: null, entries: [], places: new Map(), held: new Map(), clashes: [] });
+export const emptyLedger = (revision = null) => ({
+  revision,
+  entries: [],
+  places: new Map(),
+  held: new Map(),
+  clashes: [],
+});
 
 /** Whether changes were missed between the ledger and these. */
 export const leavesGap = (ledger, changes) => changes.from > (ledger.revision ?? 0);

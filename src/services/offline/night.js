@@ -1,4 +1,4 @@
-import { sameScorer } from '@tallyho/rules/clashes';
+import { echoIdOf, pointsUnder, sameScorer, undoOf } from '@tallyho/rules/clashes';
 import { entryKey } from '@tallyho/rules/entries';
 import { stampAfter } from '@tallyho/rules/stamps';
 import { tidy } from '@tallyho/rules/text';
@@ -71,8 +71,8 @@ export function createNight(account, eventId) {
     return team;
   }
 
-  function dismissClashes(clashes) {
-    clashes.forEach((clash) => dismissed.add(clash.id));
+  function dismiss(clashIds) {
+    clashIds.forEach((id) => dismissed.add(id));
     show();
     // With storage full, they are only shown once more after a restart.
     records.saveDismissed(eventId, [...dismissed]).catch(() => {});
@@ -91,5 +91,10 @@ export function createNight(account, eventId) {
     goLive: () => takeStep({ type: 'goLive' }, view.store.getState().event.title),
     flush: () => account.flush(eventId),
   };
-  return { store: view.store, standing: view, copy, link, restored, refresh, notice, dismissClashes, actions };
+  const clashActions = {
+    keep: (clashes) => dismiss(clashes.map((clash) => clash.id)),
+    undo: (clashes) => record(clashes.map(undoOf)) && dismiss(clashes.map(echoIdOf)),
+    pointsUnder: (total) => pointsUnder(total, view.store.getState().event, view),
+  };
+  return { store: view.store, copy, link, restored, refresh, notice, actions, clashActions };
 }

@@ -1,9 +1,9 @@
-import { isUnsettled } from '@tallyho/rules/clashes';
+import { unsettledClashes } from '@tallyho/rules/clashes';
 import { indexEvent, readEdit } from '@tallyho/rules/edits';
 import { entryKey } from '@tallyho/rules/entries';
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { shallow } from 'zustand/vanilla/shallow';
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import { countDistinct } from '../scoreQueue.js';
 import { emptyLedger } from './ledger.js';
 import { createBoard, laySteps } from './overlay.js';
@@ -47,7 +47,7 @@ export function createNightView(userId, concernsMe) {
     laid = waiting;
     const before = store.getState();
     const event = index?.event;
-    const isOpen = (clash) => event?.status === 'live' && concernsMe(clash) && isUnsettled(clash, event, board);
+    const clashes = event?.status === 'live' ? unsettledClashes(ledger.clashes, event, board) : [];
     const next = {
       event,
       refusal,
@@ -55,7 +55,7 @@ export function createNightView(userId, concernsMe) {
       hasScores: ledger.revision !== null,
       pendingCount: countDistinct(waiting),
       held: unlessEqual(before.held, [...ledger.held.values()]),
-      clashes: unlessEqual(before.clashes, ledger.clashes.filter(isOpen)),
+      clashes: unlessEqual(before.clashes, clashes.filter(concernsMe)),
     };
     if (!shallow(before, next)) store.setState(next);
   }

@@ -28,6 +28,10 @@ export function createServerCopy({ remote, records, noteStored, isOpen }, eventI
     update({ ledger: applyChanges(copy.ledger, changes, keep) });
   }
 
+  /** Marking must not wait for scores that cannot be had. They are caught up with later, like any others. */
+  const startWithoutScores = () =>
+    copy.ledger.revision === null && isKept(copy.event) && update({ ledger: emptyLedger(0) });
+
   async function writeScores() {
     const stored = await records.loadRevision(eventId);
     const { revision, entries, held, clashes } = copy.ledger;
@@ -70,6 +74,7 @@ export function createServerCopy({ remote, records, noteStored, isOpen }, eventI
     const event = replaceEqualDeep(copy.event, stored.event);
     Object.assign(saved, { mayExist: true, ...stored, event });
     update({ ...stored, event });
+    startWithoutScores();
   }
 
   const restoreScores = inTurns(async () => {
@@ -94,7 +99,10 @@ export function createServerCopy({ remote, records, noteStored, isOpen }, eventI
 
   const catchUp = inTurns(async () => {
     const since = copy.ledger.revision ?? 0;
-    const changes = await remote.changesSince(eventId, since);
+    const changes = await remote.changesSince(eventId, since).catch((error) => {
+      startWithoutScores();
+      throw error;
+    });
     // A server that is behind this device was restored from a backup, and is still the one to follow.
     const wentBack = changes.revision < since;
     if (wentBack || (isNews(copy.ledger, changes) && !leavesGap(copy.ledger, changes))) apply(changes);

@@ -18,11 +18,14 @@ export async function removeKeys(storage, matches) {
 export const clearOtherRecords = (storage, userId) =>
   removeKeys(storage, (key) => key.startsWith(ROOT) && !key.startsWith(`${ROOT}${userId}.`));
 
-export function createStoredRecords(storage, userId) {
+export function createStoredRecords(storage, userId, isOpen) {
   const prefix = `${ROOT}${userId}.`;
   const keyOf = (...names) => prefix + names.join('.');
   const read = async (...names) => unpack(await storage.getItem(keyOf(...names)));
   const readMany = async (keys) => (keys.length > 0 ? (await storage.multiGet(keys)).map(([, text]) => text) : []);
+  // An answer that arrives after a sign-out must not put records back.
+  const writeMany = async (pairs) => isOpen() && pairs.length > 0 && storage.multiSet(pairs);
+  const write = (key, ...parts) => writeMany([[key, pack(...parts)]]);
 
   function questionKeys(event) {
     const length = Math.ceil(event.rounds.flatMap((round) => round.questionIds).length / QUESTIONS_PER_KEY);
@@ -32,7 +35,7 @@ export function createStoredRecords(storage, userId) {
   async function saveEvent(event, aliases) {
     const questions = event.rounds.flatMap((round) => round.questions);
     const outline = { ...event, rounds: event.rounds.map((round) => ({ ...round, questions: undefined })) };
-    await storage.multiSet([
+    await writeMany([
       ...questionKeys(event).map((key) => [key, pack(...questions.splice(0, QUESTIONS_PER_KEY))]),
       [keyOf(event.id, 'event'), pack(outline, aliases)],
     ]);
@@ -61,8 +64,8 @@ export function createStoredRecords(storage, userId) {
     const inShard = (shard) => [entries, held].flatMap((list) => list.filter((entry) => shardOf(entry) === shard));
     const pairs = shards.map((shard) => [keyOf(eventId, 'entries', shard), packEntries(inShard(shard))]);
     if (clashes) pairs.push([keyOf(eventId, 'clashes'), pack(...clashes)]);
-    if (pairs.length > 0) await storage.multiSet(pairs);
-    await storage.setItem(keyOf(eventId, 'revision'), pack(revision));
+    await writeMany(pairs);
+    await write(keyOf(eventId, 'revision'), revision);
   }
 
   const loadRevision = async (eventId) => (await read(eventId, 'revision'))?.[0] ?? null;
@@ -86,9 +89,11 @@ export function createStoredRecords(storage, userId) {
     saveScores,
     loadScores,
     loadRevision,
-    saveDismissed: (eventId, clashIds) => storage.setItem(keyOf(eventId, 'dismissed'), pack(...clashIds)),
+    saveDismissed: (eventId, clashIds) => write(keyOf(eventId, 'dismissed'), ...clashIds),
     loadDismissed: async (eventId) => (await read(eventId, 'dismissed')) ?? [],
-    saveTeams: (teams) => storage.setItem(keyOf('teams'), pack(teams)),
+    savePresentation: (eventId, last) => write(keyOf(eventId, 'presentation'), last),
+    loadPresentation: async (eventId) => (await read(eventId, 'presentation'))?.[0],
+    saveTeams: (teams) => write(keyOf('teams'), teams),
     loadTeams: async () => (await read('teams'))?.[0],
     removeNight: (eventId) => removeKeys(storage, (key) => key.startsWith(keyOf(eventId, ''))),
     /** `[eventId, part]` for one of these keys, and nothing for any other. */
