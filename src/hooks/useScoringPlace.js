@@ -1,0 +1,40 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { roundToMark } from '@tallyho/rules/markingOrder';
+import { useEffect, useState } from 'react';
+import { useLayout } from './useLayout.js';
+import { useBoardEvent, useScoreboard } from './useScoreboard.js';
+
+export const VIEW_TABS = [
+  { value: 'grid', label: 'Grid' },
+  { value: 'sheet', label: 'Sheet' },
+  { value: 'totals', label: 'Totals' },
+];
+
+// A host who goes to the remote and back finds the view that they left.
+const lastViews = new Map();
+
+/** The round and the view in hand, both kept in the address. A round with no questions has only Totals. */
+export function useScoringPlace() {
+  const navigation = useNavigation();
+  const { params } = useRoute();
+  const board = useScoreboard();
+  const { id, rounds } = useBoardEvent();
+  const { isWide } = useLayout();
+  const [firstRoundIndex] = useState(() => roundToMark(board.store.getState().rankings));
+  const round = rounds[params.round - 1] ?? rounds[firstRoundIndex] ?? rounds[0];
+  const view =
+    VIEW_TABS.find(({ value }) => value === params.view)?.value ?? lastViews.get(id) ?? (isWide ? 'grid' : 'sheet');
+  const number = round.index + 1;
+
+  useEffect(() => {
+    lastViews.set(id, view);
+    if (Number(params.round) !== number || params.view !== view) navigation.setParams({ round: number, view });
+  }, [navigation, id, params.round, params.view, number, view]);
+
+  return {
+    round,
+    view: round.questions.length === 0 ? 'totals' : view,
+    setRound: ({ index }) => navigation.setParams({ round: index + 1 }),
+    setView: (chosen) => navigation.setParams({ view: chosen }),
+  };
+}

@@ -1,0 +1,88 @@
+/**
+ * What the Scoring screen shows and does, in a store so that a tap redraws only the parts that it changed.
+ *
+ * Its state is `{event, entries, rankings, entriesByTeam, rowsByTeam, correcting, lockedBecause}` from the night, with
+ * the other `scorers`, the `teamId` in hand, the actions that are `undoable` and the open `modal`.
+ */
+import { reverseOf, stands } from '@tallyho/rules/cells';
+import { indexEvent, readEdit } from '@tallyho/rules/edits';
+import { teamAfter } from '@tallyho/rules/markingOrder';
+import { createStore } from 'zustand/vanilla';
+
+const UNDO_DEPTH = 200;
+const NO_ENTRIES = [];
+
+/** A team's entries, or with no `teamId` those of no team, which are the voided questions. */
+export const entriesOf = (state, teamId) => state.entriesByTeam.get(teamId ?? null) ?? NO_ENTRIES;
+
+export const roundScoreOf = (state, teamId, round) => state.rowsByTeam.get(teamId)?.roundScores[round.index] ?? null;
+
+export const scorerOn = (state, teamId, round) =>
+  state.scorers.find((scorer) => scorer.teamId === teamId && scorer.roundId === round.id);
+
+function withLookups(night) {
+  const entriesByTeam = new Map();
+  for (const entry of night.entries) {
+    const teamId = entry.teamId ?? null;
+    if (!entriesByTeam.get(teamId)?.push(entry)) entriesByTeam.set(teamId, [entry]);
+  }
+  return { ...night, entriesByTeam, rowsByTeam: new Map(night.rankings.map((row) => [row.teamId, row])) };
+}
+
+/** `night.save(edits)` stores what is recorded, and gives whether it did. `tick` and `toast` answer the scorer. */
+export function createScoreboard(night, { tick, toast }) {
+  const store = createStore(() => ({ ...withLookups(night), scorers: [], teamId: null, undoable: [], modal: null }));
+
+  /** Saves edits as one action for Undo, which returns to `cell`. If any is refused, saves none and gives the reason. */
+  function record(edits, label, cell) {
+    const state = store.getState();
+    if (state.lockedBecause) return state.lockedBecause;
+    const index = indexEvent(state.event);
+    const readings = edits.map((edit) => ({ edit, ...readEdit(edit, index) }));
+    const refused = readings.find(({ problem }) => problem);
+    if (refused) return refused.problem;
+
+    const changes = readings.filter(({ entry }) => !stands(entry, entriesOf(state, entry.teamId)));
+    if (changes.length === 0) return;
+    const steps = changes.map(({ entry }) => ({ entry, reverse: reverseOf(entry, entriesOf(state, entry.teamId)) }));
+    if (!state.save(changes.map(({ edit }) => edit))) return 'Not saved';
+    store.setState({ undoable: [...state.undoable.slice(1 - UNDO_DEPTH), { label, cell, steps }] });
+    tick();
+  }
+
+  /** Takes back this device's last action, leaving what another scorer has changed since. Gives the action's cell. */
+  function undo() {
+    const state = store.getState();
+    const action = state.undoable.at(-1);
+    if (!action || state.lockedBecause) return;
+    store.setState({ undoable: state.undoable.slice(0, -1) });
+    const own = action.steps.filter(({ entry }) => stands(entry, entriesOf(state, entry.teamId)));
+    if (own.length === 0) toast(`Not undone, as it was changed since: ${action.label}`, { tone: 'danger' });
+    else if (state.save(own.map(({ reverse }) => reverse))) {
+      toast(`Undone: ${action.label}`);
+      tick();
+    }
+    return action.cell;
+  }
+
+  /** The next team with no mark in a round. A sheet that another scorer has open is left until last. */
+  function nextMissing(round, afterTeamId) {
+    const state = store.getState();
+    const isMissing = ({ teamId }) => roundScoreOf(state, teamId, round) === null;
+    const isFree = (team) => isMissing(team) && !scorerOn(state, team.teamId, round);
+    return teamAfter(state.event.teams, afterTeamId, isFree) ?? teamAfter(state.event.teams, afterTeamId, isMissing);
+  }
+
+  return {
+    store,
+    entriesOf: (teamId) => entriesOf(store.getState(), teamId),
+    nextMissing,
+    record,
+    undo,
+    forgetActions: () => store.setState({ undoable: [] }),
+    follow: (latest) => store.setState(withLookups(latest)),
+    chooseTeam: (teamId) => teamId !== store.getState().teamId && store.setState({ teamId }),
+    open: (name, props) => store.setState({ modal: { name, props } }),
+    close: () => store.setState({ modal: null }),
+  };
+}
