@@ -1,0 +1,50 @@
+import { teamsMissing } from '@tallyho/rules/marking';
+import { useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useBoard, useBoardEvent } from '../../hooks/useScoreboard.js';
+import { TOUCH } from '../../theme.js';
+import { Chip } from '../base/index.js';
+
+function RoundChip({ round, selected, onPress }) {
+  const isDone = useBoard(({ rankings }) => teamsMissing(rankings, round.index).length === 0);
+  const number = round.index + 1;
+  return (
+    <Chip
+      onBackdrop
+      text={selected ? `${number} ${round.title}` : String(number)}
+      label={`Round ${number}, ${round.title}${isDone ? ', all entered' : ''}`}
+      icon={isDone ? 'check' : undefined}
+      selected={selected}
+      onPress={onPress}
+      style={styles.chip}
+    />
+  );
+}
+
+/** The rounds by number, each with a tick once every team is entered. The one in hand shows its title. */
+export function RoundChips({ round: inHand, onChange }) {
+  const { rounds } = useBoardEvent();
+  const strip = useRef(null);
+  const bringIntoSight = ({ nativeEvent }) =>
+    strip.current?.scrollTo({ x: Math.max(0, nativeEvent.layout.x - 2 * TOUCH), animated: false });
+  return (
+    <ScrollView
+      ref={strip}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.chips}
+    >
+      {rounds.map((round) => (
+        <View key={round.id} onLayout={(layout) => round.id === inHand.id && bringIntoSight(layout)}>
+          <RoundChip round={round} selected={round.id === inHand.id} onPress={() => onChange(round)} />
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { gap: 6 },
+  chip: { maxWidth: 220, paddingHorizontal: 9, gap: 2, flexDirection: 'row-reverse' },
+});

@@ -1,0 +1,57 @@
+import { useLayout } from '../../hooks/useLayout.js';
+import { useBoard, useBoardEvent, useScoreboard } from '../../hooks/useScoreboard.js';
+import { ModalFrame } from '../base/index.js';
+import { CheckInModal } from '../checkIn/CheckInModal.js';
+import { RankingsSheet } from '../rankings/RankingsPanel.js';
+import { AdjustmentFormModal } from './AdjustmentFormModal.js';
+import { JokersModal } from './JokersModal.js';
+import { MoreMenu } from './MoreMenu.js';
+import { NoShowsModal } from './NoShowsModal.js';
+import { QuestionListModal, QuestionModal } from './QuestionModal.js';
+import { TeamList } from './TeamList.js';
+import { TieBreakForm } from './TieBreakModal.js';
+import { TeamMarksModal } from './team/TeamMarksModal.js';
+
+function TeamPickerModal({ title = 'Choose a team', round, onPick, missingFirst = true, onClose }) {
+  const { isWide } = useLayout();
+
+  function pick(team) {
+    onClose();
+    onPick(team);
+  }
+
+  return (
+    <ModalFrame title={title} scroll={false} onClose={onClose}>
+      <TeamList fill round={round} missingFirst={missingFirst} autoFocus={isWide} onPick={pick} />
+    </ModalFrame>
+  );
+}
+
+function BoardTieBreak({ onClose }) {
+  const board = useScoreboard();
+  const night = useBoard((state) => state);
+  return <TieBreakForm night={night} record={(edits) => board.record(edits, 'tie-break guesses')} onClose={onClose} />;
+}
+
+const MODALS = {
+  more: MoreMenu,
+  rankings: RankingsSheet,
+  teamPicker: TeamPickerModal,
+  team: TeamMarksModal,
+  questions: QuestionListModal,
+  question: QuestionModal,
+  jokers: JokersModal,
+  adjustment: AdjustmentFormModal,
+  tieBreak: BoardTieBreak,
+  lateTeam: CheckInModal,
+  noShows: NoShowsModal,
+};
+
+/** Draws whichever modal `board.open(name, props)` asked for. */
+export function ScoringModals() {
+  const board = useScoreboard();
+  const { id } = useBoardEvent();
+  const modal = useBoard((state) => state.modal);
+  const Modal = MODALS[modal?.name];
+  return Modal ? <Modal eventId={id} onClose={board.close} {...modal.props} /> : null;
+}

@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { STATUS_LABELS, canPresent } from '@tallyho/rules/eventStates';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { useKeepAwake } from '../../hooks/useKeepAwake.js';
+import { useLayout } from '../../hooks/useLayout.js';
+import { useKeepPictures } from '../../hooks/usePictures.js';
+import { useBoard, useBoardEvent, useScoreboard } from '../../hooks/useScoreboard.js';
+import { widths } from '../../theme.js';
+import { Button, EmptyState, PageFrame, Stack } from '../base/index.js';
+import { SyncBanner } from '../sync/SyncBanner.js';
+import { FixesBanner } from './FixesBanner.js';
+import { ScoringDesk } from './ScoringDesk.js';
+import { ScoringModals } from './ScoringModals.js';
+import { StatusNotice } from './StatusNotice.js';
+import { StatusSteps } from './StatusSteps.js';
+
+/** Below this height, as on a phone held sideways, the page scrolls so that the marks keep their room. */
+const LEAST_HEIGHT = 560;
+
+function NothingToScore({ event }) {
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      icon="clipboard-text-outline"
+      title="Nothing to score yet"
+      message="Scoring opens once the event is scheduled, with its rounds and teams."
+    >
+      {event.role === 'owner' && (
+        <Button
+          title="Open the event"
+          onPress={() => navigation.navigate('Event', { eventId: event.id }, { pop: true })}
+        />
+      )}
+    </EmptyState>
+  );
+}
+
+/** It takes no props, so a mark never redraws it: each part follows the scoreboard for itself. */
+export const ScoringPage = memo(function ScoringPage() {
+  const navigation = useNavigation();
+  const board = useScoreboard();
+  const event = useBoardEvent();
+  const correcting = useBoard((state) => state.correcting);
+  const { isPhone, height } = useLayout();
+  const isShort = height < LEAST_HEIGHT;
+  const isReady = event.status !== 'draft' && event.teams.length > 0 && event.rounds.length > 0;
+  const title = correcting ? 'Correct a score' : 'Scoring';
+  const goTo = (screen) => () => navigation.navigate(screen, { eventId: event.id }, { pop: true });
+  const presentable = canPresent(event.status) && !correcting;
+  useKeepPictures(event);
+  useKeepAwake();
+  return (
+    <PageFrame
+      tight
+      scroll={isShort}
+      maxWidth={widths.grid}
+      title={isPhone ? title : `${event.title} · ${title}`}
+      badge={STATUS_LABELS[event.status] + (event.role === 'coHost' ? ' · Co-host' : '')}
+      actions={[
+        presentable && { icon: 'remote', label: 'Remote', onPress: goTo('Remote') },
+        presentable && !isPhone && { icon: 'monitor', label: 'Present on this device', onPress: goTo('Present') },
+        isReady && { icon: 'dots-horizontal', label: 'More', onPress: () => board.open('more') },
+      ]}
+    >
+      <Stack gap={isPhone ? 8 : 10} style={isShort ? styles.tallEnough : styles.fill}>
+        <SyncBanner eventId={event.id} steady={event.status === 'live'} />
+        {isReady ? (
+          <StatusSteps eventId={event.id}>
+            {correcting ? <FixesBanner /> : <StatusNotice />}
+            <ScoringDesk />
+            <ScoringModals />
+          </StatusSteps>
+        ) : (
+          <NothingToScore event={event} />
+        )}
+      </Stack>
+    </PageFrame>
+  );
+});
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  tallEnough: { height: LEAST_HEIGHT - 80 },
+});

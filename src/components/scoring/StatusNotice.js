@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { useBoard, useBoardEvent } from '../../hooks/useScoreboard.js';
+import { AppText, Button, Card, Row } from '../base/index.js';
+import { StatusButton } from './StatusButton.js';
+import { useSharedSteps } from './StatusSteps.js';
+
+const BEFORE_LIVE = 'The host has not gone live yet. Your marks count as soon as they do.';
+
+export function Banner({ text, children }) {
+  return (
+    <Card stripe style={styles.banner}>
+      <AppText role="status" variant="strong" style={styles.text}>
+        {text}
+      </AppText>
+      {children && <Row style={styles.buttons}>{children}</Row>}
+    </Card>
+  );
+}
+
+/** Why a night that is not live takes no marks, with what its owner can do about that. */
+export function StatusNotice() {
+  const navigation = useNavigation();
+  const { status, role } = useBoardEvent();
+  const lockedBecause = useBoard((state) => state.lockedBecause);
+  const { moveTo, busy } = useSharedSteps();
+  if (status === 'live') return null;
+  return (
+    <Banner text={lockedBecause ?? BEFORE_LIVE}>
+      {role === 'owner' && status !== 'cancelled' && (
+        <>
+          {status === 'scoringClosed' && (
+            <Button fill variant="quiet" title="Reopen scoring" disabled={busy} onPress={() => moveTo('live')} />
+          )}
+          {status === 'completed' && (
+            <Button
+              fill
+              variant="quiet"
+              title="Correct a score"
+              onPress={() => navigation.setParams({ correct: 'true' })}
+            />
+          )}
+          <StatusButton fill />
+        </>
+      )}
+    </Banner>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8, paddingVertical: 8, paddingRight: 8 },
+  text: { flexGrow: 100, flexShrink: 1, fontSize: 14 },
+  buttons: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -1,0 +1,21 @@
+import { StyleSheet } from 'react-native';
+import { TOUCH, colors, radii } from '../../../theme.js';
+
+export const CELL_GAP = 6;
+
+const WIDTHS = { points: 58, total: 76 };
+
+export const cellWidth = (part) => WIDTHS[part] ?? TOUCH;
+
+export const cellStyles = StyleSheet.create({
+  box: {
+    width: TOUCH,
+    height: TOUCH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.control,
+    borderWidth: 2,
+    borderColor: colors.inputBorder,
+    backgroundColor: colors.white,
+  },
+});

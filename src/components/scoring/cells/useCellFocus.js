@@ -1,0 +1,45 @@
+import { takesNumber } from '@tallyho/rules/cells';
+import { useLayoutEffect, useRef } from 'react';
+import { useCursor, useIsInHand } from '../../../hooks/useCellCursor.js';
+
+const ARROWS = { ArrowUp: 'up', ArrowDown: 'down', ArrowLeft: 'left', ArrowRight: 'right' };
+
+/** On a verdict, 1 is right and 0 is wrong, and both move on, so that a sheet can be typed as a run of digits. */
+function verdictAction(cursor, cell, key) {
+  if (key === ' ') return () => cursor.press(cell);
+  if (key === 'Delete' || key === 'Backspace') return () => cursor.clear(cell);
+  if (key === '0' || key === '1') return () => cursor.mark(cell, key === '1') && cursor.move('next');
+}
+
+function actionFor(cursor, cell, { key, shiftKey }) {
+  if (key in ARROWS) return () => cursor.move(ARROWS[key]);
+  if (key === 'Enter') return () => cursor.move(shiftKey ? 'up' : 'down');
+  if (key === 'Escape') return () => cursor.dropDraft(cell);
+  return !takesNumber(cell.part) && verdictAction(cursor, cell, key);
+}
+
+/** Ties a cell to the cursor: it takes the focus while in hand, and answers keys as in a spreadsheet. */
+export function useCellFocus(cell) {
+  const cursor = useCursor();
+  const inHand = useIsInHand(cell);
+  const ref = useRef(null);
+
+  useLayoutEffect(() => {
+    const node = ref.current;
+    if (inHand && cursor.claimFocus()) node.focus();
+    // Without this, a tap on the same cell could not bring the keypad back.
+    else if (!inHand && node.isFocused?.()) node.blur();
+  }, [inHand, cursor]);
+
+  function onKeyDownCapture(event) {
+    const isShortcut = event.ctrlKey || event.metaKey || event.altKey;
+    const action = isShortcut ? event.key === 'z' && cursor.undo : actionFor(cursor, cell, event);
+    if (!action) return;
+    event.preventDefault();
+    event.stopPropagation();
+    cursor.moveTo(cell);
+    action();
+  }
+
+  return { inHand, ref, onKeyDownCapture, onFocus: () => cursor.moveTo(cell) };
+}

@@ -1,0 +1,93 @@
+import { findEntry, placeOf, takesNumber } from '@tallyho/rules/cells';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useScoreboard, useTeamEntries, useTeamInRound } from '../../../hooks/useScoreboard.js';
+import { TOUCH, cardShadow, colors, fonts, radii } from '../../../theme.js';
+import { scoreText } from '../../../utils/scoreWords.js';
+import { AppText, Tappable } from '../../base/index.js';
+import { ReplacedByTotal } from '../ReplacedByTotal.js';
+import { TeamName, sheetNotes } from '../TeamName.js';
+import { AnswerCells } from '../cells/AnswerCells.js';
+import { CellProblem } from '../cells/CellProblem.js';
+import { Frozen } from './FrozenPanes.js';
+import { SCORE_WIDTH, gridStyles } from './gridLayout.js';
+
+const BUBBLE_WIDTH = 176;
+
+const GridAnswer = memo(function GridAnswer({ team, round, column, entry }) {
+  const { question, parts, width, voided } = column;
+  return (
+    <View style={[gridStyles.column, { width }]}>
+      {voided ? (
+        <AppText variant="caption">Void</AppText>
+      ) : (
+        <AnswerCells team={team} round={round} question={question} parts={parts} entry={entry} />
+      )}
+    </View>
+  );
+});
+
+/** Refusals hang under their cells, above the names, and move nothing. */
+const Refusals = memo(function Refusals({ teamId, round, layout }) {
+  let left = layout.nameWidth;
+  return layout.columns.map(({ question, parts: [part], width }) => {
+    const place = { left: left + TOUCH + 6 - BUBBLE_WIDTH };
+    left += width;
+    if (!takesNumber(part)) return null;
+    return <CellProblem key={question.id} cell={{ part, teamId, round, question }} style={[styles.bubble, place]} />;
+  });
+});
+
+export const GridRow = memo(function GridRow({ team, round, layout, height }) {
+  const { teamId } = team;
+  const { columns, nameWidth, room, compact } = layout;
+  const board = useScoreboard();
+  const entries = useTeamEntries(teamId);
+  const { score, ...standing } = useTeamInRound(teamId, round);
+  const total = findEntry(entries, placeOf({ teamId, round }));
+  return (
+    <View role="group" aria-label={team.name} style={[gridStyles.row, { height }]}>
+      <Frozen style={{ width: total ? room - (compact ? 0 : SCORE_WIDTH) : nameWidth }}>
+        <Tappable onPress={() => board.open('team', { teamId })} style={[styles.name, { width: nameWidth }]}>
+          <TeamName team={team} note={sheetNotes(standing)} compact={compact} />
+          {compact && <AppText style={styles.compactScore}>{scoreText(score)}</AppText>}
+        </Tappable>
+        {total && <ReplacedByTotal team={team} round={round} total={total} style={styles.replaced} />}
+      </Frozen>
+      {!total &&
+        columns.map((column) => (
+          <GridAnswer
+            key={column.question.id}
+            team={team}
+            round={round}
+            column={column}
+            entry={findEntry(entries, placeOf({ teamId, round, question: column.question }))}
+          />
+        ))}
+      {!compact && <AppText style={[gridStyles.score, styles.score]}>{scoreText(score)}</AppText>}
+      <Refusals teamId={teamId} round={round} layout={layout} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  name: { minHeight: TOUCH, flexDirection: 'row', alignItems: 'center', gap: 4, paddingRight: 6 },
+  replaced: { flex: 1, marginLeft: 3 },
+  score: { fontFamily: fonts.black },
+  compactScore: { fontFamily: fonts.black, fontSize: 13, color: colors.primary },
+  bubble: {
+    position: 'absolute',
+    zIndex: 3,
+    top: '100%',
+    width: BUBBLE_WIDTH,
+    padding: 6,
+    fontSize: 12,
+    borderRadius: radii.control,
+    borderTopRightRadius: 0,
+    borderWidth: 1.5,
+    borderColor: colors.danger,
+    backgroundColor: colors.dangerTint,
+    pointerEvents: 'none',
+    ...cardShadow,
+  },
+});

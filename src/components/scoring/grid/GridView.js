@@ -1,0 +1,85 @@
+import { takesNumber } from '@tallyho/rules/cells';
+import { useMemo, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { CursorContext, useNewCursor } from '../../../hooks/useCellCursor.js';
+import { useLayout } from '../../../hooks/useLayout.js';
+import { useBoardEvent, useIsLocked, useVoidedIds } from '../../../hooks/useScoreboard.js';
+import { useTeamRows } from '../../../hooks/useTeamRows.js';
+import { Stack } from '../../base/index.js';
+import { AnswerKeypad } from '../cells/AnswerKeypad.js';
+import { stepInGrid } from '../cells/steps.js';
+import { FrozenPanes } from './FrozenPanes.js';
+import { GridFooter } from './GridFooter.js';
+import { GridHeader } from './GridHeader.js';
+import { GridRow } from './GridRow.js';
+import { gridLayout } from './gridLayout.js';
+
+const SCROLLBAR_WIDTH = 16;
+
+/** Each row lies over the next, so that a refusal can hang below it, and all lie under the header. */
+function LayeredRow({ index, style, onLayout, children }) {
+  return (
+    <View onLayout={onLayout} style={[style, { zIndex: -1 - index }]}>
+      {children}
+    </View>
+  );
+}
+
+/** Teams down, questions across. */
+export function GridView({ round }) {
+  const event = useBoardEvent();
+  const voidedIds = useVoidedIds();
+  const locked = useIsLocked();
+  const cursor = useNewCursor(stepInGrid);
+  const { isPhone } = useLayout();
+  const { rowHeight, windowing } = useTeamRows(1);
+  const list = useRef(null);
+  const [room, setRoom] = useState(0);
+  const layout = useMemo(
+    () => gridLayout({ event, round, voidedIds, room, compact: isPhone }),
+    [event, round, voidedIds, room, isPhone],
+  );
+
+  function scrollTo(teamId) {
+    const index = event.teams.findIndex((team) => team.teamId === teamId);
+    if (index >= 0) list.current.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+  }
+
+  function pickTeam({ teamId }) {
+    const { question, parts } = layout.columns[0];
+    scrollTo(teamId);
+    cursor.moveTo({ part: parts[0], teamId, round, question });
+  }
+
+  // The keypad takes its room from the list, and must not cover the cell that it is for.
+  function fit({ nativeEvent }) {
+    const { cell } = cursor.store.getState();
+    if (nativeEvent.layout.width === 0) return;
+    setRoom(nativeEvent.layout.width - (isPhone ? 0 : SCROLLBAR_WIDTH));
+    if (cell && takesNumber(cell.part)) scrollTo(cell.teamId);
+  }
+
+  return (
+    <CursorContext value={cursor}>
+      <Stack fill onLayout={fit}>
+        <FrozenPanes
+          ref={list}
+          width={layout.width}
+          frozenWidth={layout.nameWidth}
+          rowHeight={rowHeight}
+          data={event.teams}
+          renderItem={({ item }) => <GridRow team={item} round={round} layout={layout} height={rowHeight} />}
+          CellRendererComponent={LayeredRow}
+          ListHeaderComponent={<GridHeader round={round} layout={layout} height={rowHeight} onPickTeam={pickTeam} />}
+          ListFooterComponent={<View style={{ height: rowHeight }} />}
+          {...windowing}
+        />
+      </Stack>
+      {!locked && (
+        <AnswerKeypad>
+          <GridFooter round={round} />
+        </AnswerKeypad>
+      )}
+    </CursorContext>
+  );
+}

@@ -1,0 +1,34 @@
+import { partsOf } from '@tallyho/rules/cells';
+import { StyleSheet } from 'react-native';
+import { colors } from '../../../theme.js';
+import { CELL_GAP, cellWidth } from '../cells/cellStyles.js';
+
+export const SCORE_WIDTH = 58;
+const NAME_WIDTH = { compact: 128, least: 160, most: 260 };
+
+/**
+ * Layout: `{columns, nameWidth, width, room, compact}` for a round in a card that has `room` across. A column is
+ * `{question, parts, width, voided}`. When `compact`, the round's score stands beside the name.
+ */
+export function gridLayout({ event, round, voidedIds, room, compact }) {
+  const columns = round.questions.map((question) => {
+    const parts = partsOf(event, question);
+    const width = parts.reduce((sum, part) => sum + cellWidth(part) + CELL_GAP, 0);
+    return { question, parts, width, voided: voidedIds.includes(question.id) };
+  });
+  const rest = columns.reduce((sum, column) => sum + column.width, compact ? 0 : SCORE_WIDTH);
+  const nameWidth = compact ? NAME_WIDTH.compact : Math.max(NAME_WIDTH.least, Math.min(NAME_WIDTH.most, room - rest));
+  return { columns, nameWidth, width: nameWidth + rest, room, compact };
+}
+
+export const gridStyles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.white,
+  },
+  column: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: CELL_GAP },
+  score: { flexGrow: 1, width: SCORE_WIDTH, paddingRight: 2, textAlign: 'right' },
+});

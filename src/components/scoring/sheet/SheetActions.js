@@ -1,0 +1,43 @@
+import { sheetEdits } from '@tallyho/rules/cells';
+import { teamAfter } from '@tallyho/rules/markingOrder';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { useBoardEvent, useIsLocked, useMissingTeams, useScoreboard } from '../../../hooks/useScoreboard.js';
+import { Button, Row } from '../../base/index.js';
+import { NextStepButton } from '../NextStepButton.js';
+import { UndoButton } from '../UndoButton.js';
+
+export const SheetActions = memo(function SheetActions({ team, round, onPickTeam }) {
+  const { teamId } = team;
+  const board = useScoreboard();
+  const event = useBoardEvent();
+  const locked = useIsLocked();
+  const isDone = useMissingTeams(round).length === 0 && event.status === 'live';
+
+  function markAll(correct) {
+    const entries = [...board.entriesOf(), ...board.entriesOf(teamId)];
+    const label = `${team.name}, all ${correct ? 'right' : 'wrong'}`;
+    board.record(sheetEdits(event, round, teamId, entries, correct), label, { teamId, round });
+  }
+
+  const nextTeam = () =>
+    onPickTeam(board.nextMissing(round, teamId) ?? teamAfter(event.teams, teamId, Boolean) ?? team);
+  const onward = <Button title="Next team" onPress={nextTeam} style={styles.button} />;
+
+  return (
+    <Row gap={6}>
+      {!locked && (
+        <>
+          <UndoButton />
+          <Button variant="quiet" title="All wrong" onPress={() => markAll(false)} style={styles.button} />
+          <Button variant="quiet" title="All right" onPress={() => markAll(true)} style={styles.button} />
+        </>
+      )}
+      {isDone ? <NextStepButton round={round} otherwise={onward} style={styles.button} /> : onward}
+    </Row>
+  );
+});
+
+const styles = StyleSheet.create({
+  button: { flex: 1, paddingHorizontal: 2, paddingVertical: 4 },
+});

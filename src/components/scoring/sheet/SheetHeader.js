@@ -1,0 +1,65 @@
+import { StyleSheet } from 'react-native';
+import { useScoreboard, useTeamInRound } from '../../../hooks/useScoreboard.js';
+import { TOUCH, colors } from '../../../theme.js';
+import { scoreText, tableText } from '../../../utils/scoreWords.js';
+import { AppText, Icon, Row, Stack, Tappable, TeamShield } from '../../base/index.js';
+import { MissingLine, useProgressWords } from '../Progress.js';
+
+/** Whose sheet this is. The name leads to any other team, and the score to this team's marks. */
+export function SheetHeader({ team, round, onPickTeam }) {
+  const board = useScoreboard();
+  const { score, joker, openedBy } = useTeamInRound(team.teamId, round);
+  const { entered, missing } = useProgressWords(round);
+  return (
+    <Row style={styles.header}>
+      <Tappable
+        label={`${team.name}, ${entered}. Choose another team`}
+        onPress={() => board.open('teamPicker', { round, onPick: onPickTeam })}
+        style={styles.team}
+      >
+        <TeamShield name={team.name} colour={team.colour} size={38} />
+        <Stack fill gap={0}>
+          <Row gap={0}>
+            <AppText variant="heading" numberOfLines={1} style={styles.name}>
+              {team.name}
+            </AppText>
+            <Icon name="menu-down" size={20} />
+          </Row>
+          <AppText variant="caption" numberOfLines={1} style={styles.small}>
+            {[tableText(team.tableLabel), entered].filter(Boolean).join(' · ')}
+          </AppText>
+          {openedBy ? (
+            <AppText role="status" variant="label" color={colors.danger} numberOfLines={1} style={styles.small}>
+              {openedBy} has this sheet open
+            </AppText>
+          ) : (
+            <MissingLine missing={missing} />
+          )}
+        </Stack>
+      </Tappable>
+      <Tappable
+        label={`${scoreText(score)} this round. Marks, joker and bonuses`}
+        onPress={() => board.open('team', { teamId: team.teamId })}
+        style={styles.score}
+      >
+        <AppText variant="title" color={colors.primary} style={styles.points}>
+          {scoreText(score)}
+        </AppText>
+        {joker && (
+          <AppText variant="label" color={colors.accentText} style={styles.small}>
+            Joker ×2
+          </AppText>
+        )}
+      </Tappable>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingTop: 4, paddingBottom: 4, borderBottomWidth: 1, borderBottomColor: colors.border },
+  team: { flex: 1, minHeight: TOUCH, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  name: { flexShrink: 1 },
+  small: { fontSize: 12 },
+  score: { minWidth: TOUCH + 6, minHeight: TOUCH, alignItems: 'center', justifyContent: 'center' },
+  points: { fontSize: 28 },
+});
