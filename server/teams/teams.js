@@ -94,6 +94,7 @@ export async function resolveTeam(db, ownerId, { teamId, name, colour }) {
       .select('id')
       .where('ownerId', '=', ownerId)
       .where('nameKey', '=', team.nameKey)
+      .where('id', '<>', teamId)
       .where('mergedIntoId', 'is', null);
     if (!(await insert(team))) await insert({ ...team, mergedIntoId: namesake });
   }
