@@ -43,6 +43,9 @@ function run(args, env) {
 }
 
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, stop);
+// A signal sent to npm alone ends only the shell between us.
+const parent = process.ppid;
+setInterval(() => process.ppid !== parent && stop(), 500).unref();
 
 run(['--watch', '--watch-preserve-output', 'dev/server.js', ...(flags['no-ai'] ? ['--no-ai'] : [])], {
   DATABASE_URL: databaseUrl,
