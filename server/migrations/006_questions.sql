@@ -1,6 +1,9 @@
 create table questions (
   id uuid primary key default gen_random_uuid(),
   owner_id uuid not null references users on delete cascade,
+  -- What a search looks in. A trigram index would triple the cost of an import, so a search scans the owner's bank,
+  -- which is bounded. That is quickest with the column early in the row.
+  search_text text not null,
   type text not null check (type in ('standard', 'multipleChoice', 'bet', 'cascading')),
   prompt text not null check (char_length(prompt) between 1 and 500),
   answer text not null check (char_length(answer) between 1 and 500),
@@ -17,8 +20,6 @@ create table questions (
   source_note text,
   -- The import that brought the question, so that it can be undone.
   import_id uuid,
-  -- What a search looks in. It has no index: a bank is bounded and quick to scan, and trigrams would slow imports.
-  search_text text not null,
   -- Equal for prompts that ask the same thing.
   prompt_hash uuid not null,
   created_at timestamptz not null default now(),

@@ -10,7 +10,7 @@ import { questionStats } from '../sharing/questionStats.js';
 import { promptHash, selectQuestions } from './questionRows.js';
 import { neverUsed, usesOf } from './usage.js';
 
-const holdsWord = (word) => sql`search_text like ${`%${word.replace(/[\\%_]/g, '\\$&')}%`}`;
+const holdsWord = (word) => sql`strpos(search_text, ${word}) > 0`;
 
 /** A condition on `questions` for the filters of `GET /questions`. A search wants each of its words, in any order. */
 export const matching =

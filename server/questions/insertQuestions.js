@@ -1,5 +1,4 @@
 // Adding to a bank, one question or a whole file's. Work goes in batches, so that live rooms are served in between.
-import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@tallyho/rules/limits';
 import { repeatKey } from '@tallyho/rules/questions';
 import { countOf } from '@tallyho/rules/text';
@@ -35,7 +34,7 @@ export async function insertQuestions(db, ownerId, questions, { importId = null 
   await refuseOverflow(db, ownerId, questions.length);
   const ids = [];
   for (const batch of batchesOf(questions)) {
-    const rows = batch.map((question) => questionRow({ ...question, id: question.id ?? randomUUID() }));
+    const rows = batch.map(questionRow);
     await db
       .insertInto('questions')
       .columns([...WRITTEN_COLUMNS, 'ownerId', 'importId'])
@@ -48,6 +47,8 @@ export async function insertQuestions(db, ownerId, questions, { importId = null 
       .execute();
     ids.push(...rows.map((row) => row.id));
   }
+  // Until PostgreSQL next counts by itself, it would plan searches for the small bank that this was.
+  if (questions.length > BATCH_SIZE) await sql`analyze (skip_locked) questions (owner_id)`.execute(db);
   return ids;
 }
 
