@@ -7,6 +7,7 @@ import { LIMITS } from './limits.js';
 import { pointsProblem } from './points.js';
 import { missing, problemsOf, tooLong } from './problems.js';
 import { countOf, listOf } from './text.js';
+import { DAY } from './time.js';
 
 export const RULE_LABELS = { totalPoints: 'Total points', placementPoints: 'Placement points' };
 export const RANKING_RULES = Object.keys(RULE_LABELS);
@@ -57,3 +58,30 @@ export function ruleSentence(league) {
 }
 
 export const formatSeason = ({ seasonStart, seasonEnd }) => `${formatDate(seasonStart)} – ${formatDate(seasonEnd)}`;
+
+/** A league's rule for a season that starts the day after it ends, and lasts as long. */
+export function nextSeason({ name, seasonStart, seasonEnd, rankingRule, bestOf, placePoints, attendancePoints }) {
+  const [lastStart, start] = [new Date(seasonStart), new Date(Date.parse(seasonEnd) + DAY)];
+  const monthOf = (date) => date.getUTCFullYear() * 12 + date.getUTCMonth();
+  const dayAfterEnd =
+    start.getUTCDate() === lastStart.getUTCDate()
+      ? new Date(start).setUTCMonth(start.getUTCMonth() + monthOf(start) - monthOf(lastStart))
+      : 2 * start - lastStart;
+  const asDate = (time) => new Date(time).toISOString().slice(0, 10);
+  return {
+    name: nextName(name, start.getUTCFullYear()),
+    seasonStart: asDate(start),
+    seasonEnd: asDate(dayAfterEnd - DAY),
+    rankingRule,
+    bestOf,
+    placePoints,
+    attendancePoints,
+  };
+}
+
+/** "Season 3" gives "Season 4", "Anchor 2026" gives "Anchor 2027" if that year has come, and any other name gains a 2. */
+function nextName(name, year) {
+  const [, stem, number] = /^(.* )(\d{1,4})$/.exec(name) ?? [];
+  if (number < 1000) return stem + (Number(number) + 1);
+  return number < year ? stem + year : `${name} 2`;
+}

@@ -9,6 +9,9 @@ import { formatPoints } from './points.js';
 import { withRanks } from './ranks.js';
 import { listOf } from './text.js';
 
+const RACE_TEAMS = 5;
+const RACE_STEPS = 26;
+
 function nightPoints({ rankingRule, placePoints }, { rank, total }, teamCount) {
   if (rankingRule === 'totalPoints') return total;
   return placePoints ? (placePoints[rank - 1] ?? 0) : teamCount - rank + 1;
@@ -59,6 +62,43 @@ export function rankLeague(season) {
   }));
 }
 
+/** The nights that a team played, latest first: each night's fields with its result, and whether it is `counted`. */
+export function nightsOfTeam(season, teamId) {
+  const teams = valueResults(season);
+  const results = teams.find((team) => team.teamId === teamId)?.results ?? [];
+  const counted = new Set(countedResults(season.league, results));
+  const ranks = new Map(results.map(({ night, rank }) => [night, rank]));
+  const rivalResults = teams.filter((team) => team.teamId !== teamId).flatMap((team) => team.results);
+  const sharedNights = new Set(
+    rivalResults.filter(({ night, rank }) => ranks.get(night) === rank).map(({ night }) => night),
+  );
+  return results
+    .sort((a, b) => b.night - a.night)
+    .map((result) => ({
+      ...season.nights[result.night],
+      ...result,
+      shared: sharedNights.has(result.night),
+      counted: counted.has(result),
+    }));
+}
+
+/** How the top teams' `points` grew: one figure for each of `nightCounts`, which skip evenly through a long season. */
+export function seasonRace(season) {
+  const { league, nights } = season;
+  const teams = valueResults(season);
+  const steps = Math.min(RACE_STEPS, nights.length);
+  const nightCounts = Array.from({ length: steps }, (_, step) => Math.round(((step + 1) * nights.length) / steps));
+  const leaders = tableAfter(league, teams, nights.length).slice(0, RACE_TEAMS);
+  return {
+    nightCounts,
+    teams: leaders.map(({ teamId, name, colour }) => {
+      const { results } = teams.find((team) => team.teamId === teamId);
+      const points = nightCounts.map((count) => leaguePoints(league, firstNights(results, count)));
+      return { teamId, name, colour, points };
+    }),
+  };
+}
+
 /** Who tops a table: `{names, points}`, or null while it is empty. */
 export function leadOf(standings) {
   const top = standings.filter((row) => row.rank === 1);
@@ -70,3 +110,7 @@ export function formatLead({ names, points }) {
   const who = names.length > 2 ? `${names.length} teams` : listOf(names);
   return `${who} ${names.length === 1 ? 'lead' : 'share the lead'} on ${formatPoints(points)}`;
 }
+
+/** "Up 2", "Down 1", or null for a team that has not moved. */
+export const formatMovement = (movement) =>
+  movement === 0 ? null : `${movement > 0 ? 'Up' : 'Down'} ${Math.abs(movement)}`;

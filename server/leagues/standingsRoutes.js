@@ -1,15 +1,45 @@
-import { idParams } from '../core/shapes.js';
+import { nightsOfTeam, rankLeague, seasonRace } from '@tallyho/rules/standings';
+import { id, idParams } from '../core/shapes.js';
+import { sendCsv } from '../sharing/csv.js';
+import { leagueLink } from '../sharing/publicLinks.js';
+import { getTeam } from '../teams/teams.js';
 import { getLeague } from './leagues.js';
-import { leagueStandings } from './standings.js';
+import { loadSeason } from './standings.js';
 
-const config = { access: 'account' };
+const route = (summary, params = idParams) => ({ config: { access: 'account' }, schema: { summary, params } });
 
-export default async function standingsRoutes(app, { db }) {
+export default async function standingsRoutes(app, deps) {
+  const { db } = deps;
+  const seasonOf = async ({ caller, params }) => loadSeason(db, (await getLeague(db, caller.userId, params.id)).id);
+
+  app.get('/leagues/:id/standings', route("Read a league's table"), async (request) => {
+    const season = await seasonOf(request);
+    const items = rankLeague(season);
+    return { items, total: items.length, nightCount: season.nights.length, url: leagueLink(deps, season.league).url };
+  });
+
+  app.get('/leagues/:id/standings.csv', route("Export a league's table"), async (request, reply) => {
+    const standings = rankLeague(await seasonOf(request));
+    const rows = standings.map(({ rank, name, eventsPlayed, wins, points }) => [
+      rank,
+      name,
+      eventsPlayed,
+      wins,
+      points,
+    ]);
+    return sendCsv(reply, 'standings.csv', [[['Rank', 'Team', 'Played', 'Won', 'Points'], ...rows]]);
+  });
+
+  app.get('/leagues/:id/race', route("Read how the top teams' points grew"), async (request) =>
+    seasonRace(await seasonOf(request)),
+  );
+
   app.get(
-    '/leagues/:id/standings',
-    { config, schema: { summary: "Read a league's table", params: idParams } },
-    async ({ caller, params }) => {
-      const items = await leagueStandings(db, (await getLeague(db, caller.userId, params.id)).id);
+    '/leagues/:id/teams/:teamId/nights',
+    route("List a team's nights in a league, and which of them count", idParams.extend({ teamId: id })),
+    async (request) => {
+      const team = await getTeam(db, request.caller.userId, request.params.teamId);
+      const items = nightsOfTeam(await seasonOf(request), team.id);
       return { items, total: items.length };
     },
   );

@@ -1,0 +1,57 @@
+import { rankEvent } from '@tallyho/rules/rankings';
+import { leadOf } from '@tallyho/rules/standings';
+import { nightStory } from '@tallyho/rules/story';
+import { conflict } from '../core/errors.js';
+import { loadEvent } from '../events/loadEvent.js';
+import { leagueStandings } from '../leagues/standings.js';
+import { loadEntries } from '../scores/loadEntries.js';
+import { resultsLink } from './publicLinks.js';
+import { listShareAssets, resultsVersion } from './shareAssets.js';
+
+export function requireCompleted(event) {
+  if (event.status !== 'completed') throw conflict('not_completed', 'Only a completed event can be published');
+  return event;
+}
+
+/** Runs `read(deps)` on one snapshot, so that a correction that lands meanwhile is wholly in or wholly out. */
+export const inSnapshot = (deps, read) =>
+  deps.db
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .execute((db) => read({ ...deps, db }));
+
+export async function loadNight(deps, eventId) {
+  const event = await loadEvent(deps, eventId);
+  const entries = await loadEntries(deps.db, eventId);
+  return { event, entries, rankings: rankEvent(event, entries) };
+}
+
+// A draft counts: next week's questions are seldom written by the end of this week's quiz.
+const nextEvent = ({ db, clock }, { ownerId, leagueId, venueName, startsAt }) =>
+  db
+    .selectFrom('events')
+    .select(['startsAt', 'timeZone', 'venueName'])
+    .where('ownerId', '=', ownerId)
+    .where('status', 'in', ['draft', 'scheduled'])
+    .where('startsAt', '>', new Date(Math.max(clock(), Date.parse(startsAt))))
+    .where((eb) => eb.or([eb('leagueId', '=', leagueId), eb('venueName', '=', venueName)]))
+    .orderBy('startsAt')
+    .limit(1)
+    .executeTakeFirst();
+
+/** Results: `{event, rankings, lead, story, url, resultsVersion, shareAssets}`, all that sharing a night needs. */
+export const loadResults = (outside, eventId) =>
+  inSnapshot(outside, async (deps) => {
+    const night = await loadNight(deps, eventId);
+    const { rounds, teams, ...event } = requireCompleted(night.event);
+    const lead = event.leagueId && leadOf(await leagueStandings(deps.db, event.leagueId));
+    return {
+      event,
+      rankings: night.rankings,
+      lead,
+      story: nightStory({ ...night, lead, next: await nextEvent(deps, event), now: deps.clock() }),
+      url: resultsLink(deps, event).url,
+      resultsVersion: await resultsVersion(deps.db, eventId),
+      shareAssets: await listShareAssets(deps, eventId),
+    };
+  });
