@@ -6,15 +6,19 @@ import { useService } from './useServices.js';
 /** `filters` may hold a `status`. */
 export const useLeagues = (filters) => usePagedList('leagues', filters, useService(leagueService).list);
 
-export function useLeague(id) {
-  const { get } = useService(leagueService);
-  return useQuery({ queryKey: ['leagues', id], queryFn: () => get(id), enabled: Boolean(id) });
+function useLeaguePart(part, id, teamId) {
+  const read = useService(leagueService)[part];
+  return useQuery({ queryKey: ['leagues', id, part, teamId], queryFn: () => read(id, teamId), enabled: Boolean(id) });
 }
 
-export function useStandings(id) {
-  const { standings } = useService(leagueService);
-  return useQuery({ queryKey: ['leagues', id, 'standings'], queryFn: () => standings(id) });
-}
+export const useLeague = (id) => useLeaguePart('get', id);
+
+/** `{items, nightCount, url}`, where `url` is the public page's, published or not. */
+export const useStandings = (id) => useLeaguePart('standings', id);
+
+export const useSeasonRace = (id) => useLeaguePart('race', id);
+
+export const useTeamNights = (id, teamId) => useLeaguePart('teamNights', id, teamId);
 
 export const useCreateLeague = () => useMutation({ mutationFn: useService(leagueService).create });
 

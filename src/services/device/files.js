@@ -12,17 +12,22 @@ export function safeFileName(name) {
   return [...words.join('-')].slice(0, MAX_STEM_LENGTH).join('') + name.slice(dot);
 }
 
-export function downloadInBrowser(blob, fileName) {
+export function downloadInBrowser(blob, name) {
   const href = URL.createObjectURL(blob);
-  Object.assign(document.createElement('a'), { href, download: fileName }).click();
+  Object.assign(document.createElement('a'), { href, download: safeFileName(name) }).click();
   setTimeout(() => URL.revokeObjectURL(href), MINUTE);
+}
+
+/** Gives the file's URI, in the cache that the system clears by itself. */
+export function writeOnPhone(content, name, options = {}) {
+  const file = new File(Paths.cache, safeFileName(name));
+  file.create({ overwrite: true });
+  file.write(content, options);
+  return file.uri;
 }
 
 /** A browser downloads the file. A phone offers it in the share sheet, which can also save it. */
 export async function saveFile(bytes, { name, mimeType }) {
-  if (Platform.OS === 'web') return downloadInBrowser(new Blob([bytes], { type: mimeType }), safeFileName(name));
-  const file = new File(Paths.cache, safeFileName(name));
-  file.create({ overwrite: true });
-  file.write(new Uint8Array(bytes));
-  await shareAsync(file.uri, { mimeType });
+  if (Platform.OS === 'web') return downloadInBrowser(new Blob([bytes], { type: mimeType }), name);
+  await shareAsync(writeOnPhone(new Uint8Array(bytes), name), { mimeType });
 }

@@ -1,0 +1,33 @@
+import { StyleSheet } from 'react-native';
+import { Button, Card, Notice, TextField } from '../base/index.js';
+
+export function DescriptionCard({ post }) {
+  return (
+    <Card>
+      <TextField
+        multiline
+        label="Description"
+        hint="Sharing copies this, with the public link, for you to paste."
+        value={post.description}
+        error={post.problem}
+        onChange={post.setDescription}
+        inputStyle={styles.input}
+      />
+      {post.edited && (
+        <Button
+          variant="link"
+          icon="restore"
+          title="Write it from the results again"
+          onPress={() => post.setDescription(null)}
+        />
+      )}
+      <Notice text={post.keepError && `The graphic and description are not saved. ${post.keepError.message}`}>
+        <Button variant="danger" icon="refresh" title="Try again" onPress={post.keepAgain} />
+      </Notice>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { minHeight: 220, lineHeight: 22 },
+});

@@ -1,0 +1,38 @@
+/** Graphic: `{uri, name}`, a JPEG as a data URI. As a PNG, its gradient would be too heavy for chat apps to unfurl. */
+import { shareAsync } from 'expo-sharing';
+import { PixelRatio, Platform } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
+import { downloadInBrowser, safeFileName, writeOnPhone } from './files.js';
+import { formDataOf } from './uploads.js';
+
+const JPEG = 'image/jpeg';
+
+/** A view as a data URI of exactly this many pixels. iOS alone reads the size as points. */
+export function captureGraphic(view, { width, height }) {
+  const scale = Platform.OS === 'ios' ? PixelRatio.get() : 1;
+  return captureRef(view, {
+    width: width / scale,
+    height: height / scale,
+    format: 'jpg',
+    quality: 0.95,
+    result: 'data-uri',
+  });
+}
+
+const fileOnPhone = ({ uri, name }) => writeOnPhone(uri.slice(uri.indexOf(',') + 1), name, { encoding: 'base64' });
+
+export const graphicAsFormData = (graphic) =>
+  formDataOf(Platform.OS === 'web' ? graphic.uri : fileOnPhone({ ...graphic, name: 'upload.jpg' }), {
+    name: 'upload.jpg',
+    type: JPEG,
+  });
+
+/** Opens the system's share sheet. A browser that has none, or will not open it, downloads the graphic. */
+export async function shareGraphic(graphic, text) {
+  if (Platform.OS !== 'web') return shareAsync(fileOnPhone(graphic), { mimeType: JPEG, UTI: 'public.jpeg' });
+  const blob = await (await fetch(graphic.uri)).blob();
+  const post = { text, files: [new File([blob], safeFileName(graphic.name), { type: JPEG })] };
+  const wasDismissed = (error) => error.name === 'AbortError';
+  const opened = navigator.canShare?.(post) && (await navigator.share(post).then(() => true, wasDismissed));
+  if (!opened) downloadInBrowser(blob, graphic.name);
+}
