@@ -1,5 +1,93 @@
-import { PageFrame } from '../components/base/index.js';
+import { nextSeason } from '@tallyho/rules/leagues';
+import { useState } from 'react';
+import { Columns, PageFrame, QueryState, SegmentedTabs, Stack } from '../components/base/index.js';
+import { LeagueEvents } from '../components/leagues/LeagueEvents.js';
+import { LeagueFormModal } from '../components/leagues/LeagueFormModal.js';
+import { LeagueMenu } from '../components/leagues/LeagueMenu.js';
+import { RaceCard } from '../components/leagues/RaceCard.js';
+import { SeasonCard } from '../components/leagues/SeasonCard.js';
+import { StandingsCard } from '../components/leagues/StandingsCard.js';
+import { LeaguePrintModal } from '../components/print/LeaguePrintModal.js';
+import { PublicPageCard } from '../components/sharing/PublicPageCard.js';
+import { useLayout } from '../hooks/useLayout.js';
+import { useLeague, useStandings } from '../hooks/useLeagues.js';
+import { usePublicPage } from '../hooks/usePublicPage.js';
 
-export default function LeagueScreen() {
-  return <PageFrame title="League" />;
+const TABS = [
+  { value: 'table', label: 'Table' },
+  { value: 'race', label: 'Race' },
+  { value: 'events', label: 'Events' },
+  { value: 'share', label: 'Share' },
+];
+
+function LeagueParts({ league, standings, onNextSeason }) {
+  const { isWide } = useLayout();
+  const [tab, setTab] = useState('table');
+  const page = usePublicPage('leagues', league, standings.data?.url);
+  const parts = {
+    season: <SeasonCard league={league} onNextSeason={onNextSeason} />,
+    table: <StandingsCard league={league} standings={standings} />,
+    race: <RaceCard leagueId={league.id} />,
+    events: <LeagueEvents league={league} />,
+    share: (
+      <QueryState quiet query={standings}>
+        {() => (
+          <PublicPageCard page={page} shows="the table, its published nights and the next scheduled date, all season" />
+        )}
+      </QueryState>
+    ),
+  };
+  if (isWide) {
+    return (
+      <Columns count={2} gap={16}>
+        <Stack>
+          {parts.season}
+          {parts.table}
+        </Stack>
+        <Stack>
+          {parts.race}
+          {parts.share}
+          {parts.events}
+        </Stack>
+      </Columns>
+    );
+  }
+  return (
+    <>
+      {parts.season}
+      <SegmentedTabs tabs={TABS} value={tab} onChange={setTab} />
+      {parts[tab]}
+    </>
+  );
+}
+
+export default function LeagueScreen({ route }) {
+  const query = useLeague(route.params.leagueId);
+  const standings = useStandings(route.params.leagueId);
+  const [modal, setModal] = useState(null);
+  const close = () => setModal(null);
+  const actions = query.data && [
+    { icon: 'pencil-outline', label: 'Edit league', onPress: () => setModal('edit') },
+    { icon: 'dots-horizontal', label: 'More', onPress: () => setModal('menu') },
+  ];
+  const badge = query.data && (query.data.status === 'archived' ? 'Archived' : 'League');
+  return (
+    <PageFrame title={query.data?.name ?? 'League'} badge={badge} actions={actions}>
+      <QueryState query={query}>
+        {(league) => (
+          <>
+            <LeagueParts league={league} standings={standings} onNextSeason={() => setModal('nextSeason')} />
+            {modal === 'menu' && (
+              <LeagueMenu league={league} standings={standings.data} onOpen={setModal} onClose={close} />
+            )}
+            {modal === 'edit' && <LeagueFormModal league={league} onClose={close} />}
+            {modal === 'nextSeason' && (
+              <LeagueFormModal title="Next season" initial={nextSeason(league)} onClose={close} />
+            )}
+            {modal === 'print' && <LeaguePrintModal league={league} standings={standings.data.items} onClose={close} />}
+          </>
+        )}
+      </QueryState>
+    </PageFrame>
+  );
 }

@@ -1,5 +1,31 @@
-import { PageFrame } from '../components/base/index.js';
+import { countOf } from '@tallyho/rules/text';
+import { useState } from 'react';
+import { Button, CardList, EmptyState, PageFrame } from '../components/base/index.js';
+import { LeagueCard } from '../components/leagues/LeagueCard.js';
+import { LeagueFormModal } from '../components/leagues/LeagueFormModal.js';
+import { useLayout } from '../hooks/useLayout.js';
+import { useLeagues } from '../hooks/useLeagues.js';
 
 export default function LeaguesScreen() {
-  return <PageFrame title="Leagues" />;
+  const { isWide } = useLayout();
+  const leagues = useLeagues();
+  const [adding, setAdding] = useState(false);
+  return (
+    <PageFrame title="Leagues" badge={leagues.data && countOf(leagues.data.total, 'league')} scroll={false}>
+      <Button variant="accent" icon="plus" title="New league" onPress={() => setAdding(true)} />
+      <CardList
+        query={leagues}
+        columns={isWide ? 2 : 1}
+        renderItem={(league) => <LeagueCard league={league} />}
+        empty={
+          <EmptyState
+            icon="trophy-outline"
+            title="No leagues yet"
+            message="A league turns your nights into a season, with a table that keeps itself up to date."
+          />
+        }
+      />
+      {adding && <LeagueFormModal onClose={() => setAdding(false)} />}
+    </PageFrame>
+  );
 }
