@@ -23,6 +23,8 @@ export function ShowFrame({ slide, countdown, onTap, tapsDrive, controls, notice
   const [idle, wake] = useIdle(4 * SECOND);
   const moves = !useReducedMotion();
   const insets = useMemo(() => ({ paddingTop: top, paddingLeft: left, paddingRight: right }), [top, left, right]);
+  // The controls grow with a television, to be read from across the room.
+  const zoom = Math.max(1, Math.min(width / 1280, height / 720));
   // An upright screen has room under the slide.
   const away = idle && width > height;
 
@@ -56,7 +58,10 @@ export function ShowFrame({ slide, countdown, onTap, tapsDrive, controls, notice
         )}
       </Pressable>
       {/* A clicked button must not take the focus, or Space would press it again in place of moving on. */}
-      <View style={[styles.dock, { bottom: bottom + 12 }]} onMouseDown={keepFocus}>
+      <View
+        style={[styles.dock, { bottom: bottom + 12, width: width / zoom - 16, transform: [{ scale: zoom }] }]}
+        onMouseDown={keepFocus}
+      >
         {notice}
         <View role="toolbar" style={[styles.bar, away && styles.away]} onFocus={wake} onTouchStart={wake}>
           {controls}
@@ -71,7 +76,14 @@ export function ShowFrame({ slide, countdown, onTap, tapsDrive, controls, notice
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  dock: { position: 'absolute', left: 8, right: 8, alignItems: 'center', gap: 8, pointerEvents: 'box-none' },
+  dock: {
+    position: 'absolute',
+    alignSelf: 'center',
+    transformOrigin: 'bottom',
+    alignItems: 'center',
+    gap: 8,
+    pointerEvents: 'box-none',
+  },
   bar: {
     maxWidth: '100%',
     padding: 8,

@@ -13,7 +13,7 @@ const BODY_WIDTH = 1152;
 const GUTTER = 36;
 
 /** A picture gets most of the slide, and gives it up as the words grow. */
-const pictureShare = (length) => (length < 90 ? 0.56 : length < 300 ? 0.46 : length < 900 ? 0.34 : 0.22);
+const pictureShare = (length) => (length < 90 ? 0.6 : length < 300 ? 0.46 : length < 900 ? 0.34 : 0.22);
 
 function noteOf({ type, points, clues, answer }, given) {
   if (type === 'bet') return 'Win or lose your wager';
@@ -40,8 +40,12 @@ export function QuestionSlide({ slide }) {
   const columns = share > 0.4 ? 1 : 2;
 
   const promptSize = sizer([prompt], { largest: answerText || clues.length > 0 ? 60 : 76, weight: 1, width });
-  const listSize = sizer([...options, ...given], { largest: 40, weight: 0.62, width: width / columns - 170 });
-  const answerSize = sizer([answerText], { largest: 84, weight: 1.05, width: width - 160 });
+  const listSize = sizer([...options, ...given], {
+    largest: 40,
+    weight: answerText ? 0.62 : 0.76,
+    width: width / columns - 170,
+  });
+  const answerSize = sizer([answerText], { largest: imageUrl ? 64 : 84, weight: 1.15, width: width - 160 });
   const correctionSize = sizer([correction], { largest: 32, weight: 0.55, width: width - 110 });
 
   return (

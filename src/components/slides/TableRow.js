@@ -27,13 +27,13 @@ function Movement({ places, tone, size }) {
   );
 }
 
-/** `rankLength` is that of the longest rank on the page, so that the names line up. */
-export function TableRow({ row, tone, size, rankLength }) {
+/** `widths` are those of the page's longest `rank` and `total`, so that the rows line up. */
+export function TableRow({ row, tone, size, widths }) {
   const { name, colour, total, movement, separatedBy } = row;
   const ink = PLATE_INKS[tone];
   return (
     <Plate role="listitem" tone={tone} size={size * 0.85} style={styles.row}>
-      <SlideText size={size} weight="black" color={ink} style={{ minWidth: rankLength * size * 0.68 }}>
+      <SlideText size={size} weight="black" color={ink} style={{ minWidth: widths.rank }}>
         {formatRank(row)}
       </SlideText>
       <TeamShield name={name} colour={colour} size={size * 1.5} />
@@ -52,7 +52,7 @@ export function TableRow({ row, tone, size, rankLength }) {
         )}
       </Fit>
       {movement !== 0 && <Movement places={movement} tone={tone} size={size * 0.72} />}
-      <SlideText size={size * 1.1} weight="black" color={ink} align="right" style={{ minWidth: size * 1.6 }}>
+      <SlideText size={size} weight="black" color={ink} align="right" style={{ minWidth: widths.total }}>
         {formatPoints(total)}
       </SlideText>
     </Plate>

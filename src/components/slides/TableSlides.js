@@ -1,4 +1,5 @@
 import { PODIUM_PLACES, TEAMS_PER_SLIDE } from '@tallyho/rules/deck';
+import { formatPoints } from '@tallyho/rules/points';
 import { formatRank } from '@tallyho/rules/ranks';
 import { countOf } from '@tallyho/rules/text';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +8,7 @@ import { SlideFrame, SlideTag } from './SlideFrame.js';
 import { HeldRow, TableRow } from './TableRow.js';
 
 const ROWS_PER_COLUMN = TEAMS_PER_SLIDE / 2;
+const DIGIT_WIDTH = 0.68;
 
 const toneOf = ({ rank }) => (rank === 1 ? 'lit' : rank <= PODIUM_PLACES ? 'white' : 'glass');
 
@@ -15,11 +17,12 @@ function TableSlide({ slide, heading, tag, hasLeaders = true }) {
   const count = heldBack + rows.length;
   const isSplit = count > ROWS_PER_COLUMN;
   const size = isSplit ? 30 : 42;
-  const rankLength = Math.max(...rows.map((row) => formatRank(row).length));
+  const widthOf = (format) => Math.max(...rows.map((row) => format(row).length)) * size * DIGIT_WIDTH;
+  const widths = { rank: widthOf(formatRank), total: widthOf((row) => formatPoints(row.total)) };
   const cells = [
     ...Array.from({ length: heldBack }, (_, place) => <HeldRow key={place} size={size} />),
     ...rows.map((row) => (
-      <TableRow key={row.teamId} row={row} tone={hasLeaders ? toneOf(row) : 'glass'} {...{ size, rankLength }} />
+      <TableRow key={row.teamId} row={row} tone={hasLeaders ? toneOf(row) : 'glass'} size={size} widths={widths} />
     )),
   ];
   const columns = isSplit ? [cells.slice(0, ROWS_PER_COLUMN), cells.slice(ROWS_PER_COLUMN)] : [cells];
@@ -31,12 +34,13 @@ function TableSlide({ slide, heading, tag, hasLeaders = true }) {
       {Boolean(tag) && <SlideTag text={tag} />}
     </>
   );
-  const note = count === teamCount ? countOf(teamCount, 'team') : `${from}–${from + count - 1} of ${teamCount}`;
+  const places = count === 1 ? from : `${from}–${from + count - 1}`;
+  const note = count === teamCount ? countOf(teamCount, 'team') : `${places} of ${teamCount}`;
   return (
     <SlideFrame slide={slide} header={header} note={note}>
       <View role="list" style={styles.table}>
         {columns.map((column, index) => (
-          <View key={index} style={styles.column}>
+          <View key={index} style={[styles.column, !isSplit && styles.alone]}>
             {column}
           </View>
         ))}
@@ -58,4 +62,5 @@ export const LeagueSlide = ({ slide }) => <TableSlide slide={slide} heading={sli
 const styles = StyleSheet.create({
   table: { flex: 1, flexDirection: 'row', gap: 22 },
   column: { flex: 1, gap: 12 },
+  alone: { justifyContent: 'center' },
 });
