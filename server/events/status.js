@@ -39,9 +39,16 @@ async function keepOwnCopy({ db, clock }, event) {
   await db.updateTable('events').set({ lockedAt: clock() }).where('id', '=', event.id).execute();
 }
 
+function dropNoShows(db, event, teamIds) {
+  if (event.teams.every((team) => teamIds.includes(team.teamId))) {
+    throw conflict('nobody_played', 'No team played, so cancel the event instead');
+  }
+  return withdrawTeams(db, event, teamIds);
+}
+
 async function moveEvent(deps, event, { status, noShowTeamIds }) {
   refuseMove(event, status);
-  await withdrawTeams(deps.db, event, status === 'completed' ? noShowTeamIds : []);
+  if (status === 'completed') await dropNoShows(deps.db, event, noShowTeamIds);
   await deps.db.updateTable('events').set({ status }).where('id', '=', event.id).execute();
   if (status === 'live' && !event.lockedAt) await keepOwnCopy(deps, event);
   if (status === 'live') await applyEditsHeldUntilLive(deps, event.id);
