@@ -1,5 +1,40 @@
-import { PageFrame } from '../components/base/index.js';
+import { PageFrame, QueryState, SegmentedTabs } from '../components/base/index.js';
+import { TeamsTab } from '../components/checkIn/TeamsTab.js';
+import { DetailsTab } from '../components/events/DetailsTab.js';
+import { EventHub } from '../components/events/EventHub.js';
+import { RoundsTab } from '../components/rounds/RoundsTab.js';
+import { useEventEditor } from '../hooks/useEventEditor.js';
+import { useFollowedNight } from '../hooks/useNight.js';
+import { useKeepPictures } from '../hooks/usePictures.js';
 
-export default function EventScreen() {
-  return <PageFrame title="Event" />;
+const TABS = [
+  { value: 'details', label: 'Details', Panel: DetailsTab },
+  { value: 'rounds', label: 'Rounds', Panel: RoundsTab },
+  { value: 'teams', label: 'Teams', Panel: TeamsTab },
+];
+
+const tabNamed = (name) => TABS.find(({ value }) => value === name);
+
+/** One event, from planning to results. Its `tab` is kept in the address. */
+export default function EventScreen({ route, navigation }) {
+  const { eventId, tab } = route.params;
+  const { query, event, edits } = useEventEditor(eventId);
+  useFollowedNight(eventId);
+  useKeepPictures(query.data);
+
+  if (!event) {
+    return (
+      <PageFrame title="Event">
+        <QueryState query={query} />
+      </PageFrame>
+    );
+  }
+
+  const { value, Panel } = tabNamed(tab) ?? tabNamed(event.status === 'completed' ? 'teams' : 'rounds');
+  return (
+    <EventHub key={eventId} event={event}>
+      <SegmentedTabs tabs={TABS} value={value} onChange={(chosen) => navigation.setParams({ tab: chosen })} />
+      <Panel event={event} edits={edits} />
+    </EventHub>
+  );
 }

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { DateTimeField, Row, TextField } from '../base/index.js';
 import { LeagueField } from './LeagueField.js';
 import { VenueField } from './VenueField.js';
-import { deviceTimeZone } from './eventForm.js';
+import { otherZoneName } from './eventForm.js';
 
 /** What, where and when. The fields of every form that makes or edits an event. */
 export function EventFields({ form, autoFocus, onVenue, exceptVenue }) {
@@ -22,7 +22,7 @@ export function EventFields({ form, autoFocus, onVenue, exceptVenue }) {
         <DateTimeField
           mode="time"
           label="Time"
-          hint={timeZone !== deviceTimeZone() && `In ${timeZone.replaceAll('_', ' ')}`}
+          hint={otherZoneName(timeZone)}
           style={styles.time}
           {...form.field('time')}
         />

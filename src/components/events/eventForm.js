@@ -6,6 +6,10 @@ import { startOf, wallClockOf } from '@tallyho/rules/wallClock';
 
 export const deviceTimeZone = () => new Intl.DateTimeFormat().resolvedOptions().timeZone;
 
+/** "New York time", for a zone other than this device's. */
+export const otherZoneName = (timeZone) =>
+  timeZone !== deviceTimeZone() && `${timeZone.split('/').at(-1).replaceAll('_', ' ')} time`;
+
 export function valuesOf(event) {
   const { title, venueName, timeZone, leagueId, scoringMode } = event;
   const defaultPoints = formatPoints(event.defaultPoints);

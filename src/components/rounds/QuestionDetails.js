@@ -1,0 +1,40 @@
+import { formatNight } from '@tallyho/rules/dates';
+import { TYPE_LABELS, optionLetter } from '@tallyho/rules/questions';
+import { colors } from '../../theme.js';
+import { AppText, Notice, QuestionTypeIcon, Row, Stack } from '../base/index.js';
+
+/** All that an event holds of a question. `repeat` is the night on which the venue last heard it. */
+export function QuestionDetails({ question, repeat }) {
+  const { type, alternatives, sourceNote, correction } = question;
+  const lines = [
+    ...question.options.map((option, index) => `${optionLetter(index)}. ${option}`),
+    ...question.clues.map((clue, index) => `${index + 1}. ${clue}`),
+  ];
+  return (
+    <Stack gap={6}>
+      <Row gap={6}>
+        <QuestionTypeIcon type={type} size={18} label={undefined} />
+        <Stack fill>
+          <AppText variant="caption">
+            {TYPE_LABELS[type]} · {question.category} · difficulty {question.difficulty} · {question.status}
+          </AppText>
+        </Stack>
+      </Row>
+      <AppText variant="strong">{question.prompt}</AppText>
+      {lines.map((line) => (
+        <AppText key={line}>{line}</AppText>
+      ))}
+      <AppText variant="heading" color={colors.primary}>
+        {question.answer}
+      </AppText>
+      {alternatives.length > 0 && <AppText variant="caption">Also: {alternatives.join(', ')}</AppText>}
+      {Boolean(sourceNote) && <AppText variant="caption">Source: {sourceNote}</AppText>}
+      <Notice tone="warning" icon="pencil" text={correction} />
+      <Notice
+        tone="warning"
+        icon="history"
+        text={repeat && `Asked here on ${formatNight(repeat)}, in ${repeat.title}`}
+      />
+    </Stack>
+  );
+}
