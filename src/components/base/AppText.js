@@ -3,7 +3,8 @@ import { colors, fonts } from '../../theme.js';
 
 /** All text goes through here, which gives it Montserrat. `variant` names one of the styles below. */
 export function AppText({ variant = 'body', color, center, style, ...props }) {
-  return <Text style={[styles[variant], color && { color }, center && styles.center, style]} {...props} />;
+  const extras = [color && { color }, center && styles.center, props.numberOfLines > 1 && styles.clamped];
+  return <Text style={[styles[variant], extras, style]} {...props} />;
 }
 
 const styles = StyleSheet.create({
@@ -15,4 +16,6 @@ const styles = StyleSheet.create({
   label: { fontFamily: fonts.bold, fontSize: 13, color: colors.textSecondary },
   overline: { fontFamily: fonts.bold, fontSize: 12, textTransform: 'uppercase', color: colors.textSecondary },
   center: { textAlign: 'center' },
+  // A browser would let one long word push clamped text out of its row.
+  clamped: { minWidth: 0 },
 });
