@@ -59,6 +59,8 @@ export function usePost(results) {
     meta: { refresh: false },
   });
 
+  const share = useMutation({ mutationFn: (text) => shareGraphic(graphics[format], text), meta: { refresh: false } });
+
   return {
     format,
     setFormat,
@@ -74,6 +76,6 @@ export function usePost(results) {
     },
     keepError: keepAsset.error,
     keepAgain: () => keep(),
-    share: (text) => shareGraphic(graphics[format], text),
+    share,
   };
 }

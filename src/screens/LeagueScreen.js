@@ -32,7 +32,7 @@ function LeagueParts({ league, standings, onNextSeason }) {
     share: (
       <QueryState quiet query={standings}>
         {() => (
-          <PublicPageCard page={page} shows="the table, its published nights and the next scheduled date, all season" />
+          <PublicPageCard page={page} shows="the season's table, its published nights and the next scheduled date" />
         )}
       </QueryState>
     ),

@@ -17,7 +17,7 @@ export function RankDisc({ row }) {
 
 export function StandingsHeader() {
   return (
-    <Row aria-hidden gap={6} style={styles.header}>
+    <Row aria-hidden gap={10} style={styles.header}>
       <AppText variant="overline" style={styles.heading}>
         Rank
       </AppText>
@@ -27,7 +27,7 @@ export function StandingsHeader() {
       <AppText variant="overline" style={styles.heading}>
         Played
       </AppText>
-      <AppText variant="overline" style={[styles.heading, styles.points]}>
+      <AppText variant="overline" style={styles.heading}>
         Points
       </AppText>
     </Row>
@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
   },
   rank: { minWidth: 30, minHeight: 30, borderRadius: 15, alignItems: 'center', justifyContent: 'center' },
   rankText: { fontFamily: fonts.black, fontSize: 14 },
-  name: { flex: 1, textAlign: 'left' },
-  played: { minWidth: 20, textAlign: 'right' },
+  name: { flex: 1, minWidth: 0, textAlign: 'left' },
+  played: { minWidth: 24, textAlign: 'right' },
   points: { minWidth: 52, textAlign: 'right' },
 });

@@ -1,7 +1,8 @@
-import { StyleSheet } from 'react-native';
+import { useLayout } from '../../hooks/useLayout.js';
 import { Button, Card, Notice, TextField } from '../base/index.js';
 
 export function DescriptionCard({ post }) {
+  const { isPhone } = useLayout();
   return (
     <Card>
       <TextField
@@ -11,7 +12,7 @@ export function DescriptionCard({ post }) {
         value={post.description}
         error={post.problem}
         onChange={post.setDescription}
-        inputStyle={styles.input}
+        inputStyle={{ minHeight: isPhone ? 310 : 220, lineHeight: 22 }}
       />
       {post.edited && (
         <Button
@@ -27,7 +28,3 @@ export function DescriptionCard({ post }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  input: { minHeight: 220, lineHeight: 22 },
-});

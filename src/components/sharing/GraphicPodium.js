@@ -26,7 +26,7 @@ function Step({ step, scale }) {
           <FittedText
             text={name}
             length={names.length > 2 ? 40 : 64}
-            size={(isAlone ? 34 : 28) * Math.sqrt(scale)}
+            size={(isAlone ? 32 : 28) * Math.sqrt(scale)}
             height={((isAlone ? 88 : 64 * Math.min(names.length, 2.6)) * Math.sqrt(scale)) / names.length}
             weight="black"
             align="center"

@@ -11,14 +11,14 @@ import { px } from './graphicUnits.js';
 const GAP = 10;
 
 function TableRow({ row, height }) {
-  const size = Math.min(36, height * 0.4);
+  const size = Math.min(36, 9 + height * 0.27);
   return (
     <View style={[styles.row, { height: px(height), backgroundColor: MEDAL_COLOURS[row.rank] ?? colors.white }]}>
       <GraphicText size={size} weight="black" color={colors.text} center style={{ minWidth: px(size * 1.8) }}>
         {formatRank(row)}
       </GraphicText>
       <TeamShield name={row.name} colour={row.colour} size={px(size * 1.6)} />
-      <FittedText text={row.name} length={48} size={size * 0.94} color={colors.text} />
+      <FittedText text={row.name} length={48} size={size * 0.9} color={colors.text} />
       <GraphicText size={size} weight="black" color={MEDAL_COLOURS[row.rank] ? colors.text : colors.primary}>
         {formatPoints(row.total)}
       </GraphicText>

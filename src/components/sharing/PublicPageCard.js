@@ -35,7 +35,7 @@ export function PublicPageCard({ page, shows }) {
             {published ? 'Public page' : 'Not published'}
           </AppText>
           <AppText variant="caption" selectable={published}>
-            {published ? url : `Once it is, anyone with the link sees ${shows}.`}
+            {published ? url : `Copying the link publishes a page with ${shows}.`}
           </AppText>
         </Stack>
       </Row>

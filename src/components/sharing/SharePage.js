@@ -19,7 +19,7 @@ function ShareButton({ post, page }) {
     const copied = await page.copyAndPublish(text);
     const news = [!page.published && 'Results published.', copied && 'Description copied: paste it with the picture.'];
     if (news.some(Boolean)) toast(news.filter(Boolean).join(' '));
-    await post.share(text);
+    await post.share.mutateAsync(text);
   }
 
   return (
@@ -28,7 +28,7 @@ function ShareButton({ post, page }) {
       icon="share-variant"
       title="Share"
       disabled={!post.graphic}
-      busy={page.busy}
+      busy={page.busy || post.share.isPending}
       onPress={() => attempt(share)}
       style={styles.share}
     />
