@@ -27,11 +27,14 @@ export function usualContent(event, { questions, usualCount, usualCategory }) {
   return { usualCount: questions.length, usualCategory: themeOf(questions) };
 }
 
+/** Empty, and not meant to stay so. */
+export const awaitsQuestions = (round) => round.questions.length === 0 && round.usualCount !== 0;
+
 /** The size and category to offer for a round: the category in its title, else the one it had or has. */
 export function suggestedDraw(round, categories) {
   const inBank = (name) => name && categories.find((category) => nameKey(category) === nameKey(name));
   return {
-    count: Math.max(round.usualCount ?? ROUND_SIZE, round.questions.length),
+    count: Math.max(round.usualCount || ROUND_SIZE, round.questions.length),
     category: inBank(round.title) || inBank(round.usualCategory) || inBank(themeOf(round.questions)) || null,
   };
 }

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { suggestedDraw, usualContent } from './filling.js';
+import { awaitsQuestions, suggestedDraw, usualContent } from './filling.js';
 
 const BANK = ['Film', 'Science'];
 const roundOf = (fields) => ({ title: 'Round one', questions: [], usualCount: null, usualCategory: null, ...fields });
@@ -10,11 +10,12 @@ test('a round is offered the category in its title, else the one it had, if the 
   assert.deepEqual(offered({}), { count: 10, category: null });
   assert.deepEqual(offered({ title: 'FILM', usualCategory: 'Science' }), { count: 10, category: 'Film' });
   assert.deepEqual(offered({ usualCount: 8, usualCategory: 'Science' }), { count: 8, category: 'Science' });
-  assert.deepEqual(offered({ usualCount: 0, usualCategory: 'Sport' }), { count: 0, category: null });
+  assert.deepEqual(offered({ usualCount: 0, usualCategory: 'Sport' }), { count: 10, category: null });
 });
 
-test('an empty round is remembered as empty only if it was played that way', () => {
+test('the copy of an empty round awaits questions, unless it was played that way', () => {
   const round = roundOf({ usualCount: 8 });
-  assert.equal(usualContent({ lockedAt: null }, round).usualCount, 8);
-  assert.equal(usualContent({ lockedAt: '2027-01-07T20:00:00Z' }, round).usualCount, 0);
+  const copyFrom = (event) => ({ ...round, ...usualContent(event, round) });
+  assert.equal(awaitsQuestions(copyFrom({ lockedAt: null })), true);
+  assert.equal(awaitsQuestions(copyFrom({ lockedAt: '2027-01-07T20:00:00Z' })), false);
 });

@@ -12,7 +12,7 @@ import {
 } from '../components/events/statusQuestions.js';
 import { isUnreachable } from '../services/apiClient.js';
 import { useChangeStatus } from './useEvents.js';
-import { useEvent, useNightActions, useOfflineAccount, useOnline } from './useNight.js';
+import { useEvent, useFollowedNight, useNightActions, useOnline } from './useNight.js';
 import { useAsk, useToast } from './useOverlays.js';
 
 const STILL_PENDING = 'This device still has changes to send. Try again once it is back online.';
@@ -37,7 +37,7 @@ export function useStatusSteps(eventId) {
   const ask = useAsk();
   const toast = useToast();
   const online = useOnline();
-  const night = useOfflineAccount().night(eventId);
+  const night = useFollowedNight(eventId);
   const { data: event, refetch } = useEvent(eventId);
   const { flush, goLive } = useNightActions(eventId);
   const changeStatus = useChangeStatus(eventId);
@@ -53,8 +53,7 @@ export function useStatusSteps(eventId) {
   /** Sends what waits on this device, and gives the night with everyone's marks. */
   async function settle() {
     if (!(await flush())) throw new Error(STILL_PENDING);
-    await refetch({ throwOnError: true });
-    await night.copy.catchUp();
+    await night.refresh();
     const settled = night.store.getState();
     return { event: settled.event, rankings: rankEvent(settled.event, settled.entries) };
   }

@@ -4,7 +4,6 @@ import { DetailsTab } from '../components/events/DetailsTab.js';
 import { EventHub } from '../components/events/EventHub.js';
 import { RoundsTab } from '../components/rounds/RoundsTab.js';
 import { useEventEditor } from '../hooks/useEventEditor.js';
-import { useFollowedNight } from '../hooks/useNight.js';
 import { useKeepPictures } from '../hooks/usePictures.js';
 
 const TABS = [
@@ -19,7 +18,6 @@ const tabNamed = (name) => TABS.find(({ value }) => value === name);
 export default function EventScreen({ route, navigation }) {
   const { eventId, tab } = route.params;
   const { query, event, edits } = useEventEditor(eventId);
-  useFollowedNight(eventId);
   useKeepPictures(query.data);
 
   if (!event) {

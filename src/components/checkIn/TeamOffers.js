@@ -27,7 +27,7 @@ export function TeamOffers({ onPick, ...known }) {
           />
         ))}
         {teams === known.regulars && teams.length > 1 && (
-          <Button variant="link" title={`Add all ${teams.length}`} onPress={() => onPick(teams)} />
+          <Button variant="link" title="Add all" onPress={() => onPick(teams)} />
         )}
       </Row>
     </Stack>

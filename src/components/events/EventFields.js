@@ -34,6 +34,6 @@ export function EventFields({ form, autoFocus, onVenue, exceptVenue }) {
 
 const styles = StyleSheet.create({
   when: { alignItems: 'flex-start' },
-  date: { flexGrow: 3, flexBasis: 170 },
-  time: { flexGrow: 2, flexBasis: 120 },
+  date: { flexGrow: 1, flexBasis: 165 },
+  time: { flexGrow: 1, flexBasis: 135 },
 });

@@ -20,6 +20,7 @@ export function EventHub({ event, children }) {
   const [modal, setModal] = useState(null);
   const { main, more } = useEventActions(event, { moveTo: steps.moveTo, openModal: setModal });
   const Modal = MODALS[modal];
+  const actionsLead = event.status === 'live' || event.status === 'completed' || event.role === 'coHost';
   const close = () => setModal(null);
 
   return (
@@ -36,7 +37,13 @@ export function EventHub({ event, children }) {
             {main.length > 0 && (
               <Row wrap>
                 {main.map(({ label, ...action }, place) => (
-                  <Button key={label} fill variant={place === 0 ? 'primary' : 'accent'} title={label} {...action} />
+                  <Button
+                    key={label}
+                    fill
+                    variant={actionsLead ? ['primary', 'accent'][place] : 'quiet'}
+                    title={label}
+                    {...action}
+                  />
                 ))}
               </Row>
             )}

@@ -1,16 +1,20 @@
 import { formatNight } from '@tallyho/rules/dates';
 import { questionsToReview } from '@tallyho/rules/eventStates';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useRepeats } from '../../hooks/useEvents.js';
 import { colors } from '../../theme.js';
-import { AppText, Notice, Stack } from '../base/index.js';
+import { AppText, Button, Notice, Stack } from '../base/index.js';
 
-const MAX_LINES = 3;
+const LINES_AT_FIRST = 2;
 
 function Group({ items, label, ...notice }) {
+  const [showAll, setShowAll] = useState(false);
+  const listed = showAll ? items : items.slice(0, LINES_AT_FIRST);
   if (items.length === 0) return null;
   return (
     <Notice text={`${items.length} ${label}`} {...notice}>
-      {items.slice(0, MAX_LINES).map(({ question, round, position, repeat }) => (
+      {listed.map(({ question, round, position, repeat }) => (
         <Stack key={question.id} gap={0}>
           <AppText variant="label" color={colors.text} numberOfLines={1}>
             {question.prompt}
@@ -21,7 +25,14 @@ function Group({ items, label, ...notice }) {
           </AppText>
         </Stack>
       ))}
-      {items.length > MAX_LINES && <AppText variant="caption">and {items.length - MAX_LINES} more</AppText>}
+      {listed.length < items.length && (
+        <Button
+          variant="link"
+          title={`Show all ${items.length}`}
+          onPress={() => setShowAll(true)}
+          style={styles.showAll}
+        />
+      )}
     </Notice>
   );
 }
@@ -41,3 +52,7 @@ export function GoLiveList({ event }) {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  showAll: { marginVertical: -8 },
+});

@@ -10,7 +10,7 @@ export function SeasonNotice({ date, leagueId }) {
   return (
     <Notice
       tone="warning"
-      text={`This date is outside the season of ${league.name} (${formatSeason(league)}). The night still counts toward its table.`}
+      text={`Outside the season of ${league.name} (${formatSeason(league)}), but it still counts`}
     />
   );
 }

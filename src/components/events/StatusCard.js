@@ -1,3 +1,4 @@
+import { formatStart } from '@tallyho/rules/dates';
 import { MAIN_PATH, STATUS_LABELS } from '@tallyho/rules/eventStates';
 import { sizeOf } from '@tallyho/rules/events';
 import { wallClockOf } from '@tallyho/rules/wallClock';
@@ -21,26 +22,29 @@ export function StatusCard({ event, steps, children }) {
           <View key={status} style={[styles.stage, place <= stage && styles.reached]} />
         ))}
       </Row>
-      <Row wrap>
-        <Stack gap={0} style={styles.summary}>
-          <AppText role="heading" aria-level={2} variant="heading">
-            {STATUS_LABELS[event.status]}
-          </AppText>
-          <AppText variant="caption" style={styles.size}>
-            {describeSize(sizeOf(event))}
-          </AppText>
-        </Stack>
-        {Boolean(next) && (
-          <Button
-            // On the night, the main actions are scoring and the remote.
-            variant={event.status === 'live' ? 'quiet' : 'primary'}
-            title={STEP_TITLES[next]}
-            busy={steps.busy}
-            onPress={() => steps.moveTo(next)}
-            style={styles.step}
-          />
-        )}
-      </Row>
+      <Stack gap={2}>
+        <Row wrap>
+          <Stack gap={0} style={styles.summary}>
+            <AppText role="heading" aria-level={2} variant="heading">
+              {STATUS_LABELS[event.status]}
+            </AppText>
+            <AppText variant="label">{formatStart(event)}</AppText>
+          </Stack>
+          {Boolean(next) && (
+            <Button
+              // On the night, the main actions are scoring and the remote.
+              variant={event.status === 'live' ? 'quiet' : 'primary'}
+              title={STEP_TITLES[next]}
+              busy={steps.busy}
+              onPress={() => steps.moveTo(next)}
+              style={styles.step}
+            />
+          )}
+        </Row>
+        <AppText variant="caption" style={styles.size}>
+          {event.venueName} · {describeSize(sizeOf(event))}
+        </AppText>
+      </Stack>
       {steps.error?.split('\n').map((line) => (
         <Notice key={line} text={line} />
       ))}
@@ -53,7 +57,7 @@ export function StatusCard({ event, steps, children }) {
 const styles = StyleSheet.create({
   stage: { flex: 1, height: 6, borderRadius: 3, backgroundColor: colors.border },
   reached: { backgroundColor: colors.primary },
-  summary: { flexGrow: 100, flexShrink: 1, flexBasis: 150 },
+  summary: { flexGrow: 100, flexShrink: 1, flexBasis: 110 },
   size: { fontSize: 12 },
   step: { flexGrow: 1 },
 });

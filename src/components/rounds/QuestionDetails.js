@@ -2,6 +2,7 @@ import { formatNight } from '@tallyho/rules/dates';
 import { TYPE_LABELS, optionLetter } from '@tallyho/rules/questions';
 import { colors } from '../../theme.js';
 import { AppText, Notice, QuestionTypeIcon, Row, Stack } from '../base/index.js';
+import { QuestionPreview } from '../slides/QuestionPreview.js';
 
 /** All that an event holds of a question. `repeat` is the night on which the venue last heard it. */
 export function QuestionDetails({ question, repeat }) {
@@ -20,6 +21,7 @@ export function QuestionDetails({ question, repeat }) {
           </AppText>
         </Stack>
       </Row>
+      {Boolean(question.imageKey) && <QuestionPreview question={question} />}
       <AppText variant="strong">{question.prompt}</AppText>
       {lines.map((line) => (
         <AppText key={line}>{line}</AppText>

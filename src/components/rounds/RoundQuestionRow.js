@@ -2,7 +2,7 @@ import { countOf } from '@tallyho/rules/text';
 import { StyleSheet, View } from 'react-native';
 import { cardShadow, colors } from '../../theme.js';
 import { AppText, Badge, Icon, QuestionTypeIcon, Row, Stack, Tappable } from '../base/index.js';
-import { DragHandle } from './DragList.js';
+import { DragHandle } from './DragHandle.js';
 
 export function RoundQuestionRow({ question, isRepeat, drag, lifted, onPress }) {
   const { type, prompt, answer, clues, status, correction } = question;

@@ -1,8 +1,10 @@
-import { useState } from 'react';
+import { Suspense, lazy, useState } from 'react';
 import { View } from 'react-native';
-import { DragList } from './DragList.js';
 import { RoundQuestionModal } from './RoundQuestionModal.js';
 import { RoundQuestionRow } from './RoundQuestionRow.js';
+
+// Its libraries are ten times the size of the rest of the screen, which need not wait for them.
+const DragList = lazy(() => import('./DragList.js'));
 
 /** A round's questions in order. Tapping one opens it. */
 export function RoundQuestions({ event, round, edits, editable, repeats = [] }) {
@@ -22,12 +24,16 @@ export function RoundQuestions({ event, round, edits, editable, repeats = [] }) 
     />
   );
 
+  const plainRows = round.questions.map((item) => renderRow({ item }));
+
   return (
     <View>
       {editable ? (
-        <DragList items={round.questions} renderItem={renderRow} onMove={move} />
+        <Suspense fallback={plainRows}>
+          <DragList items={round.questions} renderItem={renderRow} onMove={move} />
+        </Suspense>
       ) : (
-        round.questions.map((item) => renderRow({ item }))
+        plainRows
       )}
       {opened && (
         <RoundQuestionModal

@@ -7,8 +7,6 @@ import { Button, Row } from '../base/index.js';
 import { QuestionFormModal } from '../questions/QuestionFormModal.js';
 import { QuestionPickerModal } from '../questions/QuestionPickerModal.js';
 
-const Tool = (props) => <Button fill variant="quiet" style={styles.tool} {...props} />;
-
 /** The ways to put questions into a round, and to check them. */
 export function RoundTools({ event, round, onFill }) {
   const addQuestions = useAddQuestions(event.id);
@@ -18,12 +16,26 @@ export function RoundTools({ event, round, onFill }) {
     addQuestions.mutateAsync({ roundId: round.id, questionIds: questions.map(({ id }) => id) });
 
   return (
-    <Row wrap style={styles.tools}>
-      <Tool icon="plus" title="From bank" onPress={() => setModal('pick')} />
-      <Tool icon="pencil-plus-outline" title="Write" onPress={() => setModal('write')} />
-      <Tool icon="auto-fix" title="Fill this round" onPress={onFill} />
+    <Row wrap gap={6}>
+      <Button
+        fill
+        variant="quiet"
+        style={styles.adder}
+        icon="plus"
+        title="From bank"
+        onPress={() => setModal('pick')}
+      />
+      <Button
+        fill
+        variant="quiet"
+        style={styles.adder}
+        icon="pencil-plus-outline"
+        title="Write"
+        onPress={() => setModal('write')}
+      />
+      <Button fill variant="link" title="Fill this round" onPress={onFill} />
       {round.questions.length > 0 && (
-        <Tool icon="check-decagram-outline" title="Verify this round" onPress={() => setModal('verify')} />
+        <Button fill variant="link" title="Verify this round" onPress={() => setModal('verify')} />
       )}
       {modal === 'pick' && <QuestionPickerModal excludeIds={questionIdsOf(event)} onPick={add} onClose={close} />}
       {modal === 'write' && <QuestionFormModal onSaved={(question) => add([question])} onClose={close} />}
@@ -33,6 +45,5 @@ export function RoundTools({ event, round, onFill }) {
 }
 
 const styles = StyleSheet.create({
-  tools: { alignItems: 'stretch', marginBottom: 4 },
-  tool: { flexBasis: 130, paddingHorizontal: 8 },
+  adder: { flexBasis: 130 },
 });

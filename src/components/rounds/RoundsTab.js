@@ -1,4 +1,5 @@
 import { canChangeRounds } from '@tallyho/rules/eventStates';
+import { awaitsQuestions } from '@tallyho/rules/filling';
 import { useState } from 'react';
 import { useRepeats } from '../../hooks/useEvents.js';
 import { Button, EmptyState, Notice } from '../base/index.js';
@@ -15,7 +16,7 @@ export function RoundsTab({ event, edits }) {
   const [openId, setOpenId] = useState(rounds[0]?.id);
   const [adding, setAdding] = useState(false);
   const [toFill, setToFill] = useState(null);
-  const emptyRounds = rounds.filter((round) => round.questions.length === 0);
+  const emptyRounds = rounds.filter(awaitsQuestions);
 
   return (
     <>
