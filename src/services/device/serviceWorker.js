@@ -12,7 +12,7 @@ async function isOnlyWindow() {
 
 async function register(isUnused) {
   const { serviceWorker } = navigator;
-  const registration = await serviceWorker.register('/app/sw.js');
+  const registration = await serviceWorker.register('/app/sw.js', { scope: '/' });
 
   async function switchIfHarmless() {
     if (!registration.waiting || !serviceWorker.controller || !isUnused() || !(await isOnlyWindow())) return;

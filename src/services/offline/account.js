@@ -41,7 +41,7 @@ export function openAccount({ platform, api, realtime }, { userId, deviceId }) {
   }
 
   const loadTeams = inTurns(async () => {
-    const teams = (await remote.teams()).filter((team) => !team.archivedAt);
+    const teams = await remote.teams();
     // With storage full, a late team can still be added by name.
     await records.saveTeams(teams).catch(() => {});
     return teams;

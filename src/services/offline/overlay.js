@@ -12,9 +12,10 @@ export function laySteps(serverEvent, waiting, knownAliases) {
     if (type === 'goLive' && event.status === 'scheduled') event.status = 'live';
     if (type !== 'addTeam') continue;
     const { teamId, name, colour = defaultColour(name), tableLabel = null } = team;
-    const same = event.teams.find((other) => other.teamId === teamId || nameKey(other.name) === nameKey(name));
-    if (same) aliases[teamId] = same.teamId;
-    else event.teams.push({ id: teamId, eventId: event.id, teamId, name, colour, tableLabel });
+    const knownId = knownAliases?.[teamId] ?? teamId;
+    const same = event.teams.find((other) => other.teamId === knownId || nameKey(other.name) === nameKey(name));
+    aliases[teamId] = same?.teamId ?? teamId;
+    if (!same) event.teams.push({ id: teamId, eventId: event.id, teamId, name, colour, tableLabel });
   }
   return { event, aliases };
 }

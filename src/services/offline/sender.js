@@ -19,7 +19,8 @@ export function createSender({ queue, remote, night, noteBlocked }, eventId) {
       const answer = await (team ? remote.addTeam(eventId, team) : remote.goLive(eventId));
       if (team && answer.teamId !== team.teamId) copy.addAlias(team.teamId, answer.teamId);
     } catch (error) {
-      if (isPassing(error)) throw error;
+      // A step that the server trips over is rejected too, or it would hold up every mark behind it.
+      if (isPassing(error) && error.status !== 500) throw error;
       refusal = error;
     }
     // This throws if it is the event that is out of reach, and the step keeps waiting.
@@ -51,8 +52,6 @@ export function createSender({ queue, remote, night, noteBlocked }, eventId) {
       await (step ? sendStep(step, copy) : sendEdits(waiting.slice(0, batchSize), copy));
       batchSize = LIMITS.editsPerRequest;
     }
-    // Leaving the queue may have made the room that the night lacked.
-    await copy.save();
   }
 
   return inTurns(async () => {
@@ -64,6 +63,8 @@ export function createSender({ queue, remote, night, noteBlocked }, eventId) {
       if (isShutOut(error)) noteBlocked(eventId, 'The event was deleted, or you are no longer its co-host');
       else if (error.status && !isPassing(error)) noteBlocked(eventId, error.message);
     }
+    // There may be room by now for a night that found none.
+    await night(eventId).copy.save();
     return queue.waitingFor(eventId).length === 0;
   });
 }
