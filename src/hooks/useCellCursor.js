@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { createCellCursor } from '../services/cellCursor.js';
 import { useAsk, useToast } from './useOverlays.js';
 import { useScoreboard } from './useScoreboard.js';
+import { useShowRound } from './useScoringPlace.js';
 
 export const CursorContext = createContext(null);
 
@@ -12,7 +13,10 @@ export function useNewCursor(step) {
   const board = useScoreboard();
   const ask = useAsk();
   const toast = useToast();
-  const [cursor] = useState(() => createCellCursor({ board, ask, toast, step: (...move) => step(board, ...move) }));
+  const showRound = useShowRound();
+  const [cursor] = useState(() =>
+    createCellCursor({ board, ask, toast, showRound, step: (...move) => step(board, ...move) }),
+  );
   useEffect(() => cursor.settle, [cursor]);
   return cursor;
 }

@@ -13,6 +13,11 @@ export const VIEW_TABS = [
 // A host who goes to the remote and back finds the view that they left.
 const lastViews = new Map();
 
+export function useShowRound() {
+  const navigation = useNavigation();
+  return (round) => navigation.setParams({ round: round.index + 1 });
+}
+
 /** The round and the view in hand, both kept in the address. A round with no questions has only Totals. */
 export function useScoringPlace() {
   const navigation = useNavigation();
@@ -34,7 +39,7 @@ export function useScoringPlace() {
   return {
     round,
     view: round.questions.length === 0 ? 'totals' : view,
-    setRound: ({ index }) => navigation.setParams({ round: index + 1 }),
+    setRound: useShowRound(),
     setView: (chosen) => navigation.setParams({ view: chosen }),
   };
 }

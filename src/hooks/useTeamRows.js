@@ -12,6 +12,7 @@ export function useTeamRows(headerRows = 0) {
     const rowHeight = Math.max(TOUCH, Math.round(TWO_LINES * fontScale)) + SPACING;
     const windowing = {
       windowSize: 3,
+      nestedScrollEnabled: true,
       initialNumToRender: Math.ceil((0.7 * height) / rowHeight),
       keyExtractor: (team) => team.teamId,
       getItemLayout: (rows, index) => ({ index, length: rowHeight, offset: (headerRows + index) * rowHeight }),

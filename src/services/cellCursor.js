@@ -22,7 +22,7 @@ import { cellName } from '../utils/scoreWords.js';
 import { entriesOf } from './scoreboard.js';
 
 /** `step(cell, direction)` is the view's layout: the cell that lies `up`, `down`, `left`, `right` or `next`, if any. */
-export function createCellCursor({ board, ask, toast, step }) {
+export function createCellCursor({ board, ask, toast, showRound, step }) {
   const store = createStore(() => ({ cell: null, drafts: {} }));
   const visited = new Set();
   let focusIsDue = false;
@@ -131,6 +131,13 @@ export function createCellCursor({ board, ask, toast, step }) {
       if (!undone) return;
       moveTo(visited.has(cellKey(undone)) ? undone : null);
       board.chooseTeam(undone.teamId);
+      showRound(undone.round);
+    },
+    /** Leaves the cell in hand, giving up a number that it has already refused. */
+    letGo() {
+      const { cell } = store.getState();
+      if (draftOf(cell)?.problem) setDraft(cell, undefined);
+      moveTo(null);
     },
     dropDraft: (cell) => setDraft(cell, undefined),
     clear: (cell) => record(cell, placeOf(cell)),

@@ -8,6 +8,9 @@ export const questionNumber = (round, questionId) => round.questionIds.indexOf(q
 export const cellName = (teamName, { round, question }) =>
   `${teamName}, ${question ? `question ${questionNumber(round, question.id)}` : 'round total'}`;
 
+/** What the question types that take a number beside their verdict call it. */
+export const NUMBER_NAMES = { bet: 'Wager', cascading: 'Clue' };
+
 const PART_WORDS = { points: 'points', wager: 'wager', clueIndex: 'clue', right: 'right', wrong: 'wrong' };
 
 /** "Alpha, question 3, wager". */
@@ -20,6 +23,8 @@ export const answerText = ({ type, options, answer }) =>
 
 /** "Table 7" for a bare number, and any other label as it was typed. */
 export const tableText = (label) => (/^\d+$/.test(label) ? `Table ${label}` : label);
+
+export const enteredText = (teamCount, missingCount) => `${teamCount - missingCount} of ${teamCount} entered`;
 
 export const scoreText = (score) => (score === null ? '–' : formatPoints(score));
 

@@ -1,9 +1,12 @@
 import { formatPoints } from '@tallyho/rules/points';
 import { formatRank } from '@tallyho/rules/ranks';
 import { StyleSheet } from 'react-native';
+import { useLayout } from '../../hooks/useLayout.js';
 import { useBoard, useIsTieBreakDue, useScoreboard } from '../../hooks/useScoreboard.js';
 import { colors, fonts, radii } from '../../theme.js';
 import { AppText, Button, Card, Icon, Row, Stack } from '../base/index.js';
+
+const ROOM_FOR_TITLE = 360;
 
 const Standing = ({ row }) => (
   <Row gap={5}>
@@ -30,12 +33,13 @@ function LeaderAndTeamInHand() {
 export function RankingsBar() {
   const board = useScoreboard();
   const tieBreakIsDue = useIsTieBreakDue();
+  const hasRoomForTitle = useLayout().width >= ROOM_FOR_TITLE && !tieBreakIsDue;
   return (
     <Row>
       <Card onPress={() => board.open('rankings')} style={styles.bar}>
-        <Icon name="podium" color={colors.primary} label={tieBreakIsDue ? 'Rankings' : undefined} />
+        <Icon name="podium" color={colors.primary} label={hasRoomForTitle ? undefined : 'Rankings'} />
         <LeaderAndTeamInHand />
-        {!tieBreakIsDue && (
+        {hasRoomForTitle && (
           <AppText variant="overline" maxFontSizeMultiplier={1.2}>
             Rankings
           </AppText>

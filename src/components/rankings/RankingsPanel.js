@@ -1,7 +1,9 @@
+import { isRoundMarked } from '@tallyho/rules/marking';
 import { StyleSheet } from 'react-native';
 import { useBoard, useIsTieBreakDue, useScoreboard } from '../../hooks/useScoreboard.js';
 import { colors } from '../../theme.js';
 import { AppText, Button, Card, ModalFrame, Notice } from '../base/index.js';
+import { StatusButton } from '../scoring/StatusButton.js';
 import { RankingList } from './RankingList.js';
 
 const useTitle = () =>
@@ -33,12 +35,16 @@ export function RankingsPanel({ width }) {
   );
 }
 
-/** The same, risen from the bottom of a phone. */
+/** The same, risen from the bottom of a phone. In the last round it also ends the night. */
 export function RankingsSheet({ onClose }) {
+  const isEnding = useBoard(
+    ({ event, rankings }) => event.status !== 'completed' && isRoundMarked(rankings, event.rounds.length - 1),
+  );
   return (
     <ModalFrame sheet scroll={false} title={useTitle()} onClose={onClose}>
       <RankingList />
       <TieBreakOffer />
+      {isEnding && <StatusButton variant="accent" />}
     </ModalFrame>
   );
 }

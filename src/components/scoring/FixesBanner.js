@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { entryKey } from '@tallyho/rules/entries';
 import { countOf } from '@tallyho/rules/text';
+import { useEffect } from 'react';
 import { useAsk, useAttempt } from '../../hooks/useOverlays.js';
 import { useBoard, useBoardEvent, useScoreboard } from '../../hooks/useScoreboard.js';
 import { useCorrectScores } from '../../hooks/useScores.js';
@@ -36,9 +37,14 @@ export function FixesBanner() {
 
   usePreventRemove(count > 0, async ({ data }) => (await ask(DISCARD)) && navigation.dispatch(data.action));
 
+  // Undo must not reach across the start or the end of a correction.
+  useEffect(() => {
+    board.forgetActions();
+    return board.forgetActions;
+  }, [board]);
+
   function stop() {
     fixes.discard();
-    board.forgetActions();
     navigation.setParams({ correct: undefined });
   }
 
@@ -54,13 +60,7 @@ export function FixesBanner() {
   }
 
   return (
-    <Banner
-      text={
-        count === 0
-          ? 'Change any mark. Nothing is sent until you apply.'
-          : `${countOf(count, 'fix', 'fixes')} ready. Nothing is sent until you apply.`
-      }
-    >
+    <Banner text={count === 0 ? 'Change any mark, then apply' : `${countOf(count, 'fix', 'fixes')}, not applied yet`}>
       <Button
         fill
         variant="quiet"

@@ -1,13 +1,25 @@
-import { useNavigation } from '@react-navigation/native';
-import { useBoardEvent } from '../../hooks/useScoreboard.js';
+import { useLayout } from '../../hooks/useLayout.js';
+import { useBoardEvent, useScoreboard } from '../../hooks/useScoreboard.js';
+import { useShowRound } from '../../hooks/useScoringPlace.js';
 import { Button } from '../base/index.js';
-import { StatusButton } from './StatusButton.js';
 
-/** What follows a round that is marked: the next one, or the end of the night. */
-export function NextStepButton({ round, ...props }) {
-  const navigation = useNavigation();
-  const event = useBoardEvent();
-  const next = event.rounds[round.index + 1];
-  if (!next) return <StatusButton variant="primary" {...props} />;
-  return <Button title="Next round" onPress={() => navigation.setParams({ round: next.index + 1 })} {...props} />;
+/**
+ * What follows a round that is marked: the next one, or the rankings, where a phone has the tie-break and the close.
+ * It never closes scoring itself, since it lies where a thumb has been tapping all night.
+ */
+export function NextStepButton({ round, otherwise = null, style }) {
+  const showRound = useShowRound();
+  const board = useScoreboard();
+  const { rounds, status } = useBoardEvent();
+  const { isWide } = useLayout();
+  const next = rounds[round.index + 1];
+
+  function startNextRound() {
+    showRound(next);
+    board.chooseTeam(board.nextMissing(next)?.teamId ?? null);
+  }
+
+  if (status !== 'live' || (!next && isWide)) return otherwise;
+  if (next) return <Button title="Next round" onPress={startNextRound} style={style} />;
+  return <Button title="Finish" onPress={() => board.open('rankings')} style={style} />;
 }

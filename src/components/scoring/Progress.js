@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useBoard, useMissingTeams, useScoreboard } from '../../hooks/useScoreboard.js';
 import { TOUCH, colors } from '../../theme.js';
+import { enteredText } from '../../utils/scoreWords.js';
 import { AppText, Tappable } from '../base/index.js';
 
 const NAMES_SHOWN = 6;
@@ -11,7 +12,7 @@ export function useProgressWords(round) {
   const teamCount = useBoard((state) => state.event.teams.length);
   const names = missing.slice(0, NAMES_SHOWN).map((team) => team.name);
   return {
-    entered: `${teamCount - missing.length} of ${teamCount} entered`,
+    entered: enteredText(teamCount, missing.length),
     missing: missing.length > 0 && `Missing: ${names.join(', ')}${missing.length > NAMES_SHOWN ? '…' : ''}`,
   };
 }

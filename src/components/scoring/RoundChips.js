@@ -1,9 +1,10 @@
 import { teamsMissing } from '@tallyho/rules/marking';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useBoard, useBoardEvent } from '../../hooks/useScoreboard.js';
+import { useBoard, useBoardEvent, useScoreboard } from '../../hooks/useScoreboard.js';
 import { TOUCH } from '../../theme.js';
-import { Chip } from '../base/index.js';
+import { enteredText } from '../../utils/scoreWords.js';
+import { Chip, MenuModal } from '../base/index.js';
 
 function RoundChip({ round, selected, onPress }) {
   const isDone = useBoard(({ rankings }) => teamsMissing(rankings, round.index).length === 0);
@@ -44,7 +45,35 @@ export function RoundChips({ round: inHand, onChange }) {
   );
 }
 
+/** The same choice in the room of one chip. */
+export function RoundMenu({ round: inHand, onChange }) {
+  const board = useScoreboard();
+  const { rounds, teams } = useBoardEvent();
+  const [open, setOpen] = useState(false);
+  const asItem = (round) => ({
+    label: `${round.index + 1}. ${round.title}`,
+    hint: enteredText(teams.length, teamsMissing(board.store.getState().rankings, round.index).length),
+    selected: round.id === inHand.id,
+    onPress: () => onChange(round),
+  });
+  return (
+    <>
+      <Chip
+        onBackdrop
+        selected
+        icon="menu-down"
+        text={`${inHand.index + 1} ${inHand.title}`}
+        label={`Round ${inHand.index + 1}, ${inHand.title}. Choose another round`}
+        onPress={() => setOpen(true)}
+        style={[styles.chip, styles.menu]}
+      />
+      {open && <MenuModal title="Rounds" items={rounds.map(asItem)} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
   chips: { gap: 6 },
+  menu: { flexShrink: 1, paddingRight: 4 },
   chip: { maxWidth: 220, paddingHorizontal: 9, gap: 2, flexDirection: 'row-reverse' },
 });

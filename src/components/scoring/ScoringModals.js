@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useLayout } from '../../hooks/useLayout.js';
 import { useBoard, useBoardEvent, useScoreboard } from '../../hooks/useScoreboard.js';
 import { ModalFrame } from '../base/index.js';
@@ -12,7 +13,7 @@ import { TeamList } from './TeamList.js';
 import { TieBreakForm } from './TieBreakModal.js';
 import { TeamMarksModal } from './team/TeamMarksModal.js';
 
-function TeamPickerModal({ title = 'Choose a team', round, onPick, missingFirst = true, onClose }) {
+function TeamPickerModal({ round, onPick, missingFirst = true, onClose }) {
   const { isWide } = useLayout();
 
   function pick(team) {
@@ -21,7 +22,7 @@ function TeamPickerModal({ title = 'Choose a team', round, onPick, missingFirst 
   }
 
   return (
-    <ModalFrame title={title} scroll={false} onClose={onClose}>
+    <ModalFrame title="Choose a team" scroll={false} onClose={onClose}>
       <TeamList fill round={round} missingFirst={missingFirst} autoFocus={isWide} onPick={pick} />
     </ModalFrame>
   );
@@ -52,6 +53,6 @@ export function ScoringModals() {
   const board = useScoreboard();
   const { id } = useBoardEvent();
   const modal = useBoard((state) => state.modal);
-  const Modal = MODALS[modal?.name];
+  const Modal = useIsFocused() && MODALS[modal?.name];
   return Modal ? <Modal eventId={id} onClose={board.close} {...modal.props} /> : null;
 }

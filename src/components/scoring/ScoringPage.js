@@ -8,7 +8,6 @@ import { useKeepPictures } from '../../hooks/usePictures.js';
 import { useBoard, useBoardEvent, useScoreboard } from '../../hooks/useScoreboard.js';
 import { widths } from '../../theme.js';
 import { Button, EmptyState, PageFrame, Stack } from '../base/index.js';
-import { SyncBanner } from '../sync/SyncBanner.js';
 import { FixesBanner } from './FixesBanner.js';
 import { ScoringDesk } from './ScoringDesk.js';
 import { ScoringModals } from './ScoringModals.js';
@@ -16,7 +15,7 @@ import { StatusNotice } from './StatusNotice.js';
 import { StatusSteps } from './StatusSteps.js';
 
 /** Below this height, as on a phone held sideways, the page scrolls so that the marks keep their room. */
-const LEAST_HEIGHT = 560;
+const LEAST_HEIGHT = 520;
 
 function NothingToScore({ event }) {
   const navigation = useNavigation();
@@ -64,7 +63,6 @@ export const ScoringPage = memo(function ScoringPage() {
       ]}
     >
       <Stack gap={isPhone ? 8 : 10} style={isShort ? styles.tallEnough : styles.fill}>
-        <SyncBanner eventId={event.id} steady={event.status === 'live'} />
         {isReady ? (
           <StatusSteps eventId={event.id}>
             {correcting ? <FixesBanner /> : <StatusNotice />}
@@ -81,5 +79,5 @@ export const ScoringPage = memo(function ScoringPage() {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  tallEnough: { height: LEAST_HEIGHT - 80 },
+  tallEnough: { height: 420 },
 });

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useBoard, useBoardEvent } from '../../hooks/useScoreboard.js';
+import { useBoardEvent } from '../../hooks/useScoreboard.js';
 import { Button } from '../base/index.js';
 import { useSharedSteps } from './StatusSteps.js';
 
@@ -9,17 +9,16 @@ const STEPS = {
   scoringClosed: { title: 'Complete', status: 'completed' },
 };
 
-/** The owner's next step for the night. Where there is none to take, it shows `otherwise`. */
-export function StatusButton({ otherwise = null, ...props }) {
+/** The owner's next step for the night. */
+export function StatusButton(props) {
   const navigation = useNavigation();
   const event = useBoardEvent();
-  const correcting = useBoard((state) => state.correcting);
   const { moveTo, busy } = useSharedSteps();
   const step = STEPS[event.status];
-  if (event.role !== 'owner' || correcting) return otherwise;
+  if (event.role !== 'owner') return null;
   if (event.status === 'completed') {
     const share = () => navigation.navigate('Share', { eventId: event.id }, { pop: true });
     return <Button title="Share results" onPress={share} {...props} />;
   }
-  return step ? <Button title={step.title} busy={busy} onPress={() => moveTo(step.status)} {...props} /> : otherwise;
+  return step ? <Button title={step.title} busy={busy} onPress={() => moveTo(step.status)} {...props} /> : null;
 }

@@ -14,7 +14,7 @@ export function AnswerKeypad({ children }) {
   const cell = useCursorState((state) => (state.cell && takesNumber(state.cell.part) ? state.cell : null));
   if (!cell || locked) return children;
 
-  const hide = { icon: 'keyboard-close', label: 'Hide the keypad', onPress: () => cursor.moveTo(null) };
+  const hide = { icon: 'keyboard-close', label: 'Hide the keypad', onPress: cursor.letGo };
   if (cell.part === 'points') return <DigitKeypad flat={!isPhone} leaveKey={hide} />;
 
   const [first, last] = cell.part === 'wager' ? [0, MAX_WAGER] : [1, cell.question.clues.length];

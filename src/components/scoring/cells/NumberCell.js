@@ -22,7 +22,7 @@ export function NumberCell({ cell, label, number, placeholder }) {
 
   // react-native-web's selectTextOnFocus selects after a timeout, which would swallow a quick typist's first digit.
   useLayoutEffect(() => {
-    if (startsAfresh && inBrowser) ref.current.select();
+    if (startsAfresh && inBrowser && ref.current.isFocused()) ref.current.select();
   }, [startsAfresh, number, ref]);
 
   function type(text) {

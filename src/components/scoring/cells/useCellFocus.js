@@ -26,9 +26,11 @@ export function useCellFocus(cell) {
 
   useLayoutEffect(() => {
     const node = ref.current;
-    if (inHand && cursor.claimFocus()) node.focus();
     // Without this, a tap on the same cell could not bring the keypad back.
-    else if (!inHand && node.isFocused?.()) node.blur();
+    if (!inHand && node.isFocused?.()) node.blur();
+    if (!inHand || !cursor.claimFocus()) return;
+    node.focus({ preventScroll: true });
+    node.scrollIntoView?.({ block: 'nearest', inline: 'nearest' });
   }, [inHand, cursor]);
 
   function onKeyDownCapture(event) {
@@ -41,5 +43,11 @@ export function useCellFocus(cell) {
     action();
   }
 
-  return { inHand, ref, onKeyDownCapture, onFocus: () => cursor.moveTo(cell) };
+  // Scrolling now would take the cell from under a finger that has not yet lifted.
+  function onFocus() {
+    cursor.moveTo(cell);
+    cursor.claimFocus();
+  }
+
+  return { inHand, ref, onKeyDownCapture, onFocus };
 }

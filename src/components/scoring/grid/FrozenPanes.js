@@ -45,6 +45,12 @@ function PhonePanes({ width, frozenWidth, rowHeight, ...list }) {
 /** A FlatList whose rows are `width` wide. */
 export const FrozenPanes = inBrowser ? BrowserPanes : PhonePanes;
 
+/** Scrolls the focused cell, which is in row `index`, into sight. In a browser, scrolling to a row loses the column. */
+export function revealCell(list, index) {
+  if (inBrowser) document.activeElement.scrollIntoView({ block: 'nearest', inline: 'nearest' });
+  else list.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+}
+
 /** The part of a row that stays put. */
 export function Frozen({ style, children }) {
   const scrolled = use(ScrolledContext);

@@ -1,12 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { useScoreboard } from '../../../hooks/useScoreboard.js';
 import { TOUCH, colors } from '../../../theme.js';
+import { NUMBER_NAMES } from '../../../utils/scoreWords.js';
 import { AppText, Icon, QuestionTypeIcon, Tappable } from '../../base/index.js';
 import { Progress } from '../Progress.js';
 import { Frozen } from './FrozenPanes.js';
 import { gridStyles } from './gridLayout.js';
-
-const EXTRA_FIELDS = { bet: 'Wager', cascading: 'Clue' };
 
 export function GridHeader({ round, layout, height, onPickTeam }) {
   const board = useScoreboard();
@@ -25,11 +24,11 @@ export function GridHeader({ round, layout, height, onPickTeam }) {
           <AppText variant="label" style={voided && styles.voided}>
             {index + 1}
           </AppText>
-          {question.type in EXTRA_FIELDS && (
+          {question.type in NUMBER_NAMES && (
             <>
               <QuestionTypeIcon type={question.type} size={18} />
               <AppText variant="overline" numberOfLines={1}>
-                {EXTRA_FIELDS[question.type]}
+                {NUMBER_NAMES[question.type]}
               </AppText>
             </>
           )}

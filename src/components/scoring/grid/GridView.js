@@ -8,7 +8,7 @@ import { useTeamRows } from '../../../hooks/useTeamRows.js';
 import { Stack } from '../../base/index.js';
 import { AnswerKeypad } from '../cells/AnswerKeypad.js';
 import { stepInGrid } from '../cells/steps.js';
-import { FrozenPanes } from './FrozenPanes.js';
+import { FrozenPanes, revealCell } from './FrozenPanes.js';
 import { GridFooter } from './GridFooter.js';
 import { GridHeader } from './GridHeader.js';
 import { GridRow } from './GridRow.js';
@@ -40,14 +40,15 @@ export function GridView({ round }) {
     [event, round, voidedIds, room, isPhone],
   );
 
-  function scrollTo(teamId) {
-    const index = event.teams.findIndex((team) => team.teamId === teamId);
-    if (index >= 0) list.current.scrollToIndex({ index, viewPosition: 0.5, animated: false });
-  }
+  const rowOf = (teamId) =>
+    Math.max(
+      0,
+      event.teams.findIndex((team) => team.teamId === teamId),
+    );
 
   function pickTeam({ teamId }) {
     const { question, parts } = layout.columns[0];
-    scrollTo(teamId);
+    list.current.scrollToIndex({ index: rowOf(teamId), viewPosition: 0.5, animated: false });
     cursor.moveTo({ part: parts[0], teamId, round, question });
   }
 
@@ -56,7 +57,7 @@ export function GridView({ round }) {
     const { cell } = cursor.store.getState();
     if (nativeEvent.layout.width === 0) return;
     setRoom(nativeEvent.layout.width - (isPhone ? 0 : SCROLLBAR_WIDTH));
-    if (cell && takesNumber(cell.part)) scrollTo(cell.teamId);
+    if (cell && takesNumber(cell.part)) revealCell(list.current, rowOf(cell.teamId));
   }
 
   return (

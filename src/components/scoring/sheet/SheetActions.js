@@ -12,7 +12,7 @@ export const SheetActions = memo(function SheetActions({ team, round, onPickTeam
   const board = useScoreboard();
   const event = useBoardEvent();
   const locked = useIsLocked();
-  const isDone = useMissingTeams(round).length === 0 && event.status === 'live';
+  const isDone = useMissingTeams(round).length === 0;
 
   function markAll(correct) {
     const entries = [...board.entriesOf(), ...board.entriesOf(teamId)];

@@ -38,12 +38,12 @@ export function SheetHeader({ team, round, onPickTeam }) {
         </Stack>
       </Tappable>
       <Tappable
-        label={`${scoreText(score)} this round. Marks, joker and bonuses`}
+        label={`${scoreText(score ?? 0)} this round. Marks, joker and bonuses`}
         onPress={() => board.open('team', { teamId: team.teamId })}
         style={styles.score}
       >
-        <AppText variant="title" color={colors.primary} style={styles.points}>
-          {scoreText(score)}
+        <AppText variant="title" color={score === null ? colors.textSecondary : colors.primary} style={styles.points}>
+          {scoreText(score ?? 0)}
         </AppText>
         {joker && (
           <AppText variant="label" color={colors.accentText} style={styles.small}>
@@ -56,7 +56,7 @@ export function SheetHeader({ team, round, onPickTeam }) {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingTop: 4, paddingBottom: 4, borderBottomWidth: 1, borderBottomColor: colors.border },
+  header: { paddingVertical: 2, borderBottomWidth: 1, borderBottomColor: colors.border },
   team: { flex: 1, minHeight: TOUCH, flexDirection: 'row', alignItems: 'center', gap: 6 },
   name: { flexShrink: 1 },
   small: { fontSize: 12 },

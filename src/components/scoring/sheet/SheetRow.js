@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBoardEvent, useScoreboard } from '../../../hooks/useScoreboard.js';
 import { TOUCH, colors } from '../../../theme.js';
+import { NUMBER_NAMES } from '../../../utils/scoreWords.js';
 import { AppText, Badge, QuestionTypeIcon, Row, Stack, Tappable } from '../../base/index.js';
 import { AcceptedAnswer } from '../AcceptedAnswer.js';
 import { AnswerCells } from '../cells/AnswerCells.js';
@@ -10,13 +11,11 @@ import { CellProblem } from '../cells/CellProblem.js';
 import { CELL_GAP } from '../cells/cellStyles.js';
 import { sheetParts } from '../cells/steps.js';
 
-const NEEDS = { bet: 'Wager', cascading: 'Clue' };
-
 /** One answer on a team's sheet. Once the sheet is `begun`, a Bet or Cascading answer left unmarked stands out. */
 export const SheetRow = memo(function SheetRow({ team, round, question, number, entry, voided, begun }) {
   const board = useScoreboard();
   const parts = sheetParts(useBoardEvent(), question);
-  const needs = !voided && NEEDS[question.type];
+  const needs = !voided && NUMBER_NAMES[question.type];
   const isOverlooked = Boolean(needs) && begun && verdictOf(entry) === null;
   return (
     <View style={[styles.row, isOverlooked && styles.overlooked]}>
@@ -35,7 +34,7 @@ export const SheetRow = memo(function SheetRow({ team, round, question, number, 
               <Row gap={4}>
                 <QuestionTypeIcon type={question.type} size={15} />
                 <AppText variant={isOverlooked ? 'label' : 'caption'} color={isOverlooked && colors.accentText}>
-                  {isOverlooked ? 'Still to mark' : needs}
+                  {isOverlooked ? `${entry ? 'Right or wrong' : needs}?` : needs}
                 </AppText>
               </Row>
             )}
@@ -53,7 +52,7 @@ export const SheetRow = memo(function SheetRow({ team, round, question, number, 
 });
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: 1, paddingHorizontal: 3, borderBottomWidth: 1, borderBottomColor: colors.border },
+  row: { paddingVertical: 0.5, paddingHorizontal: 3, borderBottomWidth: 1, borderBottomColor: colors.border },
   overlooked: { backgroundColor: colors.accentTint },
   words: { flex: 1, minHeight: TOUCH, paddingVertical: 3, flexDirection: 'row', alignItems: 'center' },
   number: { minWidth: 24 },

@@ -6,6 +6,7 @@ import { CursorContext, useCursor, useNewCursor } from '../../../hooks/useCellCu
 import { useLayout } from '../../../hooks/useLayout.js';
 import { useBoard, useScoreboard, useTeamEntries, useVoidedIds } from '../../../hooks/useScoreboard.js';
 import { colors } from '../../../theme.js';
+import { NUMBER_NAMES } from '../../../utils/scoreWords.js';
 import { Stack } from '../../base/index.js';
 import { ReplacedByTotal } from '../ReplacedByTotal.js';
 import { TeamList } from '../TeamList.js';
@@ -54,10 +55,11 @@ function Answers({ team, round }) {
             number={index + 1}
             entry={findEntry(entries, placeOf({ teamId, round, question }))}
             voided={voidedIds.includes(question.id)}
-            begun={begun && (question.type === 'bet' || question.type === 'cascading')}
+            begun={begun && question.type in NUMBER_NAMES}
           />
         )}
         initialNumToRender={20}
+        nestedScrollEnabled
         keyboardShouldPersistTaps="handled"
         onLayout={keepCellInSight}
         onScrollToIndexFailed={({ index, averageItemLength }) =>
@@ -92,7 +94,7 @@ export function SheetView({ round }) {
     <CursorContext value={cursor}>
       <View style={styles.desk}>
         {width >= ROOM_FOR_TEAMS && <TeamList round={round} onPick={pickTeam} style={styles.teams} />}
-        <Stack fill gap={8}>
+        <Stack fill gap={6}>
           <Stack fill gap={0}>
             <SheetHeader team={team} round={round} onPickTeam={pickTeam} />
             <Answers team={team} round={round} />

@@ -22,11 +22,12 @@ function withWhatStood(edits) {
 
 function EditLine({ edit, before }) {
   const event = useBoardEvent();
+  const { roundId, questionId } = edit;
   const when = formatStart({ startsAt: edit.updatedAt, timeZone: event.timeZone });
   return (
     <Stack gap={2} style={styles.line}>
       <AppText>
-        {describeTarget({ roundId: edit.roundId, questionId: edit.questionId }, event)}:{' '}
+        {roundId && `${describeTarget({ roundId, questionId }, event)}: `}
         {before && `${describeValue(before)} → `}
         <AppText variant="strong">{describeValue(edit)}</AppText>
         {Boolean(edit.reason) && ` (${edit.reason})`}

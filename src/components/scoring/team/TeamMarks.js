@@ -1,4 +1,5 @@
 import { findEntry, placeOf, verdictOf } from '@tallyho/rules/cells';
+import { isCleared } from '@tallyho/rules/entries';
 import { formatPoints } from '@tallyho/rules/points';
 import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
@@ -21,6 +22,13 @@ const SIGNS = {
   null: { name: 'minus', color: colors.textSecondary },
 };
 
+// The points have a column of their own.
+function howMarked(entry) {
+  if (!entry) return 'Unmarked';
+  const withoutPoints = { ...entry, points: null };
+  return isCleared(withoutPoints) ? 'Typed' : describeValue(withoutPoints);
+}
+
 function MarkLine({ number, question, entry, voided }) {
   const verdict = verdictOf(entry);
   return (
@@ -30,7 +38,7 @@ function MarkLine({ number, question, entry, voided }) {
       <AppText style={styles.fill}>
         {verdict === null ? `Question ${number}` : `${number}. ${answerText(question)}`}
       </AppText>
-      <AppText variant="caption">{voided ? 'Void' : entry ? describeValue(entry) : 'Unmarked'}</AppText>
+      <AppText variant="caption">{voided ? 'Void' : howMarked(entry)}</AppText>
       <AppText variant="strong" style={styles.points}>
         {formatPoints((!voided && entry?.points) || 0)}
       </AppText>

@@ -43,11 +43,12 @@ export function TotalsView({ round }) {
 
   useEffect(() => cursor.store.subscribe((now, before) => now.cell !== before.cell && keepTeamInSight()));
 
-  // A team that arrives after the last total was entered is taken in hand too.
+  // Runs again when a late team arrives, or the team in hand is taken off the night.
   useLayoutEffect(() => {
-    const first = !locked && !cursor.store.getState().cell && board.nextMissing(round);
-    if (first) cursor.moveTo({ part: 'total', teamId: first.teamId, round });
-  }, [board, cursor, round, locked]);
+    if (locked || teams.some((team) => team.teamId === cursor.store.getState().cell?.teamId)) return;
+    const first = board.nextMissing(round);
+    cursor.moveTo(first ? { part: 'total', teamId: first.teamId, round } : null);
+  }, [board, cursor, round, locked, teams]);
 
   return (
     <CursorContext value={cursor}>
@@ -64,7 +65,11 @@ export function TotalsView({ round }) {
         </Stack>
         {!locked && (
           <Stack style={sideBySide && styles.keypadBeside}>
-            {sideBySide && <AppText variant="caption">One tap enters a total and moves to the next team.</AppText>}
+            {sideBySide && (
+              <AppText variant="caption">
+                One tap enters a total and moves on. With a keyboard, type it and press Enter.
+              </AppText>
+            )}
             <TotalsKeypad round={round} />
           </Stack>
         )}
