@@ -1,9 +1,11 @@
 // What a host should know before the room sees a slide.
-import { markingGaps } from './marking.js';
+import { isRoundMarked, markingGaps, unmarkedTeams } from './marking.js';
 import { stepOnScreen } from './slides.js';
+import { levelOnPodium, podiumTies } from './tieBreak.js';
 
-const RANKED_KINDS = ['standings', 'tieBreak', 'tieBreakAnswer', 'final', 'podium'];
-const TABLE_KINDS = ['standings', 'final', 'podium'];
+const FINALE_KINDS = ['final', 'podium'];
+const TABLE_KINDS = ['standings', ...FINALE_KINDS];
+const RANKED_KINDS = ['tieBreak', 'tieBreakAnswer', ...TABLE_KINDS];
 
 /** `{roundCount}` of the rankings that a state draws on, undefined for the whole night. Null if it needs none. */
 export function rankingsNeeded(show, state) {
@@ -24,7 +26,37 @@ export function missingSheets(show, state) {
   if (!TABLE_KINDS.includes(stepOnScreen(show, state).kind)) return [];
   const rankings = show.rankingsAfter(rankingsNeeded(show, state).roundCount);
   const round = roundHandedIn(show, state);
-  const index = show.event.rounds.indexOf(round);
-  const isUnmarked = round && rankings.every((row) => row.roundScores[index] === null);
+  const isUnmarked = round && !isRoundMarked(rankings, show.event.rounds.indexOf(round));
   return [...markingGaps(show.event, rankings), ...(isUnmarked ? [{ round, teams: rankings }] : [])];
+}
+
+const isInFinale = (show, state) => FINALE_KINDS.includes(stepOnScreen(show, state).kind);
+
+/**
+ * What to settle before going from one state to another: the sheets that are `missing` from a table about to come up,
+ * the `noShows` who may never have played, and the teams that would reach the finale `level` on the podium.
+ */
+export function openPoints(show, from, to) {
+  const entersFinale = isInFinale(show, to) && !isInFinale(show, { ...from, standingsPage: null });
+  const missing = missingSheets(show, from).length > 0 && !entersFinale ? [] : missingSheets(show, to);
+  if (missing.length === 0 && !entersFinale) return { missing, noShows: [], level: [] };
+
+  const rankings = show.rankingsAfter();
+  const unmarked = unmarkedTeams(rankings);
+  const hasMarks = unmarked.length < rankings.length;
+  return { missing, noShows: hasMarks ? unmarked : [], level: entersFinale && hasMarks ? levelOnPodium(rankings) : [] };
+}
+
+/**
+ * Why a host may want to pass over the step that comes next, and where to: `{reason, slideIndex}` or null. The last
+ * round's standings are a `spoiler`, and a tie-break may be `needless`.
+ */
+export function worthSkipping(show, from, to) {
+  const { event, deck } = show;
+  const { kind, round } = deck[to.slideIndex];
+  if (kind === deck[from.slideIndex].kind) return null;
+  const after = (kinds) => deck.findIndex((step, index) => index > to.slideIndex && !kinds.includes(step.kind));
+  if (kind === 'standings' && round === event.rounds.at(-1)) return { reason: 'spoiler', slideIndex: after([kind]) };
+  if (kind !== 'tieBreak' || podiumTies(show.rankingsAfter()).length > 0) return null;
+  return { reason: 'needless', slideIndex: after([kind, 'tieBreakAnswer']) };
 }

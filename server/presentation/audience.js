@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 const CONTROL_BUSY = JSON.stringify({ type: 'control_busy' });
 
 /** This process's connections to one room, each of which is told only what is new to it. */
@@ -7,7 +9,6 @@ export class Audience {
   /** What each of the others has been told. */
   #told = new Map();
   #view = null;
-  #viewText = null;
   #countdown = null;
 
   get size() {
@@ -44,15 +45,15 @@ export class Audience {
   /** A new `seq` or controller is a `state`. Any other change on screen, such as a corrected score, is a `slide`. */
   tellState(state, slide, slideCount) {
     const { slideIndex, revealed, blanked, controllerId, seq, slideKey, standingsPage } = state;
-    const before = this.#viewText;
-    this.#view = { slideIndex, revealed, blanked, controllerId, seq, slideKey, slideCount, standingsPage, slide };
-    this.#viewText = JSON.stringify(this.#view);
+    const screen = { slideIndex, revealed, blanked, slideKey, slideCount, standingsPage, slide };
+    const hasChanged = this.#view?.seq === seq && !isDeepStrictEqual({ ...this.#view, ...screen }, this.#view);
+    this.#view = { seq, controllerId, ...screen };
     this.#countdown = state.countdown;
 
     const frame = this.#frame({ type: 'state' });
     for (const [connection, told] of this.#told) {
       if (told.seq !== seq || told.controllerId !== controllerId) connection.send(frame);
-      else if (before !== this.#viewText) connection.send(this.#frame({ type: 'slide' }));
+      if (told.seq === seq && hasChanged) connection.send(this.#frame({ type: 'slide' }));
       if (told.controllerId !== controllerId) this.#tellIfBusy(connection);
       told.seq = seq;
       told.controllerId = controllerId;

@@ -14,7 +14,7 @@ export function createRealtime({ serverUrl, WebSocket, session }) {
   /**
    * Joins an event as a `remote`, a `scorer` or, with its pairing `code`, a `display`. `onStatus` hears `connecting`
    * once, `open` just before the first message of each connection, `offline` after a drop, and `refused` when the
-   * server will not have it. `send` tells whether the message left.
+   * server will not have it. `send` tells whether the message left. `wake` replaces a connection that has been asleep.
    */
   function join({ eventId, role, code, onMessage, onStatus }) {
     const query = new URLSearchParams({ event: eventId, ...(code && { code }) });
@@ -27,7 +27,8 @@ export function createRealtime({ serverUrl, WebSocket, session }) {
       shouldReconnectOnClose: (closing) => !isRefusal(closing),
     });
     let status;
-    let heardAt;
+    let heardAt = 0;
+    let pingedAt = 0;
 
     function report(next) {
       if (next === status) return;
@@ -38,6 +39,11 @@ export function createRealtime({ serverUrl, WebSocket, session }) {
     const isConnected = () => socket.readyState === socket.OPEN;
     const send = (message) => isConnected() && socket.send(JSON.stringify(message));
 
+    function ping() {
+      pingedAt = Date.now();
+      send({ type: 'ping' });
+    }
+
     socket.onopen = () => {
       heardAt = Date.now();
       if (role === 'display') return;
@@ -46,7 +52,8 @@ export function createRealtime({ serverUrl, WebSocket, session }) {
     socket.onmessage = ({ data }) => {
       heardAt = Date.now();
       const message = JSON.parse(data);
-      if (message.type === 'pong') return;
+      // In a hidden tab the heartbeat's timer runs late, and the server asks after it.
+      if (message.type === 'pong') return heardAt - pingedAt > HEARTBEAT && ping();
       report('open');
       onMessage(message);
     };
@@ -54,13 +61,15 @@ export function createRealtime({ serverUrl, WebSocket, session }) {
 
     const heartbeat = setInterval(() => {
       if (isConnected() && Date.now() - heardAt >= LONGEST_SILENCE) socket.reconnect();
-      else send({ type: 'ping' });
+      else ping();
     }, HEARTBEAT);
 
     report('connecting');
     return {
       send,
       reconnect: () => socket.reconnect(),
+      wake: () =>
+        status !== 'refused' && (!isConnected() || Date.now() - heardAt > LONGEST_SILENCE / 2) && socket.reconnect(),
       close() {
         clearInterval(heartbeat);
         socket.onclose = null;

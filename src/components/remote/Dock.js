@@ -1,0 +1,111 @@
+import { canReveal } from '@tallyho/rules/presentation';
+import { StyleSheet } from 'react-native';
+import { useDisplays } from '../../hooks/useDisplays.js';
+import { colors } from '../../theme.js';
+import { AppText, Button, Card, Columns, IconDisc, Row, Stack } from '../base/index.js';
+
+const Tool = ({ on, ...button }) => <Button variant={on ? 'accent' : 'quiet'} style={styles.tool} {...button} />;
+
+function Tools({ show, state: { slideIndex, revealed, blanked, standingsPage }, actions: { send, open }, disabled }) {
+  const hasStandings = standingsPage !== null;
+  return (
+    <Columns count={2}>
+      <Tool
+        on={revealed}
+        icon={revealed ? 'eye-off' : 'eye'}
+        title={revealed ? 'Hide answer' : 'Reveal answer'}
+        disabled={disabled || !canReveal(show.deck[slideIndex])}
+        onPress={() => send(revealed ? { cmd: 'jump', slideIndex } : { cmd: 'reveal' })}
+      />
+      <Tool
+        on={hasStandings}
+        icon="podium"
+        title={hasStandings ? 'Hide standings' : 'Show standings'}
+        disabled={disabled}
+        onPress={() => send({ cmd: 'standings' })}
+      />
+      <Tool icon="view-grid" title="Jump to slide" disabled={disabled} onPress={() => open('jump')} />
+      <Tool
+        on={blanked}
+        icon={blanked ? 'television' : 'television-off'}
+        title={blanked ? 'Show screen' : 'Blank screen'}
+        disabled={disabled}
+        onPress={() => send({ cmd: 'blank' })}
+      />
+    </Columns>
+  );
+}
+
+function Situation({ icon, color, title, message, children }) {
+  return (
+    <Card>
+      <Row gap={10} role="status">
+        <IconDisc name={icon} color={color} size={40} />
+        <Stack fill gap={0}>
+          <AppText variant="heading">{title}</AppText>
+          <AppText variant="caption">{message}</AppText>
+        </Stack>
+      </Row>
+      <Row wrap style={styles.choices}>
+        {children}
+      </Row>
+    </Card>
+  );
+}
+
+const Choice = ({ main, ...button }) => (
+  <Button fill variant={main ? 'primary' : 'quiet'} style={styles.choice} {...button} />
+);
+
+function whyOffline(isConnected, isUnpaired) {
+  if (!isConnected) return "This phone can't reach the server.";
+  return isUnpaired ? 'No TV is paired with this event yet.' : 'It keeps its slide, and is trying to come back.';
+}
+
+function Offline({ eventId, remote, actions }) {
+  const isConnected = remote.connection === 'open';
+  const isUnpaired = useDisplays(eventId, remote.displays).data?.total === 0 && isConnected;
+  return (
+    <Situation
+      icon="television-off"
+      color={colors.danger}
+      title="Display offline"
+      message={whyOffline(isConnected, isUnpaired)}
+    >
+      {!isUnpaired && <Choice main title="Resume presentation" onPress={() => remote.resume()} />}
+      <Choice main={isUnpaired} title="Pair a display" onPress={() => actions.open('pair')} />
+      <Choice title="Present on this device" onPress={actions.presentHere} />
+      <Choice title="Read through" onPress={actions.startReading} />
+    </Situation>
+  );
+}
+
+/** The tools above Next, or in their place whatever keeps this remote from driving. */
+export function Dock({ show, state, remote, actions }) {
+  if (remote.isOffline) return <Offline eventId={show.event.id} remote={remote} actions={actions} />;
+  if (remote.displays > 0 && !remote.inControl) {
+    const message = remote.lostControl ? 'Another remote has taken over.' : 'Another remote is driving the display.';
+    return (
+      <Situation icon="remote" title="Take control?" message={message}>
+        <Choice main title="Take control" onPress={() => remote.takeControl()} />
+      </Situation>
+    );
+  }
+  return <Tools show={show} state={state} actions={actions} disabled={!remote.canDrive} />;
+}
+
+export function ReadingDock({ canShow, onJump, onStop }) {
+  return (
+    <Situation icon="book-open-variant" title="Reading through" message="Nothing that you do here reaches the TV.">
+      <Choice title="Jump to slide" onPress={onJump} />
+      <Choice main title="Done reading" onPress={() => onStop(false)} />
+      {canShow && <Choice title="Put this slide on the TV" onPress={() => onStop(true)} />}
+    </Situation>
+  );
+}
+
+const styles = StyleSheet.create({
+  tool: { flexGrow: 1, minHeight: 54, paddingHorizontal: 8 },
+  choices: { alignItems: 'stretch' },
+  choice: { flexBasis: '40%', paddingHorizontal: 8, paddingVertical: 4 },
+});

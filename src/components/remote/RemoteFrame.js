@@ -1,0 +1,58 @@
+import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useLayout } from '../../hooks/useLayout.js';
+import { radii } from '../../theme.js';
+import { PageFrame, Stack } from '../base/index.js';
+
+/** Below this height, for the size of the text, only Back and Next stay put. */
+const ROOMY = 700;
+
+const Scrolling = ({ children, style }) => (
+  <ScrollView tabIndex={0} style={styles.scroll} contentContainerStyle={[styles.content, style]}>
+    {children}
+  </ScrollView>
+);
+
+/** Keeps `steps` under the thumb, whatever comes and goes above them. */
+export function RemoteFrame({ next, dock, steps, children, ...topBar }) {
+  const { height, fontScale } = useWindowDimensions();
+  const { isPhone } = useLayout();
+  const isRoomy = height / fontScale >= ROOMY;
+  const tools = (
+    <>
+      {next}
+      {dock}
+    </>
+  );
+  const stepRow = <View style={{ minHeight: isRoomy ? 124 : 72 }}>{steps}</View>;
+
+  return (
+    <PageFrame tight scroll={false} title="Remote" {...topBar}>
+      {isPhone ? (
+        <>
+          <Scrolling>
+            {children}
+            {!isRoomy && tools}
+          </Scrolling>
+          {isRoomy && tools}
+          {stepRow}
+        </>
+      ) : (
+        <View style={styles.columns}>
+          <Scrolling>{children}</Scrolling>
+          <Stack style={styles.side}>
+            <Scrolling style={styles.toBottom}>{tools}</Scrolling>
+            {stepRow}
+          </Stack>
+        </View>
+      )}
+    </PageFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroll: { flex: 1, borderRadius: radii.control },
+  content: { flexGrow: 1, gap: 10 },
+  toBottom: { justifyContent: 'flex-end' },
+  columns: { flex: 1, flexDirection: 'row', gap: 16 },
+  side: { width: '46%', maxWidth: 400 },
+});

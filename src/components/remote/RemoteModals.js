@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { MenuModal } from '../base/index.js';
+import { CheckInModal } from '../checkIn/CheckInModal.js';
+import { CorrectionModal } from '../rounds/CorrectionModal.js';
+import { NoShowsModal } from '../scoring/NoShowsModal.js';
+import { TieBreakModal } from '../scoring/TieBreakModal.js';
+import { CountdownModal } from './CountdownModal.js';
+import { DisplaysModal } from './DisplaysModal.js';
+import { JumpModal } from './JumpModal.js';
+import { PairModal } from './PairModal.js';
+import { RoundEndingsModal } from './RoundEndingsModal.js';
+
+function moreItems(event, question, { open, presentHere, startReading }) {
+  const opening = (modal, icon, label) => ({ icon, label, onPress: () => open(modal) });
+  const isOwner = event.role === 'owner';
+  const isLive = event.status === 'live';
+  const canPlan = isOwner && (isLive || event.status === 'scheduled');
+  return [
+    { ...opening('displays', 'television', 'Displays'), hint: 'Pair another, or unpair one' },
+    { icon: 'laptop', label: 'Present on this device', hint: 'Works with no network', onPress: presentHere },
+    { icon: 'book-open-variant', label: 'Read through', hint: 'The TV stays where it is', onPress: startReading },
+    canPlan && opening('roundEndings', 'glass-mug-variant', 'Standings and breaks'),
+    canPlan && opening('checkIn', 'account-plus-outline', 'Check in a team'),
+    isOwner && isLive && question && opening('correction', 'pencil-outline', 'Correct this answer'),
+    isLive && opening('tieBreak', 'scale-balance', 'Tie-break'),
+  ];
+}
+
+/** Stays with the question that it was opened on, though another remote may move the deck meanwhile. */
+function CorrectionOf({ question, ...props }) {
+  const [opened] = useState(question);
+  return <CorrectionModal question={opened} {...props} />;
+}
+
+export function RemoteModals({ modal, show, state, remote, actions }) {
+  const { event } = show;
+  const { send, open } = actions;
+  const { question } = show.deck[state.slideIndex];
+  const props = { eventId: event.id, onClose: () => open(null) };
+  const modals = {
+    more: () => <MenuModal title={event.title} items={moreItems(event, question, actions)} {...props} />,
+    jump: () => (
+      <JumpModal
+        show={show}
+        slideIndex={state.slideIndex}
+        onJump={(slideIndex) => send({ cmd: 'jump', slideIndex })}
+        {...props}
+      />
+    ),
+    countdown: () => (
+      <CountdownModal running={state.countdown} onStart={(seconds) => send({ cmd: 'countdown', seconds })} {...props} />
+    ),
+    pair: () => <PairModal {...props} />,
+    displays: () => <DisplaysModal connected={remote.displays} onPair={() => open('pair')} {...props} />,
+    roundEndings: () => <RoundEndingsModal rounds={event.rounds} {...props} />,
+    checkIn: () => <CheckInModal {...props} />,
+    correction: () => <CorrectionOf question={question} {...props} />,
+    noShows: () => <NoShowsModal {...props} />,
+    tieBreak: () => <TieBreakModal {...props} />,
+  };
+  return modal && modals[modal]();
+}

@@ -1,0 +1,37 @@
+import { useEffect, useMemo, useState } from 'react';
+import { AppState } from 'react-native';
+import { useStore } from 'zustand';
+import { createRemoteControl } from '../services/remoteControl.js';
+import { useToast } from './useOverlays.js';
+import { useServices } from './useServices.js';
+
+/**
+ * This device as a remote for an event, while `enabled`: what `createRemoteControl` holds and does, whether it
+ * `canDrive` just now, and whether it has `lostControl`.
+ */
+export function useRemote(eventId, enabled) {
+  const services = useServices();
+  const toast = useToast();
+  const control = useMemo(() => createRemoteControl(services, eventId), [services, eventId]);
+  const room = useStore(control.store);
+  const [hadControl, setHadControl] = useState(false);
+  if (room.inControl && !hadControl) setHadControl(true);
+  const lostControl = hadControl && !room.inControl;
+
+  useEffect(() => {
+    if (!enabled) return;
+    const disconnect = control.connect();
+    const waking = AppState.addEventListener('change', (state) => state === 'active' && control.wake());
+    return () => {
+      waking.remove();
+      disconnect();
+    };
+  }, [control, enabled]);
+
+  useEffect(() => {
+    if (lostControl) toast('Another remote has taken control');
+  }, [lostControl, toast]);
+
+  const { send, takeControl, resume } = control;
+  return { ...room, send, takeControl, resume, lostControl, canDrive: room.inControl && room.displays > 0 };
+}
