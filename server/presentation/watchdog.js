@@ -8,7 +8,7 @@ export const PONG = JSON.stringify({ type: 'pong' });
  */
 export function watchSocket(socket, isAdmitted) {
   let wasNudged = false;
-  let isReading = true;
+  let unansweredProbes = 0;
 
   // A browser slows the timers of a hidden tab, but still lets it answer a message.
   const silence = setTimeout(() => {
@@ -20,12 +20,12 @@ export function watchSocket(socket, isAdmitted) {
 
   // Only a client that reads can answer the protocol's own ping.
   const probe = setInterval(() => {
-    if (!isReading) return socket.terminate();
-    isReading = false;
+    if (unansweredProbes === 2) return socket.terminate();
+    unansweredProbes += 1;
     socket.ping();
-  }, LONGEST_SILENCE);
+  }, LONGEST_SILENCE / 2);
 
-  socket.on('pong', () => (isReading = true));
+  socket.on('pong', () => (unansweredProbes = 0));
   socket.on('close', () => {
     clearTimeout(silence);
     clearInterval(probe);

@@ -1,0 +1,51 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { openPoints, worthSkipping } from './cues.js';
+import { afterCommands, showAfter, stateAt } from './testing/presentedNight.js';
+
+const names = (teams) => teams.map((team) => team.name).join(' ');
+
+function raisedBy(show, from, cmd = 'next') {
+  const { missing, noShows, level } = openPoints(show, from, afterCommands(show, from, cmd));
+  return [missing.map(({ round, teams }) => `${round.id}: ${names(teams)}`), names(noShows), names(level)];
+}
+
+const justBefore = (show, ...step) => afterCommands(show, stateAt(show, ...step), 'back');
+const NOTHING = [[], '', ''];
+
+test('missing sheets and no-shows are raised as a table comes up, and not again while it is up', () => {
+  const show = showAfter([[5, 4, 3]]);
+  assert.deepEqual(raisedBy(show, justBefore(show, 'standings')), [['r1: T4'], 'T4', '']);
+  assert.deepEqual(raisedBy(show, stateAt(show, 'handIn'), 'standings'), [['r1: T4'], 'T4', '']);
+  assert.deepEqual(raisedBy(show, stateAt(show, 'handIn')), NOTHING);
+  assert.deepEqual(raisedBy(show, stateAt(show, 'standings'), 'blank'), NOTHING);
+});
+
+test('a wholly unmarked round counts only when it was the last handed in, and makes nobody a no-show', () => {
+  const unmarked = showAfter();
+  assert.deepEqual(raisedBy(unmarked, justBefore(unmarked, 'standings')), [['r1: T1 T2 T3 T4'], '', '']);
+  const dropped = showAfter([[], [4, 3, 2, 1]]);
+  assert.deepEqual(raisedBy(dropped, justBefore(dropped, 'standings', 'r2')), NOTHING);
+});
+
+test('equal totals are raised before the finale, if they touch the podium', () => {
+  const level = showAfter([
+    [5, 4, 2, 1],
+    [4, 5, 2, 1],
+  ]);
+  assert.deepEqual(raisedBy(level, justBefore(level, 'final')), [[], '', 'T2 T1']);
+  assert.deepEqual(raisedBy(level, stateAt(level, 'final')), NOTHING);
+});
+
+test("the last round's standings and a needless tie-break may be skipped", () => {
+  const tieBreak = { tieBreakPrompt: 'How many?', tieBreakAnswer: 7 };
+  function offerBefore(show, ...step) {
+    const offer = worthSkipping(show, justBefore(show, ...step), stateAt(show, ...step));
+    return offer && [offer.reason, show.deck[offer.slideIndex].kind];
+  }
+  const clear = showAfter([[4, 3, 2, 1]], tieBreak);
+  assert.equal(offerBefore(clear, 'standings', 'r1'), null);
+  assert.deepEqual(offerBefore(clear, 'standings', 'r2'), ['spoiler', 'tieBreak']);
+  assert.deepEqual(offerBefore(clear, 'tieBreak'), ['needless', 'final']);
+  assert.equal(offerBefore(showAfter([[4, 4, 2, 1]], tieBreak), 'tieBreak'), null);
+});
