@@ -1,33 +1,34 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { lastPresentation } from '../services/lastPresentation.js';
-import { useServices } from './useServices.js';
+import { useOfflineAccount } from './useNight.js';
 
-const queryKey = ['lastPresentation'];
+const keyOf = (eventId) => ['lastPresentation', eventId];
 
 /**
- * The presentation state that this device last knew for an event, or null. `save` is for presenting on this device.
- * `follow` is for the server's states, and keeps what was saved here until the room itself moves on.
+ * The presentation `state` that this device last knew for an event, or null, and the last `roomSeq` that it had from
+ * the server. `save` is for presenting on this device. `follow` is for the server's states, and leaves what was saved
+ * here alone until the room itself moves on.
  */
 export function useLastPresentation(eventId) {
-  const { storage } = useServices().platform;
+  const { records } = useOfflineAccount();
   const queryClient = useQueryClient();
-  const { data, isPending } = useQuery({ queryKey, queryFn: lastPresentation(storage).read, staleTime: 'static' });
+  const { data, isPending } = useQuery({
+    queryKey: keyOf(eventId),
+    queryFn: async () => (await records.loadPresentation(eventId)) ?? null,
+    staleTime: 'static',
+  });
 
   const actions = useMemo(() => {
+    const knownRoomSeq = () => queryClient.getQueryData(keyOf(eventId))?.roomSeq ?? 0;
     function keep(state, roomSeq) {
-      queryClient.setQueryData(queryKey, { eventId, state, roomSeq });
-      lastPresentation(storage).write({ eventId, state, roomSeq });
-    }
-    function knownRoomSeq() {
-      const last = queryClient.getQueryData(queryKey);
-      return last?.eventId === eventId ? last.roomSeq : 0;
+      queryClient.setQueryData(keyOf(eventId), { state, roomSeq });
+      records.savePresentation(eventId, { state, roomSeq });
     }
     return {
       save: (state) => keep(state, knownRoomSeq()),
       follow: (state) => state.seq !== knownRoomSeq() && keep(state, state.seq),
     };
-  }, [eventId, queryClient, storage]);
+  }, [eventId, queryClient, records]);
 
-  return { loaded: !isPending, state: data?.eventId === eventId ? data.state : null, ...actions };
+  return { loaded: !isPending, state: null, roomSeq: null, ...data, ...actions };
 }
