@@ -28,8 +28,6 @@ export const useDeleteEvent = (eventId) => useEventMutation(eventId, useService(
 
 export const useChangeStatus = (eventId) => useEventMutation(eventId, useService(eventService).changeStatus);
 
-export const useAddEventTeam = (eventId) => useEventMutation(eventId, useService(eventService).addTeam);
-
 export const useSeatTeam = (eventId) => useEventMutation(eventId, useService(eventService).seatTeam);
 
 export const useRemoveEventTeam = (eventId) => useEventMutation(eventId, useService(eventService).removeTeam);

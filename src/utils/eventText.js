@@ -3,8 +3,6 @@ import { countOf, listOf } from '@tallyho/rules/text';
 
 const MAX_NAMES = 8;
 
-export const SCORING_MODE_HINTS = { checkbox: 'Tick the right answers', manual: 'Type the points for each answer' };
-
 /** "2 rounds · 14 questions · 12 teams". */
 export const describeSize = ({ roundCount, questionCount, teamCount }) =>
   [countOf(roundCount, 'round'), countOf(questionCount, 'question'), countOf(teamCount, 'team')].join(' · ');

@@ -1,4 +1,5 @@
 import { formatPoints } from '@tallyho/rules/points';
+import { SEPARATION_LABELS } from '@tallyho/rules/rankings';
 import { formatRank } from '@tallyho/rules/ranks';
 import { StyleSheet, View } from 'react-native';
 import { useNight } from '../../hooks/useNight.js';
@@ -12,6 +13,7 @@ export function FinalPlaces({ eventId }) {
     <TeamLine
       key={row.teamId}
       team={row}
+      note={SEPARATION_LABELS[row.separatedBy]}
       before={
         <AppText variant="heading" style={styles.rank}>
           {formatRank(row)}

@@ -1,16 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { SCORING_MODE_LABELS } from '@tallyho/rules/events';
 import { nextEvening } from '@tallyho/rules/wallClock';
 import { useState } from 'react';
 import { useCreateEvent, useUpdateEvent } from '../../hooks/useEvents.js';
 import { useRecordForm } from '../../hooks/useRecordForm.js';
 import { useUser } from '../../hooks/useServices.js';
-import { SCORING_MODE_HINTS } from '../../utils/eventText.js';
-import { ChoiceField, FormModal, TextField } from '../base/index.js';
+import { FormModal, TextField } from '../base/index.js';
 import { EventFields } from './EventFields.js';
+import { ScoringModeField } from './ScoringModeField.js';
 import { checkValues, deviceTimeZone, eventOf, valuesOf } from './eventForm.js';
-
-const MODES = Object.entries(SCORING_MODE_LABELS).map(([value, label]) => ({ value, label }));
 
 const blankEvent = (user) => ({
   title: '',
@@ -51,12 +48,7 @@ export function EventFormModal({ event, initial, onClose }) {
       onClose={onClose}
     >
       <EventFields form={form} autoFocus={!event} onVenue={offerLeague} />
-      <ChoiceField
-        label="Scoring mode"
-        options={MODES}
-        hint={SCORING_MODE_HINTS[form.values.scoringMode]}
-        {...form.field('scoringMode')}
-      />
+      <ScoringModeField label="Scoring mode" {...form.field('scoringMode')} />
       <TextField
         label="Points per question"
         inputMode="decimal"

@@ -29,8 +29,9 @@ export function EventHub({ event, children }) {
       badge={STATUS_LABELS[event.status]}
       badgeTone={event.status === 'live' ? 'live' : 'accent'}
       actions={[!isWide && { icon: 'dots-horizontal', label: 'More', onPress: () => setModal('more') }]}
+      // At the top, each check-in's passing line would move the regulars under the host's finger.
+      footer={<SyncBanner eventId={event.id} />}
     >
-      <SyncBanner eventId={event.id} />
       <View style={[styles.columns, isWide && styles.sideBySide]}>
         <Stack style={isWide && styles.side}>
           <StatusCard event={event} steps={steps}>
