@@ -9,6 +9,7 @@ export const LIMITS = {
   importBytes: 10 * MEGABYTE,
   importUnpackedBytes: 100 * MEGABYTE,
   importRows: 50_000,
+  importColumns: 100,
   imageBytes: 15 * MEGABYTE,
   imagePixels: 50_000_000,
   nameLength: 100,

@@ -1,0 +1,67 @@
+// An answer may be an option's text, letter or number. Which it is, is decided for the whole column.
+import { nameKey } from '@tallyho/rules/text';
+import { meaningsOf } from './headings.js';
+
+const LETTER_PREFIX = /^\(?([a-f])\s?[).:–-]\s+/i;
+
+/** Options without the "A)", "B)" that some files write in front of each. Slides add their own. */
+export function withoutLetters(options) {
+  const isLettered = (option, place) => !option || LETTER_PREFIX.exec(option)?.[1].toLowerCase() === 'abcdef'[place];
+  return options.every(isLettered) ? options.map((option) => option.replace(LETTER_PREFIX, '')) : options;
+}
+
+function placeOfText(answer, options) {
+  if (options.includes(answer)) return options.indexOf(answer);
+  const keys = options.map(nameKey);
+  return [answer, answer.replace(LETTER_PREFIX, '')]
+    .map((text) => keys.indexOf(nameKey(text)))
+    .find((place) => place >= 0);
+}
+
+const marksOf = (answer) =>
+  answer
+    .toLowerCase()
+    .replace(/option|answer|choice/g, '')
+    .split(/[\s,;|/&()_]+|\.0*$/)
+    .filter(Boolean);
+const numbersOf = (answer) => marksOf(answer).map((mark) => (/^\d$/.test(mark) ? Number(mark) : NaN));
+
+const READERS = {
+  text(answer, options) {
+    const whole = placeOfText(answer, options);
+    return whole === undefined ? answer.split(/[,;|]/).map((part) => placeOfText(part, options)) : [whole];
+  },
+  letter: (answer) => marksOf(answer).map((mark) => [...'abcdef'].indexOf(mark)),
+  numberFrom1: (answer) => numbersOf(answer).map((number) => number - 1),
+  numberFrom0: numbersOf,
+};
+
+/** The options that an answer points at, or null if it points at something that is not there. */
+export function rightOptions(format, { answer, options }) {
+  const right = READERS[format](answer, options).map((place) => options[place]);
+  return right.length > 0 && right.every(Boolean) ? right : null;
+}
+
+/** The formats that read the most of these `{answer, options}`, and the share that they read. */
+export function bestFormats(choices) {
+  const formats = Object.keys(READERS);
+  const counts = formats.map((format) => choices.filter((choice) => rightOptions(format, choice)).length);
+  const best = Math.max(...counts);
+  return { formats: formats.filter((format, index) => counts[index] === best), share: best / (choices.length || 1) };
+}
+
+/** `{format, doubt}`. Where two formats fit and would give different answers, only the headings can settle it. */
+export function decideAnswerFormat(choices, { answerHeading, firstOptionHeading }) {
+  const { formats } = bestFormats(choices);
+  const reading = (format) => choices.map((choice) => rightOptions(format, choice)?.[0]).join('\n');
+  if (formats.length === 1 || new Set(formats.map(reading)).size === 1) return { format: formats[0], doubt: null };
+
+  const named = formats.find((format) => meaningsOf(answerHeading).has(format));
+  if (named) return { format: named, doubt: null };
+  if (formats[0] === 'text') {
+    const other = formats[1] === 'letter' ? 'letter' : 'number';
+    return { format: 'text', doubt: `Is each answer the right option itself, or its ${other}?` };
+  }
+  const numbered = formats.find((format) => format === `numberFrom${/\d+/.exec(firstOptionHeading)}`);
+  return { format: numbered ?? formats[0], doubt: numbered ? null : 'Do the answer numbers start at 0 or at 1?' };
+}

@@ -1,0 +1,103 @@
+// Gives each column a role, from its heading and from what its cells hold.
+import { bestFormats } from './answerFormats.js';
+import { questionLikeness, readDifficulty, readType, sampleOf, shareOf } from './cells.js';
+import { meaningsOf, roleOfHeading } from './headings.js';
+import { rowReader } from './rowReader.js';
+
+const WHICH_PROMPT = 'Which column holds the questions?';
+const WHICH_ANSWER = 'Which column is the right answer?';
+
+const isNumber = (cell) => /^\d+\.?$/.test(cell);
+const withRole = (columns, role) => columns.filter((column) => column.role === role);
+const assign = (columns, role) => columns.forEach((column) => (column.role = role));
+
+/** 1, 2, 3, perhaps starting again with each round. */
+const counts = (cells) =>
+  cells.length > 1 && shareOf(cells, (cell, at) => at === 0 || parseInt(cell) === parseInt(cells[at - 1]) + 1) > 0.75;
+
+/** A few names over and over, unlike answers, unless those are true and false. */
+const groups = (cells) =>
+  new Set(cells).size <= cells.length / 2 &&
+  shareOf(cells, (cell) => /^(.|[\d\W]+|true|false|yes|no)$/i.test(cell)) < 0.5;
+
+function roleOfCells(cells) {
+  if (cells.every(isNumber) && counts(cells)) return 'ignore';
+  if (shareOf(cells, (cell) => !/\d/.test(cell) && readDifficulty(cell)) > 0.8) return 'difficulty';
+  if (shareOf(cells, readType) > 0.8) return 'type';
+  return shareOf(cells, (cell) => /\d$/.test(cell) && roleOfHeading(cell) === 'round') > 0.8 ? 'round' : null;
+}
+
+function choosePrompt(columns) {
+  const named = withRole(columns, 'prompt');
+  const likeness = (column) => questionLikeness(column.cells);
+  const pool = [named, withRole(columns, null), columns].find((candidates) => candidates.length > 0);
+  const [best, next] = pool.toSorted((a, b) => likeness(b) - likeness(a));
+  assign(named, 'ignore');
+  best.role = 'prompt';
+  return pool === columns || (next && likeness(next) > 0.75 * likeness(best)) ? WHICH_PROMPT : null;
+}
+
+/** How well `answer` points at one of `options` in each row. */
+function fit({ headings, rows }, answer, options) {
+  const roles = headings.map((heading, index) =>
+    options.some((option) => option.index === index) ? 'option' : 'ignore',
+  );
+  return bestFormats(rowReader(headings, roles.with(answer.index, 'answer')).choices(rows.slice(0, 200)));
+}
+
+/** With no heading to go by: the one column left, or the one that points at the others. */
+function findAnswer(table, columns) {
+  const prompt = columns.findIndex((column) => column.role === 'prompt');
+  const open = () => columns.filter((column) => column.role === null || column.role === 'option');
+  for (const column of withRole(columns, null).reverse()) {
+    const leads = column.index < prompt && open().some((other) => other.index > prompt);
+    if (open().length === 1 || !(leads || groups(column.cells))) continue;
+    column.role = column.cells.every(isNumber) || withRole(columns, 'category').length > 0 ? 'ignore' : 'category';
+  }
+
+  const left = open();
+  const othersThan = (answer) => left.filter((column) => column !== answer);
+  const pointers = left
+    .map((column) => ({ column, ...fit(table, column, othersThan(column)) }))
+    .filter(({ share }) => left.length > 2 && share > 0.8);
+  const answer = pointers.at(-1)?.column ?? left[0] ?? columns.find((column) => column.role !== 'prompt');
+  assign(left, (pointers.length > 0 && 'option') || (left.length > 2 ? 'wrongOption' : 'ignore'));
+  answer.role = 'answer';
+  // Small numbers could as well be difficulties or points.
+  const isClear = left.length === 1 || (pointers.length === 1 && !pointers[0].formats[0].startsWith('number'));
+  return isClear ? null : WHICH_ANSWER;
+}
+
+function chooseAnswer(table, columns) {
+  const named = withRole(columns, 'answer');
+  if (named.length === 0) return findAnswer(table, columns);
+  const filled = named.filter((column) => column.cells.length > 0);
+  const answer = filled.find((column) => meaningsOf(column.heading).has('correct')) ?? filled[0] ?? named[0];
+  const rivals = filled.filter((column) => column !== answer);
+  const options = withRole(columns, 'option');
+  const pointsAt = (column, targets) => fit(table, column, targets).share > 0.8;
+
+  const rivalsAreOptions = rivals.length > 1 && pointsAt(answer, rivals);
+  assign(named, rivalsAreOptions ? 'option' : 'ignore');
+  answer.role = 'answer';
+  // Options that never hold the answer are the wrong ones, or other ways to say it.
+  if (options.some((column) => column.cells.length > 0) && fit(table, answer, options).share < 0.2) {
+    assign(options, meaningsOf(options[0].heading).has('option') ? 'wrongOption' : 'alternatives');
+    if (!/option|choice|alt|accept/i.test(options[0].heading)) return WHICH_ANSWER;
+  }
+  return rivalsAreOptions || rivals.every((rival) => pointsAt(rival, options)) ? null : WHICH_ANSWER;
+}
+
+/** `{roles, doubt}`. A doubt is a question for the user, and the roles are then only the likeliest. */
+export function guessRoles(table) {
+  const columns = [];
+  table.headings.forEach((heading, index) => {
+    const cells = sampleOf(table.rows, index);
+    const before = columns.at(-1)?.role;
+    const continues = !heading && ['option', 'wrongOption', 'clue', 'alternatives', 'tags'].includes(before);
+    const role = continues ? before : (roleOfHeading(heading) ?? (cells.length === 0 ? 'ignore' : roleOfCells(cells)));
+    columns.push({ index, heading, cells, role });
+  });
+  const doubts = [choosePrompt(columns), chooseAnswer(table, columns)];
+  return { roles: columns.map((column) => column.role ?? 'ignore'), doubt: doubts.find(Boolean) ?? null };
+}

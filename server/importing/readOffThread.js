@@ -1,0 +1,31 @@
+import { setImmediate as serveOthers } from 'node:timers/promises';
+import { MINUTE, SECOND } from '@tallyho/rules/time';
+import { Piscina } from 'piscina';
+import { Refusal, tooLarge, unavailable } from '../core/errors.js';
+
+const readers = new Piscina({
+  filename: new URL('readerThread.js', import.meta.url).href,
+  minThreads: 0,
+  maxThreads: 2,
+  idleTimeout: 15 * SECOND,
+  resourceLimits: { maxOldGenerationSizeMb: 768, maxYoungGenerationSizeMb: 16 },
+});
+
+function refuseOverload(error) {
+  if (error.name === 'AbortError') throw unavailable('Reading that file took too long. Try again, or split it.');
+  throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? tooLarge('That file has too many cells to read. Split it.') : error;
+}
+
+/** `readFile` on another thread, so that no live room waits for it. */
+export async function readOffThread(upload) {
+  const { refusal, reading, packs } = await readers
+    .run(upload, { signal: AbortSignal.timeout(MINUTE) })
+    .catch(refuseOverload);
+  if (refusal) throw new Refusal(...refusal);
+  const questions = [];
+  while (packs.length > 0) {
+    questions.push(...JSON.parse(packs.shift()));
+    await serveOthers();
+  }
+  return { ...reading, questions };
+}

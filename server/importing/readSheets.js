@@ -1,0 +1,67 @@
+/** Sheet: `{name, rows}`. Row: `{number, cells}`, numbered as a spreadsheet would. Empty rows are left out. */
+import { LIMITS } from '@tallyho/rules/limits';
+import { countOf } from '@tallyho/rules/text';
+import { parse } from 'csv-parse/sync';
+import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
+import papaparse from 'papaparse';
+import { badRequest, tooLarge } from '../core/errors.js';
+import { HEADER_SEARCH_ROWS, namesQuestionAndAnswer } from './headings.js';
+
+const ENCODINGS = ['utf-8', 'utf-16-le', 'utf-16-be', 'windows-1252'];
+// The guess favours the earlier ones, and it is commas that also turn up inside questions.
+const SEPARATORS = ['\t', ';', '|', ','];
+const ANY_SEPARATOR = /[\t;|,]/;
+const NO_CELLS = [];
+
+export const tooManyRows = () => tooLarge(`A file can have at most ${countOf(LIMITS.importRows, 'row')}`);
+
+/** Guessed from the table alone, without any titles above or inside it. */
+function separatorOf(text) {
+  const lines = text.split(/[\r\n]+/, 2 * HEADER_SEARCH_ROWS).filter((line) => ANY_SEPARATOR.test(line));
+  const header = lines.findIndex((line) => namesQuestionAndAnswer(line.split(ANY_SEPARATOR, LIMITS.importColumns)));
+  const table = lines.slice(Math.max(header, 0)).join('\n');
+  return papaparse.parse(table.slice(0, 50_000), { preview: 20, delimitersToGuess: SEPARATORS }).meta.delimiter;
+}
+
+function readRecords(text) {
+  let filled = 0;
+  function keepFilled(cells) {
+    if (!cells.some(Boolean)) return NO_CELLS;
+    if ((filled += 1) > LIMITS.importRows + HEADER_SEARCH_ROWS) throw tooManyRows();
+    return cells;
+  }
+
+  try {
+    return parse(text, {
+      delimiter: separatorOf(text),
+      record_delimiter: ['\r\n', '\n', '\r'],
+      relax_quotes: true,
+      relax_column_count: true,
+      ltrim: true,
+      on_record: keepFilled,
+    });
+  } catch (error) {
+    if (error.records === undefined) throw error;
+    throw badRequest(`Row ${error.records + 1} has a quotation mark that is not closed. Mend it and try again.`);
+  }
+}
+
+async function readTables(bytes) {
+  const { encoding, mimeType } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: LIMITS.importBytes });
+  if (encoding) return [{ records: readRecords(iconv.decode(bytes, encoding)) }];
+  if (/zip|spreadsheet/.test(mimeType)) return (await import('./readWorkbook.js')).readWorkbook(bytes);
+  const kind =
+    { 'application/pdf': 'a PDF' }[mimeType] ?? (mimeType?.startsWith('image/') ? 'a picture' : 'not a table');
+  throw badRequest(`That file is ${kind}. Choose a CSV, TSV or Excel (.xlsx) file, or paste the rows.`);
+}
+
+const cleanCell = (cell) => cell.replace(/\r\n?|\v/g, '\n').trim();
+
+/** The sheets of a file that hold anything. A text file is one sheet with no name. */
+export async function readSheets(bytes) {
+  const asRow = (cells, index) =>
+    cells.some((cell) => cell.trim()) ? { number: index + 1, cells: cells.map(cleanCell) } : [];
+  const sheets = (await readTables(bytes)).map(({ name, records }) => ({ name, rows: records.flatMap(asRow) }));
+  return sheets.filter((sheet) => sheet.rows.length > 0);
+}

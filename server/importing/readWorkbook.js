@@ -1,0 +1,37 @@
+import { read } from '@e965/xlsx';
+import { LIMITS } from '@tallyho/rules/limits';
+import { unzipSync, zipSync } from 'fflate';
+import { Refusal, badRequest, tooLarge } from '../core/errors.js';
+
+/** The workbook with its parts stored plainly. fflate never inflates past a part's stated size, which is checked. */
+function unpacked(bytes) {
+  let size = 0;
+  function withinLimit(part) {
+    if ((size += part.originalSize) <= LIMITS.importUnpackedBytes) return true;
+    throw tooLarge(`A workbook can be at most ${LIMITS.importUnpackedBytes >> 20} MB unpacked`);
+  }
+  return zipSync(unzipSync(bytes, { filter: withinLimit }), { level: 0 });
+}
+
+/** A cell as the spreadsheet shows it: 50%, not 0.5. A long plain number is the exception, being shown as 1E+12. */
+function shownText(cell) {
+  if (!cell || cell.t === 'e') return '';
+  const isShortened = cell.t === 'n' && /E[+-]/.test(cell.w);
+  return isShortened ? String(cell.v) : (cell.w ?? String(cell.v ?? ''));
+}
+
+/** `{name, records}` for each visible sheet, a record being the texts of one row. */
+export function readWorkbook(bytes) {
+  let workbook;
+  try {
+    workbook = read(unpacked(bytes), { dense: true, cellHTML: false, cellFormula: false, dateNF: 'd mmmm yyyy' });
+  } catch (error) {
+    if (error instanceof Refusal) throw error;
+    throw badRequest('That file is damaged, or is not an Excel workbook. Save it again as .xlsx or CSV.');
+  }
+  const asRecord = (row) => Array.from(row.slice(0, LIMITS.importColumns + 1), shownText);
+  return workbook.SheetNames.filter((name, index) => !workbook.Workbook?.Sheets?.[index]?.Hidden).map((name) => ({
+    name,
+    records: workbook.Sheets[name]?.['!data']?.map(asRecord) ?? [],
+  }));
+}
