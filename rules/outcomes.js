@@ -42,6 +42,8 @@ export function gateOf(event, absentTeams) {
 export function contest(event, entries, rivals) {
   const standing = new Map(rivals.map((entry) => [entryKey(entry), entry]));
   const changed = new Map();
+  // A first tap may agree with another scorer's mark, and the next one contradict it.
+  const displaced = new Map();
   const applied = new Set();
   const clashes = new Map();
   const report = (found) => found.forEach((clash) => clashes.set(clash.id, clash));
@@ -51,10 +53,11 @@ export function contest(event, entries, rivals) {
     const key = entryKey(entry);
     const before = standing.get(key);
     if (beats(entry, before)) {
+      if (before && !sameScorer(entry, before)) displaced.set(key, before);
       standing.set(key, entry);
       changed.set(key, entry);
       applied.add(entry.opId);
-      report([...overrides(entry, before), ...clashesAround(entry, event, standing)]);
+      report([...overrides(entry, displaced.get(key)), ...clashesAround(entry, event, standing)]);
     } else {
       const last = lastOfEach.get(key);
       // A slip that its own scorer went on to correct is no disagreement.

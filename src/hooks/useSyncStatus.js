@@ -1,6 +1,6 @@
 import { SECOND } from '@tallyho/rules/time';
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { countDistinct, isWaiting } from '../services/scoreQueue.js';
 import { useOfflineAccount, useOnline } from './useNight.js';
@@ -17,17 +17,18 @@ function useIsOverdue(opId) {
   return opId === overdueId;
 }
 
-/** Lists that failed during an outage, or that queued steps have changed, are fetched again once it is all over. */
-function useRefreshAfterOutage(online, allSent) {
+/** An outage lasts until its backlog is sent. Lists that failed, or that its steps changed, are then fetched again. */
+function useOutage(online, allSent) {
   const queryClient = useQueryClient();
-  const wasOffline = useRef(false);
+  const [outage, setOutage] = useState(false);
   useEffect(() => {
-    if (!online) wasOffline.current = true;
-    else if (wasOffline.current && allSent) {
-      wasOffline.current = false;
+    if (!online) setOutage(true);
+    else if (outage && allSent) {
+      setOutage(false);
       queryClient.invalidateQueries();
     }
-  }, [online, allSent, queryClient]);
+  }, [online, outage, allSent, queryClient]);
+  return outage || !online;
 }
 
 /** How this device's queue stands, for one event or for all. `blocked` items wait on an event that is out of reach. */
@@ -40,11 +41,11 @@ export function useSyncStatus(eventId) {
   const own = eventId ? items.filter((item) => item.eventId === eventId) : items;
   const waiting = own.filter((item) => isWaiting(item) && !reasons[item.eventId]);
   const overdue = useIsOverdue(waiting[0]?.opId);
-  useRefreshAfterOutage(online, waiting.length === 0);
+  const outage = useOutage(online, waiting.length === 0);
   return {
     online,
     waiting,
-    pendingCount: online && !overdue ? 0 : countDistinct(waiting),
+    pendingCount: outage || overdue ? countDistinct(waiting) : 0,
     rejected: own.filter((item) => !isWaiting(item)),
     blocked: own
       .filter((item) => isWaiting(item) && reasons[item.eventId])

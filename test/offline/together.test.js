@@ -35,6 +35,23 @@ test('both scorers hear of an override, and either can undo it', async (t) => {
   assert.deepEqual(friends.shown().clashes, []);
 });
 
+test('an override is told when only the second of two offline taps disagrees, and not when only the first does', async (t) => {
+  const { event, hosts, friends, bothSee } = await twoScorers(t);
+  const taps = (name, verdicts) => verdicts.map((correct) => answerEdit(event, name, 0, 0, { correct }));
+  friends.offline = true;
+  friends.record(...taps('Bravo', [false, true]));
+  await hosts.night().refresh();
+  hosts.record(...taps('Alpha', [true]), ...taps('Bravo', [true]));
+  await until(() => friends.totals().Alpha === 1);
+  friends.record(...taps('Alpha', [true, false]));
+  friends.offline = false;
+  await bothSee((phone) => phone.totals().Alpha === 0);
+  assert.deepEqual(
+    hosts.shown().clashes.map(({ winner }) => winner.teamId),
+    [teamIdOf(event, 'Alpha')],
+  );
+});
+
 test('a total over ticks is a clash unless they agree, and so is a bonus given twice', async (t) => {
   const { event, hosts, friends, bothSee } = await twoScorers(t);
   const bonus = () => ({

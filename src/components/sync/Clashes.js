@@ -28,7 +28,7 @@ export function Clashes({ eventId }) {
   return (
     <ChangeList
       title="Scorers disagree"
-      explanation="Each of these counts as shown unless one of you undoes it."
+      explanation="What is shown counts, unless one of you undoes it."
       items={clashes}
       renderItem={row}
     >

@@ -16,8 +16,8 @@ function applyLabel({ heldFor }, event) {
 }
 
 function outlook({ heldFor }, { status, role }) {
-  if (heldFor === 'notLive' && status === 'scheduled') return 'These count by themselves once it does.';
-  return `These change nothing until ${role === 'owner' ? 'you decide' : 'the organizer decides'}.`;
+  if (heldFor === 'notLive' && status === 'scheduled') return 'Marks count as soon as it does.';
+  return `Nothing changes until ${role === 'owner' ? 'you decide' : 'the organizer decides'}.`;
 }
 
 function HeldGroup({ group, event, eventTitle }) {

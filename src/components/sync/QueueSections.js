@@ -45,7 +45,7 @@ export function RejectedItems({ items }) {
     </ItemRow>
   );
   return (
-    <ChangeList title="Rejected" explanation="These are not in the scores." items={items} renderItem={row}>
+    <ChangeList title="Rejected, so not in the scores" items={items} renderItem={row}>
       {items.length > 1 && (
         <>
           <DismissAllButton items={items} />
@@ -61,7 +61,7 @@ export function BlockedItems({ items }) {
   return (
     <ChangeList
       title="Can’t be sent"
-      explanation="These stay on this device, and are sent if you get the event back."
+      explanation="Kept on this device, and sent if you get the event back."
       items={items}
       renderItem={plainRow}
     >

@@ -16,7 +16,7 @@ export function SyncStrip({ tone, icon, text, more, onPress }) {
   const { ground, ink } = TONES[tone];
   const Frame = onPress ? Tappable : View;
   return (
-    <View role="status" aria-live="polite" style={styles.place}>
+    <View role="status" aria-live={tone === 'quiet' ? 'off' : 'polite'} style={styles.place}>
       <Frame onPress={onPress} style={styles.reach}>
         <Row style={[styles.strip, { backgroundColor: ground }]}>
           <Icon name={icon} size={20} color={ink} />

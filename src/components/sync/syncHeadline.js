@@ -19,7 +19,7 @@ export function syncHeadline(status) {
     line(clashCount, 'warning', 'account-switch', `Scorers disagree on ${countOf(clashCount, 'mark')}`),
     line(heldCount, 'warning', 'pause-circle-outline', countOf(heldCount, 'held change')),
   ].filter(Boolean);
-  return first
-    ? { ...first, more: Boolean(second) }
-    : { tone: 'quiet', icon: 'cloud-check-outline', text: 'All marks saved' };
+  if (first) return { ...first, more: Boolean(second) };
+  if (status.waiting.length > 0) return { tone: 'quiet', icon: 'cloud-outline', text: 'Saving…' };
+  return { tone: 'quiet', icon: 'cloud-check-outline', text: 'All marks saved' };
 }

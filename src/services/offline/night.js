@@ -82,7 +82,7 @@ export function createNight(account, eventId) {
   function notice(part, text) {
     if (part === 'revision') return copy.restoreScores();
     if (part === 'dismissed') return restoreDismissed();
-    if (part === 'event') return text === null ? link.refreshQuietly() : copy.restoreEvent();
+    if (part === 'event') return text === null ? copy.recheck().catch(() => {}) : copy.restoreEvent();
   }
 
   const actions = {

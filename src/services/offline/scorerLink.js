@@ -82,5 +82,5 @@ export function createScorerLink({ realtime, connection }, eventId, { copy, view
     sayViewing();
   }
 
-  return { store, follow, setViewing, refreshQuietly, isFollowed: () => followers > 0 };
+  return { store, follow, setViewing, isFollowed: () => followers > 0 };
 }

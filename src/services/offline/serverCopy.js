@@ -116,7 +116,14 @@ export function createServerCopy({ remote, records, noteStored, isOpen }, eventI
     return save();
   }
 
+  /** Another window has removed the stored night. Only the server can say whether this one should let it go too. */
+  async function recheck() {
+    await fetchEvent();
+    saved = {};
+    await save();
+  }
+
   const addAlias = (sentId, teamId) => update({ aliases: { ...copy.aliases, [sentId]: teamId } });
 
-  return Object.assign(copy, { restoreEvent, restoreScores, fetchEvent, catchUp, receive, addAlias, save });
+  return Object.assign(copy, { restoreEvent, restoreScores, fetchEvent, catchUp, receive, recheck, addAlias, save });
 }

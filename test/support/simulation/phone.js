@@ -31,6 +31,11 @@ export function createPhone({ chance, network, world, sabotage }, eventId) {
     start,
     stop,
     night: () => phone.services.nights.account().night(eventId),
+    refresh: () =>
+      void phone
+        .night()
+        .refresh()
+        .catch(() => {}),
     isDead: () => life.writesLeft < 0,
     /** The write that a tap begins with is taken to finish: no app can outrun its own end. */
     canTap: () => life.writesLeft > 0,

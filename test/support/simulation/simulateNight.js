@@ -60,7 +60,7 @@ async function setUp(parts) {
 function tap(phone, { chance, log }) {
   const shown = phone.night().store.getState();
   // A closed night is not kept on the phone, so after a restart it must be opened again.
-  if (!shown.event || !shown.hasScores) return void phone.night().link.refreshQuietly();
+  if (!shown.event || !shown.hasScores) return phone.refresh();
   const { teamId } = chance.pick(shown.event.teams);
   const round = chance.pick(shown.event.rounds);
   const points = log.nextNumber();
@@ -81,7 +81,7 @@ async function play(parts, { host, phones, path }) {
   const happenings = [
     ...often(20, () => network.step({ reliable: false })),
     ...often(9, (phone) => phone.canTap() && tap(phone, parts)),
-    (phone) => void phone.night().link.refreshQuietly(),
+    (phone) => phone.refresh(),
     (phone) => (phone.offline = !phone.offline),
     (phone) => (chance.oneIn(2) ? phone.restart() : phone.dieSoon()),
     (phone) => void (chance.oneIn(3) ? phone.changeClock() : phone.night().actions.flush()),
