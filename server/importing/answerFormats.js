@@ -19,8 +19,7 @@ function placeOfText(answer, options) {
 }
 
 const marksOf = (answer) =>
-  answer
-    .toLowerCase()
+  nameKey(answer)
     .replace(/option|answer|choice/g, '')
     .split(/[\s,;|/&()_]+|\.0*$/)
     .filter(Boolean);

@@ -6,7 +6,7 @@ import { DIFFICULTY_WORDS, TYPE_WORDS } from './vocabulary.js';
 const SAMPLE_ROWS = 200;
 
 export function readDifficulty(cell) {
-  const key = searchKey(cell);
+  const key = searchKey(cell).replace(/[.!]$/, '');
   const number = Number(/^\d+(?=$|[.,]0+$|\s|\/5$)/.exec(key)?.[0] ?? DIFFICULTY_WORDS.get(key.split(' ').at(-1)));
   return DIFFICULTIES.includes(number) ? number : undefined;
 }

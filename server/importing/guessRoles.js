@@ -80,10 +80,10 @@ function chooseAnswer(table, columns) {
   const rivalsAreOptions = rivals.length > 1 && pointsAt(answer, rivals);
   assign(named, rivalsAreOptions ? 'option' : 'ignore');
   answer.role = 'answer';
-  // Options that never hold the answer are the wrong ones, or other ways to say it.
+  // Options that never hold the answer may be the wrong ones, or other ways to say it.
   if (options.some((column) => column.cells.length > 0) && fit(table, answer, options).share < 0.2) {
     assign(options, meaningsOf(options[0].heading).has('option') ? 'wrongOption' : 'alternatives');
-    if (!/option|choice|alt|accept/i.test(options[0].heading)) return WHICH_ANSWER;
+    return 'The answers are not among the options. Are these columns right?';
   }
   return rivalsAreOptions || rivals.every((rival) => pointsAt(rival, options)) ? null : WHICH_ANSWER;
 }

@@ -30,6 +30,12 @@ function wordsOf(text) {
 /** Everything that a heading's words mean, its remarks in brackets included. */
 export const meaningsOf = (heading) => new Set(wordsOf(heading).flatMap(meaningsOfWord));
 
+/** 2 for "Option B" or "Clue 2", and 0 for a heading with no letter or number. */
+export function placeOfHeading(heading) {
+  const [, digits, letter] = /(\d+)|\b([a-f])\b/.exec(wordsOf(heading).join(' ')) ?? [];
+  return digits ? Number(digits) : 'abcdef'.indexOf(letter) + 1;
+}
+
 /** The role that a heading suggests, or null. */
 export function roleOfHeading(heading) {
   const name = heading.slice(0, 200).split(/[([]|\s[-–]\s(?=\D{4})/)[0];

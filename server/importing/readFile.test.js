@@ -112,6 +112,16 @@ test('an answer may be a text, a letter or a number, and further right ones are 
   assert.match((await read(['Question,A,B,C,Answer', 'What is 1 + 2?,3,1,2,3'])).doubt, /itself, or its number/);
 });
 
+test('a letter follows the headings, and an answer that is no option raises a doubt', async () => {
+  assert.deepEqual(answersOf(await read(['Answer,Option C,Option B,Option A,Question', 'A,Cat,Cow,Cod,A fish?'])), [
+    'Cod',
+  ]);
+  assert.match(
+    (await read(['Question,Option 1,Option 2,Answer', 'A fish?,Cod,Cow,first'])).doubt,
+    /not among the options/,
+  );
+});
+
 test('wrong options are shuffled in, the same way each time', async () => {
   const lines = [
     'question,correct_answer,incorrect_answers',

@@ -6,6 +6,7 @@ import { readDifficulty, readType } from './cells.js';
 import { rowReader } from './rowReader.js';
 import { slideDetector } from './slidCells.js';
 
+const SPREADSHEET_ERROR = /^#(REF!|NAME\?|VALUE!|DIV\/0!|ERROR!|N\/A)$/;
 const SLID = 'Its cells slid out of their columns. Look for a stray separator or quotation mark.';
 
 /** The order follows from the texts, so what is saved is what the preview showed. */
@@ -20,6 +21,7 @@ function readQuestion(cells, read, answerFormat) {
   const choice = read.choice(cells);
   if (!prompt && !choice.answer) return {};
   if (!prompt || !choice.answer) return { problem: `It has no ${prompt ? 'answer' : 'question'}` };
+  if (SPREADSHEET_ERROR.test(choice.answer)) return { problem: `Its answer is the spreadsheet error ${choice.answer}` };
 
   const listed = choice.options.filter(Boolean);
   const right = listed.length > 0 ? rightOptions(answerFormat, choice) : [choice.answer];
@@ -60,7 +62,7 @@ export function readQuestions(table, roles, answerFormat) {
     if (hasSlid(cells)) return { problem: SLID };
     if (!storableText.safeParse(cells.join()).success) return { problem: 'It holds a character that cannot be stored' };
     // A round is often named only on its first row.
-    round = read.text(cells, 'round').replace(/^\d+$/, 'Round $&') || round;
+    round = read.text(cells, 'round').replace(/^(\d+)(\.0*)?$/, 'Round $1') || round;
     return readQuestion(cells, read, answerFormat);
   }
 

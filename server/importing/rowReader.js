@@ -1,10 +1,15 @@
 import { ROLE_LABELS } from '@tallyho/rules/importing';
 import { withoutLetters } from './answerFormats.js';
 import { readList, readText } from './cellText.js';
+import { placeOfHeading } from './headings.js';
 
 /** Reads a row's cells by the roles of their columns. */
 export function rowReader(headings, roles) {
-  const columnsOf = (role) => roles.flatMap((other, column) => (other === role ? column : []));
+  function columnsOf(role) {
+    const found = roles.flatMap((other, column) => (other === role ? column : []));
+    const placeOf = (column) => placeOfHeading(headings[column]);
+    return found.every(placeOf) ? found.sort((a, b) => placeOf(a) - placeOf(b)) : found;
+  }
   const columns = Object.fromEntries(Object.keys(ROLE_LABELS).map((role) => [role, columnsOf(role)]));
 
   const texts = (cells, role) => columns[role].map((column) => readText(cells[column] ?? '').trim());
