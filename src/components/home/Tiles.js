@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useLayout } from '../../hooks/useLayout.js';
+import { hues, radii } from '../../theme.js';
+import { AppText, Card, Columns, IconDisc, Stack } from '../base/index.js';
+import { EventFormModal } from '../events/EventFormModal.js';
+import { LeagueFormModal } from '../leagues/LeagueFormModal.js';
+
+// Below these, a tile has no room for its name beside its icon, and a row none for four tiles.
+const ICON_BESIDE_WIDTH = 385;
+const FOUR_ACROSS_WIDTH = 1000;
+
+function Tile({ icon, color, title, caption, onPress }) {
+  const { width, isPhone } = useLayout();
+  const stacked = width < ICON_BESIDE_WIDTH;
+  return (
+    <Card label={title} onPress={onPress} style={[styles.tile, isPhone && styles.small, !stacked && styles.beside]}>
+      <IconDisc name={icon} color={color} size={isPhone ? 42 : 56} />
+      <Stack fill={!stacked} gap={2}>
+        <AppText variant="heading" center={stacked} style={isPhone && styles.smallTitle}>
+          {title}
+        </AppText>
+        {!isPhone && <AppText variant="caption">{caption}</AppText>}
+      </Stack>
+    </Card>
+  );
+}
+
+export function Tiles() {
+  const { navigate } = useNavigation();
+  const { width } = useLayout();
+  const [creating, setCreating] = useState(null);
+  const close = () => setCreating(null);
+  return (
+    <>
+      <Columns count={width < FOUR_ACROSS_WIDTH ? 2 : 4}>
+        <Tile
+          icon="calendar-plus"
+          color={hues.blue}
+          title="New event"
+          caption="Plan a quiz night"
+          onPress={() => setCreating('event')}
+        />
+        <Tile
+          icon="trophy"
+          color={hues.yellow}
+          title="New league"
+          caption="Start a season"
+          onPress={() => setCreating('league')}
+        />
+        <Tile
+          icon="help-box-multiple"
+          color={hues.purple}
+          title="Questions"
+          caption="Write, import, check"
+          onPress={() => navigate('Questions')}
+        />
+        <Tile
+          icon="account-group"
+          color={hues.cyan}
+          title="Teams"
+          caption="Your regulars"
+          onPress={() => navigate('Teams')}
+        />
+      </Columns>
+      {creating === 'event' && <EventFormModal onClose={close} />}
+      {creating === 'league' && <LeagueFormModal onClose={close} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, alignItems: 'center', gap: 12, borderRadius: radii.tile },
+  beside: { flexDirection: 'row' },
+  small: { paddingVertical: 11, paddingLeft: 10, paddingRight: 8, gap: 8 },
+  smallTitle: { fontSize: 14 },
+});

@@ -1,0 +1,3 @@
+export const rankingService = (api) => ({
+  list: (eventId) => api.get(`/events/${eventId}/rankings`),
+});
