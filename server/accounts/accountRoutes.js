@@ -1,3 +1,4 @@
+import { finished } from 'node:stream/promises';
 import { SCORING_MODES } from '@tallyho/rules/events';
 import { MINUTE } from '@tallyho/rules/time';
 import { z } from 'zod';
@@ -16,6 +17,13 @@ const profile = z
     defaultPoints: z.number(),
   })
   .partial();
+
+/** Resolves when the response has ended or been dropped. Awaiting the reply itself would miss a drop. */
+async function sendZip(reply, zip) {
+  reply.raw.setTimeout(MINUTE, () => reply.raw.destroy());
+  reply.type('application/zip').header('content-disposition', 'attachment; filename="tallyho.zip"').send(zip);
+  await finished(reply.raw).catch(() => {});
+}
 
 export default async function accountRoutes(app, deps) {
   const { db } = deps;
@@ -49,14 +57,7 @@ export default async function accountRoutes(app, deps) {
   app.get(
     '/me/export',
     { config, exposeHeadRoute: false, schema: { summary: 'Download all that the account owns, as a zip' } },
-    ({ caller }, reply) =>
-      exportAccount(deps, caller.userId, (zip) => {
-        reply.raw.setTimeout(MINUTE, () => reply.raw.destroy());
-        return reply
-          .type('application/zip')
-          .header('content-disposition', 'attachment; filename="tallyho.zip"')
-          .send(zip);
-      }),
+    ({ caller }, reply) => exportAccount(deps, caller.userId, (zip) => sendZip(reply, zip)),
   );
 
   app.get('/me/holdings', { config, schema: { summary: 'Count what the account owns' } }, ({ caller }) =>

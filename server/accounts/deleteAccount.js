@@ -1,10 +1,9 @@
-import { lockEvents, lockTeams } from '../events/changeEvent.js';
 import { requireProof } from './proof.js';
 import { announceEndedTokens } from './tokens.js';
 import { getUser } from './users.js';
 
 /** What deleting the account would take with it: `{events, leagues, teams, questions, images, publicPages}`. */
-export async function countHoldings(db, userId) {
+export function countHoldings(db, userId) {
   const count = (table) =>
     db
       .selectFrom(table)
@@ -26,9 +25,10 @@ export async function countHoldings(db, userId) {
 async function removeRows(db, userId) {
   const { email } = await getUser(db, userId);
   const owned = (table) => db.selectFrom(table).select('id').where('ownerId', '=', userId);
-  const idsIn = async (table) => (await owned(table).execute()).map(({ id }) => id);
-  await lockTeams(db, await idsIn('teams'), { exclusive: true });
-  const events = await lockEvents(db, await idsIn('events'));
+  // Teams and then events, as a score batch locks them, or the two would deadlock.
+  const lock = (table) => owned(table).orderBy('id').forUpdate().execute();
+  await lock('teams');
+  const events = await lock('events');
 
   // Invitations and codes name an address, not an account, so no cascade reaches them.
   const invitations = await db

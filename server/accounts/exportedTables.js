@@ -17,6 +17,12 @@ export const EXPORTED_TABLES = {
   eventTeams: { whose: ofItsEvents },
   eventResults: { whose: ofItsEvents },
   scoreEntries: { whose: ofItsEvents },
+  scoreEdits: { whose: ofItsEvents },
+  heldEdits: { whose: ofItsEvents },
+  scoreClashes: { whose: ofItsEvents },
+  departedTeams: { whose: ofItsEvents },
   droppedRounds: { whose: ofItsTeams },
   invitations: { whose: ofItsEvents },
+  presentations: { whose: ofItsEvents },
+  shareAssets: { whose: ofItsEvents, omit: ['resultsVersion'] },
 };

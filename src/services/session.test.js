@@ -1,0 +1,46 @@
+import storage from '@react-native-async-storage/async-storage/jest/async-storage-mock';
+import { createSession } from './session.js';
+
+const HOST = { token: 'host-token', user: { id: 'host' } };
+
+async function openWindow() {
+  const session = createSession({ storage, tokenStorage: storage, newId: () => 'device' });
+  await session.restore();
+  return session;
+}
+
+let session;
+
+beforeEach(async () => {
+  await storage.clear();
+  session = await openWindow();
+  await session.start(HOST);
+});
+
+test("a refused co-host's token ends only that event, and a refused sign-in ends all", async () => {
+  await session.setEventToken('night', 'event-token');
+  expect((await openWindow()).tokenFor('night')).toBe('event-token');
+
+  await session.dropToken('event-token');
+  expect((await openWindow()).tokenFor('night')).toBe(HOST.token);
+
+  await session.dropToken(HOST.token);
+  expect(session.store.getState()).toMatchObject({ user: null, lapsed: true });
+  expect(await storage.getAllKeys()).toEqual(['tallyho.device']);
+});
+
+test('a profile that arrives after signing out signs nobody in', async () => {
+  await session.end();
+  await session.setUser(HOST.user);
+  expect(session.store.getState().user).toBeNull();
+  expect(await storage.getAllKeys()).toEqual(['tallyho.device']);
+});
+
+test('a window whose token is refused takes up the sign-in that another has made since', async () => {
+  const other = await openWindow();
+  await other.end();
+  await other.start({ ...HOST, token: 'newer-token' });
+
+  await session.dropToken(HOST.token);
+  expect(session.tokenFor()).toBe('newer-token');
+});
