@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors } from '../../theme.js';
 import { AppText, Chip, IconButton } from '../base/index.js';
-import { TeamLine } from './TeamLine.js';
+import { TeamLine } from './TeamList.js';
 
 /** Without `onSeat` and `onRemove` it only shows the team and its table. */
 export const CheckedInRow = memo(function CheckedInRow({ team, onSeat, onRemove }) {

@@ -1,11 +1,11 @@
 import { formatPoints } from '@tallyho/rules/points';
 import { SEPARATION_LABELS } from '@tallyho/rules/rankings';
 import { formatRank } from '@tallyho/rules/ranks';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useNight } from '../../hooks/useNight.js';
 import { colors } from '../../theme.js';
 import { AppText, Card, QueryState } from '../base/index.js';
-import { TeamLine } from './TeamLine.js';
+import { TeamLine, TeamList } from './TeamList.js';
 
 export function FinalPlaces({ eventId }) {
   const { query, rankings } = useNight(eventId);
@@ -31,7 +31,7 @@ export function FinalPlaces({ eventId }) {
         Final standings
       </AppText>
       <QueryState plain quiet query={query}>
-        {() => <View role="list">{rankings.map(lineOf)}</View>}
+        {() => <TeamList>{rankings.map(lineOf)}</TeamList>}
       </QueryState>
     </Card>
   );

@@ -1,13 +1,13 @@
 import { isOver } from '@tallyho/rules/eventStates';
 import { countOf } from '@tallyho/rules/text';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useWithdrawTeam } from '../../hooks/useCheckIn.js';
 import { AppText, Card, EmptyState } from '../base/index.js';
 import { CheckInDesk } from './CheckInDesk.js';
 import { CheckedInRow } from './CheckedInRow.js';
 import { FinalPlaces } from './FinalPlaces.js';
 import { TableModal } from './TableModal.js';
+import { TeamList } from './TeamList.js';
 
 /** The check-in desk, over the teams that are in, the latest first. A completed event shows their places. */
 export function TeamsTab({ event }) {
@@ -33,7 +33,7 @@ export function TeamsTab({ event }) {
           <AppText role="heading" aria-level={2} variant="heading">
             {countOf(event.teams.length, 'team')} checked in
           </AppText>
-          <View role="list">
+          <TeamList>
             {[...event.teams].reverse().map((team) => (
               <CheckedInRow
                 key={team.teamId}
@@ -41,7 +41,7 @@ export function TeamsTab({ event }) {
                 {...(editable && { onSeat: setSeating, onRemove: withdraw })}
               />
             ))}
-          </View>
+          </TeamList>
         </Card>
       )}
       {seating && <TableModal team={seating} onClose={() => setSeating(null)} />}
