@@ -1,5 +1,4 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { accountService } from '../services/accountService.js';
 import { useService, useServices, useUser } from './useServices.js';
 
@@ -31,10 +30,12 @@ export const useSignOutEverywhere = () =>
 /** The signed-in user, brought up to date with any change made on another device. */
 export function useFreshUser() {
   const { session } = useServices();
-  const { data } = useQuery({ queryKey: ['account'], queryFn: useService(accountService).get, gcTime: 0 });
-  useEffect(() => {
-    if (data) session.setUser(data);
-  }, [session, data]);
+  const { get } = useService(accountService);
+  async function refresh() {
+    await session.setUser(await get());
+    return null;
+  }
+  useQuery({ queryKey: ['account'], queryFn: refresh });
   return useUser();
 }
 

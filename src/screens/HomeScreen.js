@@ -29,7 +29,7 @@ export default function HomeScreen({ navigation }) {
       ))}
       {ownsNothing && (
         <EmptyState
-          icon="microphone-variant"
+          icon="glass-mug-variant"
           title="Create your first league or event"
           message="An event is one quiz night. A league turns your nights into a season."
         />

@@ -15,8 +15,8 @@ export default function SettingsScreen() {
       <Columns count={isWide ? 2 : 1} gap={isWide ? 16 : 10}>
         <Stack>
           <ProfileCard user={user} />
-          <DefaultsGroup user={user} />
           <AllCoHostsCard />
+          <DefaultsGroup user={user} />
         </Stack>
         <Stack>
           <SignInGroup user={user} />

@@ -1,11 +1,9 @@
 import { profileProblems } from '@tallyho/rules/accounts';
-import { SCORING_MODE_LABELS } from '@tallyho/rules/events';
 import { formatPoints, parsePoints } from '@tallyho/rules/points';
 import { useUpdateProfile } from '../../hooks/useAccount.js';
 import { useRecordForm } from '../../hooks/useRecordForm.js';
-import { ChoiceField, FormModal, TextField } from '../base/index.js';
-
-const MODES = Object.entries(SCORING_MODE_LABELS).map(([value, label]) => ({ value, label }));
+import { FormModal, TextField } from '../base/index.js';
+import { ScoringModeField } from '../events/ScoringModeField.js';
 
 const asDefaults = (values) => ({ ...values, defaultPoints: parsePoints(values.defaultPoints) });
 
@@ -18,12 +16,7 @@ export function DefaultsModal({ user, onClose }) {
   });
   return (
     <FormModal title="Defaults for new events" form={form} onClose={onClose}>
-      <ChoiceField
-        label="Default scoring mode"
-        hint="With Checkbox you tick right answers. With Manual you type the points."
-        options={MODES}
-        {...form.field('defaultScoringMode')}
-      />
+      <ScoringModeField label="Default scoring mode" {...form.field('defaultScoringMode')} />
       <TextField
         label="Default points per question"
         hint="Whole or half points"

@@ -3,7 +3,7 @@ import { hues } from '../../theme.js';
 import { AppText, Button, Card, IconDisc, QueryState, Row, Stack } from '../base/index.js';
 import { InvitationRow } from './InvitationRow.js';
 
-const ROWS_AT_FIRST = 5;
+const ROWS_AT_FIRST = 3;
 
 /** The card around a query of invitations, with the way to invite as its children. */
 export function CoHostList({ invitations, withEvents, children }) {

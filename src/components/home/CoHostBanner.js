@@ -71,7 +71,7 @@ export function CoHostBanner({ invitation }) {
         </Stack>
         {accepted && Boolean(id) && (
           <IconButton
-            icon="exit-to-app"
+            icon="close"
             label={`Stop co-hosting ${event.title}`}
             color={colors.textSecondary}
             onPress={leave}

@@ -30,7 +30,7 @@ export function HomeSection({ title, link, emptyText, children }) {
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: TOUCH, justifyContent: 'space-between', marginBottom: -5 },
+  header: { minHeight: TOUCH, alignContent: 'center', justifyContent: 'space-between', marginBottom: -5 },
   link: { minHeight: TOUCH, paddingLeft: 8, flexDirection: 'row', alignItems: 'center' },
   empty: {
     padding: 16,
