@@ -16,7 +16,9 @@ const league = z.object({
   status,
 });
 
-export default async function leagueRoutes(app, { db }) {
+export default async function leagueRoutes(app, deps) {
+  const { db } = deps;
+
   app.get(
     '/leagues',
     { config, schema: { summary: 'List leagues, with who leads each', querystring: z.object({ status, ...paging }) } },
@@ -36,12 +38,12 @@ export default async function leagueRoutes(app, { db }) {
   app.patch(
     '/leagues/:id',
     { config, schema: { summary: 'Change, archive or restore a league', params: idParams, body: league.partial() } },
-    ({ caller, params, body }) => updateLeague(db, caller.userId, params.id, body),
+    ({ caller, params, body }) => updateLeague(deps, caller.userId, params.id, body),
   );
 
   app.delete(
     '/leagues/:id',
     { config, schema: { summary: 'Delete a league that has no completed event', params: idParams } },
-    async ({ caller, params }, reply) => reply.code(204).send(await deleteLeague(db, caller.userId, params.id)),
+    async ({ caller, params }, reply) => reply.code(204).send(await deleteLeague(deps, caller.userId, params.id)),
   );
 }

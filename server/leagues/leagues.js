@@ -54,21 +54,35 @@ export async function createLeague(db, ownerId, { id, ...league }) {
   return created ?? getLeague(db, ownerId, id);
 }
 
-export const updateLeague = (database, ownerId, id, changes) =>
-  database.transaction().execute(async (db) => {
-    const league = await oneOr404(selectLeague(db, ownerId, id).forNoKeyUpdate(), 'league');
-    return db
+/** Runs `change(db, league)` in a transaction that holds the league, and then tells the displays that show it. */
+async function changeLeague({ db: database, bus }, ownerId, id, change) {
+  const presented = await database
+    .selectFrom('pairings')
+    .innerJoin('events', 'events.id', 'eventId')
+    .select('eventId')
+    .distinct()
+    .where('leagueId', '=', id)
+    .execute();
+  const result = await database
+    .transaction()
+    .execute(async (db) => change(db, await oneOr404(selectLeague(db, ownerId, id).forUpdate(), 'league')));
+  for (const { eventId } of presented) bus.publish({ type: 'event_changed', eventId });
+  return result;
+}
+
+export const updateLeague = (deps, ownerId, id, changes) =>
+  changeLeague(deps, ownerId, id, (db, league) =>
+    db
       .updateTable('leagues')
       .set(leagueColumns({ ...league, ...changes }))
       .where('id', '=', id)
       .returningAll()
-      .executeTakeFirst();
-  });
+      .executeTakeFirst(),
+  );
 
 /** Its events stay, in no league. They are locked first, so that none completes between the check and the delete. */
-export const deleteLeague = (database, ownerId, id) =>
-  database.transaction().execute(async (db) => {
-    await oneOr404(selectLeague(db, ownerId, id).forUpdate(), 'league');
+export const deleteLeague = (deps, ownerId, id) =>
+  changeLeague(deps, ownerId, id, async (db) => {
     const events = db.selectFrom('events').select('status').where('leagueId', '=', id).orderBy('id').forNoKeyUpdate();
     const completed = (await events.execute()).filter((event) => event.status === 'completed');
     if (completed.length > 0) {
