@@ -1,10 +1,10 @@
 import { leagueProblems } from '@tallyho/rules/leagues';
-import { leadOf, rankLeague } from '@tallyho/rules/standings';
+import { leadOf } from '@tallyho/rules/standings';
 import { countOf, tidy } from '@tallyho/rules/text';
 import { sql } from 'kysely';
 import { conflict, refuseProblems } from '../core/errors.js';
 import { oneOr404, ownedBy, pageOf } from '../core/records.js';
-import { loadSeasons } from './standings.js';
+import { leagueTables } from './standings.js';
 
 function leagueColumns(league) {
   const columns = {
@@ -39,8 +39,8 @@ export async function listLeagues(db, ownerId, { status, ...page }) {
     .orderBy('id');
   const { items, total } = await pageOf(leagues, page);
   const ids = items.map((league) => league.id);
-  const leads = new Map((await loadSeasons(db, ids)).map((season) => [season.league.id, leadOf(rankLeague(season))]));
-  return { items: items.map((league) => ({ ...league, lead: leads.get(league.id) })), total };
+  const tables = await leagueTables(db, ids);
+  return { items: items.map((league) => ({ ...league, lead: leadOf(tables.get(league.id).items) })), total };
 }
 
 /** A retry that brings the same `id` gets the league that its first try made. */

@@ -1,52 +1,25 @@
 import { rankLeague } from '@tallyho/rules/standings';
 import { sql } from 'kysely';
-import { notFound } from '../core/errors.js';
+import { LRUCache } from 'lru-cache';
+import { loadSeasons } from './seasons.js';
 
-// One statement, so that a night completed or reopened meanwhile is wholly in or wholly out. Results travel as a few
-// arrays a team: a row apiece would take several times as long to read.
-const selectSeasons = (leagueIds) => sql`
-  select leagues.*, season.*
-  from leagues, lateral (
-    with nights as (
-      select id, title, starts_at, time_zone,
-        case when published_at is not null then public_slug end as public_slug,
-        row_number() over (order by starts_at, created_at, id)::int - 1 as night
-      from events
-      where league_id = leagues.id and status = 'completed'
-    ), played as (
-      select team_id, array_agg(night) as nights, array_agg(rank) as ranks, array_agg(total) as totals
-      from nights join event_results on event_id = nights.id
-      group by team_id
-    )
-    select
-      (select json_agg(json_build_object(
-         'id', id, 'title', title, 'startsAt', starts_at, 'timeZone', time_zone, 'publicSlug', public_slug
-       ) order by night) from nights) as nights,
-      (select json_agg(json_build_object(
-         'teamId', id, 'name', name, 'colour', colour, 'nights', nights, 'ranks', ranks, 'totals', totals
-       )) from played join teams on teams.id = team_id) as teams
-  ) season
-  where leagues.id = any(${leagueIds}::uuid[])`;
+const CACHED_ROWS = 20_000;
+const EMPTY_TABLE = { items: [], nightCount: 0 };
 
-const asTeam = ({ nights, ranks, totals, ...team }) => ({
-  ...team,
-  results: nights.map((night, index) => ({ night, rank: ranks[index], total: totals[index] })),
-});
+const tablesByStamp = new LRUCache({ maxSize: CACHED_ROWS, sizeCalculation: ({ items }) => items.length + 1 });
 
-const asSeason = ({ nights, teams, ...league }) => ({
-  league,
-  nights: (nights ?? []).map((night) => ({ ...night, startsAt: new Date(night.startsAt).toISOString() })),
-  teams: (teams ?? []).map(asTeam),
-});
-
-/** The Season of each of these leagues, read from the stored results. Access is the caller's to check. */
-export const loadSeasons = async (db, leagueIds) => (await selectSeasons(leagueIds).execute(db)).rows.map(asSeason);
-
-export async function loadSeason(db, leagueId) {
-  const [season] = await loadSeasons(db, [leagueId]);
-  if (!season) throw notFound('league');
-  return season;
+/** `{items, nightCount}` by league id. A table is worked out again whenever any row behind it has been written. */
+export async function leagueTables(db, leagueIds) {
+  const { rows } = await sql`select id, season_stamp(id) as stamp from unnest(${leagueIds}::uuid[]) id`.execute(db);
+  const tables = new Map(rows.map(({ id, stamp }) => [id, tablesByStamp.get(stamp) ?? EMPTY_TABLE]));
+  const unknownIds = leagueIds.filter((id) => tables.get(id) === EMPTY_TABLE);
+  for (const season of unknownIds.length > 0 ? await loadSeasons(db, unknownIds) : []) {
+    const table = { items: rankLeague(season), nightCount: season.nights.length };
+    tablesByStamp.set(season.stamp, table);
+    tables.set(season.league.id, table);
+  }
+  return tables;
 }
 
 /** A league's standings rows, in order. */
-export const leagueStandings = async (db, leagueId) => rankLeague(await loadSeason(db, leagueId));
+export const leagueStandings = async (db, leagueId) => (await leagueTables(db, [leagueId])).get(leagueId).items;

@@ -4,7 +4,8 @@ import { sendCsv } from '../sharing/csv.js';
 import { leagueLink } from '../sharing/publicLinks.js';
 import { getTeam } from '../teams/teams.js';
 import { getLeague } from './leagues.js';
-import { loadSeason } from './standings.js';
+import { loadSeason } from './seasons.js';
+import { leagueTables } from './standings.js';
 
 const route = (summary, params = idParams) => ({ config: { access: 'account' }, schema: { summary, params } });
 
@@ -12,10 +13,10 @@ export default async function standingsRoutes(app, deps) {
   const { db } = deps;
   const seasonOf = async ({ caller, params }) => loadSeason(db, (await getLeague(db, caller.userId, params.id)).id);
 
-  app.get('/leagues/:id/standings', route("Read a league's table"), async (request) => {
-    const season = await seasonOf(request);
-    const items = rankLeague(season);
-    return { items, total: items.length, nightCount: season.nights.length, url: leagueLink(deps, season.league).url };
+  app.get('/leagues/:id/standings', route("Read a league's table"), async ({ caller, params }) => {
+    const league = await getLeague(db, caller.userId, params.id);
+    const table = (await leagueTables(db, [league.id])).get(league.id);
+    return { ...table, total: table.items.length, url: leagueLink(deps, league).url };
   });
 
   app.get('/leagues/:id/standings.csv', route("Export a league's table"), async (request, reply) => {

@@ -31,9 +31,25 @@ select share_assets.*
 from share_assets join results_versions using (event_id)
 where results_version = version;
 
--- A page's stamp exists while the page is published, and changes with any row that the page is drawn from: xmin is
--- the transaction that last wrote a row, and a night's results are written anew whenever its scores change. These
--- run on every public request, so they are PL/pgSQL, which plans its queries once for each connection.
+-- A stamp changes with any row that a table or a page is drawn from, so it is the key that they are cached under. xmin
+-- is the transaction that last wrote a row, and a night's results are all written anew whenever its scores change.
+-- Stamps are read on every request, so they are PL/pgSQL, which keeps its plans.
+create function season_stamp(league uuid) returns text language plpgsql stable as $$
+begin
+  return (
+    select md5(row(
+      id, xmin,
+      array(select teams.xmin from teams where teams.owner_id = leagues.owner_id order by teams.id),
+      array(
+        select row(events.xmin, (select event_results.xmin from event_results where event_id = events.id order by team_id limit 1))
+        from events where league_id = league order by events.id
+      )
+    )::text)
+    from leagues where id = league
+  );
+end $$;
+
+-- A page has a stamp only while it is published.
 create function results_page_stamp(slug text) returns table (id uuid, writes text) language plpgsql stable as $$
 begin
   return query
@@ -52,21 +68,14 @@ begin
 end $$;
 
 create function league_page_stamp(slug text, moment timestamptz)
-returns table (id uuid, next_event_id uuid, writes text) language plpgsql stable as $$
+returns table (id uuid, writes text, next_event_id uuid) language plpgsql stable as $$
 begin
   return query
-  select leagues.id, (
+  select leagues.id, season_stamp(leagues.id), (
     select events.id from events
     where league_id = leagues.id and events.status = 'scheduled' and starts_at > moment
     order by starts_at limit 1
-  ), md5(row(
-    leagues.xmin,
-    array(select teams.xmin from teams where teams.owner_id = leagues.owner_id order by teams.id),
-    array(
-      select row(events.id, events.xmin, (select event_results.xmin from event_results where event_id = events.id limit 1))
-      from events where league_id = leagues.id order by events.id
-    )
-  )::text)
+  )
   from leagues
   where leagues.public_slug = slug and leagues.published_at is not null;
 end $$;

@@ -3,7 +3,7 @@ import { formatSeason, ruleSentence } from '@tallyho/rules/leagues';
 import { formatLead, leadOf, rankLeague } from '@tallyho/rules/standings';
 import { countOf } from '@tallyho/rules/text';
 import { sql } from 'kysely';
-import { loadSeason } from '../leagues/standings.js';
+import { loadSeason } from '../leagues/seasons.js';
 import { leagueLink } from './publicLinks.js';
 import { renderPage } from './renderPage.js';
 
