@@ -7,16 +7,25 @@ import { formDataOf } from './uploads.js';
 
 const JPEG = 'image/jpeg';
 
+const LEAVE_OUT = 'data-html2canvas-ignore';
+
+const everythingAround = (node) =>
+  node === document.body
+    ? []
+    : [...node.parentElement.children, ...everythingAround(node.parentElement)].filter((other) => other !== node);
+
 /** A view as a data URI of exactly this many pixels. iOS alone reads the size as points. */
-export function captureGraphic(view, { width, height }) {
+export async function captureGraphic(view, { width, height }) {
   const scale = Platform.OS === 'ios' ? PixelRatio.get() : 1;
-  return captureRef(view, {
-    width: width / scale,
-    height: height / scale,
-    format: 'jpg',
-    quality: 0.95,
-    result: 'data-uri',
-  });
+  const options = { width: width / scale, height: height / scale, format: 'jpg', quality: 0.92, result: 'data-uri' };
+  // In a browser the capture starts by copying the whole page, down to the scoring grid under this screen.
+  const unwanted = Platform.OS === 'web' ? everythingAround(view) : [];
+  for (const node of unwanted) node.setAttribute(LEAVE_OUT, '');
+  try {
+    return await captureRef(view, options);
+  } finally {
+    for (const node of unwanted) node.removeAttribute(LEAVE_OUT);
+  }
 }
 
 const fileOnPhone = ({ uri, name }) => writeOnPhone(uri.slice(uri.indexOf(',') + 1), name, { encoding: 'base64' });
