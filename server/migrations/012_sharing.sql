@@ -1,11 +1,14 @@
 -- A digest of everything that a night's graphic shows. It has no row until the event is completed.
 create view results_versions as
-select events.id as event_id, left(md5(row(title, venue_name, starts_at at time zone 'UTC', time_zone, places)::text), 16) as version
-from events, lateral (
-  select array_agg(row(name, colour, rank, total) order by team_id) as places
-  from event_results join teams on teams.id = team_id
-  where event_id = events.id
-) results
+select events.id as event_id, left(md5(row(
+  title, venue_name, starts_at at time zone 'UTC', time_zone, tie_break_answer,
+  array(select guess from score_entries where event_id = events.id and key like 'tieBreak:%' order by key),
+  array(
+    select row(name, colour, rank, total) from event_results join teams on teams.id = team_id
+    where event_id = events.id order by team_id
+  )
+)::text), 16) as version
+from events
 where status = 'completed';
 
 -- The latest graphic of each format. One whose version is no longer the night's is never shown.

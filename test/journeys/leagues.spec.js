@@ -33,7 +33,7 @@ test('acceptance 7: completing a night of five teams gives 5 placement points do
   await page.goto(`/app/events/${event.id}`);
   await button(page, 'Close scoring').click();
   await button(page, 'Complete').click();
-  await shown(page, 'Bravo lead on 5').click();
+  await button(page, 'Anchor League Bravo lead on 5').click();
   await expect
     .poll(() => tableOf(page))
     .toEqual([

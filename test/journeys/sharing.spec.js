@@ -2,7 +2,6 @@ import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { advance, answerEdit, planNight, playNight, sendEdits } from '../../server/testing/nights.js';
 import { LAPTOP, button, expect, expectAccessible, field, shown, test } from '../support/journey.js';
-import { totalCell } from '../support/scoring.js';
 
 const CLIPBOARD = { permissions: ['clipboard-read', 'clipboard-write'] };
 const MEDALS = { gold: [255, 179, 0], silver: [203, 213, 225], bronze: [224, 163, 112] };
@@ -112,7 +111,7 @@ test('after a correction the posted link unfurls with a new graphic, which goes 
 
   await page.getByRole('button', { name: 'Correct a score' }).click();
   await expect(page).toHaveURL(/scoring\?correct=true$/);
-  await totalCell(page, 'Bravo').fill('3');
+  await field(page, 'Bravo, round total').fill('3');
   await page.keyboard.press('Enter');
   await button(page, 'Review and apply').click();
   await button(page, 'Apply').click();

@@ -1,4 +1,5 @@
 import { formatNight } from '@tallyho/rules/dates';
+import { SEPARATION_LABELS } from '@tallyho/rules/rankings';
 import { GRAPHIC_SIZES, podiumOf } from '@tallyho/rules/sharing';
 import { memo, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -31,7 +32,9 @@ export const ResultsGraphic = memo(function ResultsGraphic({ event, rankings, fo
   const size = GRAPHIC_SIZES[format];
   const { margin, title, podium, table } = LAYOUTS[format];
   const steps = podiumOf(rankings);
-  const rows = rankings.slice(0, TOP_TEAMS).filter((row) => !steps.some((step) => step.teams.includes(row)));
+  const top = rankings.slice(0, TOP_TEAMS);
+  const deciders = Object.keys(SEPARATION_LABELS).filter((why) => top.some((row) => row.separatedBy === why));
+  const rows = top.filter((row) => !steps.some((step) => step.teams.includes(row)));
 
   useEffect(() => {
     const frame = requestAnimationFrame(() => onDrawn({ view: view.current, size, format }));
@@ -63,6 +66,11 @@ export const ResultsGraphic = memo(function ResultsGraphic({ event, rankings, fo
             <GraphicPodium steps={steps} scale={podium * podiumGrowth(rows.length)} />
             {rows.length > 0 && <GraphicTable rows={rows} more={rankings.length - TOP_TEAMS} {...table} />}
           </View>
+          {deciders.length > 0 && (
+            <GraphicText size={21} weight="medium" center style={styles.footnote}>
+              Equal totals are ranked {deciders.map((why) => SEPARATION_LABELS[why]).join(', then ')}
+            </GraphicText>
+          )}
         </Backdrop>
       </View>
     </View>
@@ -74,5 +82,6 @@ const styles = StyleSheet.create({
   page: { paddingHorizontal: px(48) },
   topLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', marginBottom: px(10) },
   badge: { paddingHorizontal: px(16), paddingVertical: px(6), borderRadius: px(12), backgroundColor: colors.accent },
+  footnote: { marginBottom: px(-22) },
   results: { flex: 1, justifyContent: 'center', gap: px(24) },
 });
