@@ -1,5 +1,5 @@
 import { MINUTE } from '@tallyho/rules/time';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
@@ -18,12 +18,26 @@ export function downloadInBrowser(blob, name) {
   setTimeout(() => URL.revokeObjectURL(href), MINUTE);
 }
 
-/** Gives the file's URI, in the cache that the system clears by itself. */
+const sharedFolder = () => new Directory(Paths.cache, 'shared');
+
+/** Gives the file's URI. The file stays, since another app may read it after the share sheet has closed. */
 export function writeOnPhone(content, name, options = {}) {
-  const file = new File(Paths.cache, safeFileName(name));
+  const folder = sharedFolder();
+  folder.create({ idempotent: true });
+  const file = new File(folder, safeFileName(name));
   file.create({ overwrite: true });
   file.write(content, options);
   return file.uri;
+}
+
+/** For signing out: the next person to hold the phone must find no export on it. */
+export function forgetSavedFiles() {
+  if (Platform.OS === 'web') return;
+  try {
+    sharedFolder().delete();
+  } catch {
+    // Nothing was saved, or the system has cleared its cache already.
+  }
 }
 
 /** A browser downloads the file. A phone offers it in the share sheet, which can also save it. */

@@ -1,19 +1,31 @@
-import { File } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { safeFileName, saveFile } from './files.js';
+import { forgetSavedFiles, safeFileName, saveFile } from './files.js';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-file-system', () => ({ Paths: { cache: 'cache' }, File: jest.fn() }));
+jest.mock('expo-file-system', () => ({ Paths: { cache: 'cache' }, Directory: jest.fn(), File: jest.fn() }));
+
+const folder = { create: jest.fn(), delete: jest.fn() };
+Directory.mockReturnValue(folder);
 
 test('a phone writes a download over any earlier one, and offers it in the share sheet', async () => {
   const file = { uri: 'file:///cache/Winter-League.csv', create: jest.fn(), write: jest.fn() };
   File.mockReturnValue(file);
   await saveFile(Uint8Array.of(1, 2).buffer, { name: 'Winter League.csv', mimeType: 'text/csv' });
 
-  expect(File).toHaveBeenCalledWith('cache', 'Winter-League.csv');
+  expect(File).toHaveBeenCalledWith(folder, 'Winter-League.csv');
   expect(file.create).toHaveBeenCalledWith({ overwrite: true });
   expect(file.write).toHaveBeenCalledWith(Uint8Array.of(1, 2), {});
   expect(shareAsync).toHaveBeenCalledWith(file.uri, { mimeType: 'text/csv' });
+});
+
+test('forgetting removes the folder of saved files, and minds nothing if it is gone', () => {
+  folder.delete.mockImplementation(() => {
+    throw new Error('No such folder');
+  });
+  forgetSavedFiles();
+  expect(Directory).toHaveBeenLastCalledWith('cache', 'shared');
+  expect(folder.delete).toHaveBeenCalled();
 });
 
 test.each([
