@@ -4,14 +4,13 @@ import { paperRounds, placeAndDate } from './paperRounds.js';
 /** As many answers as fit on half a page, and the lines that a round with no questions gets. */
 const HALF_PAGE_LINES = 10;
 
-// The heights leave room to spare on Letter, the shorter paper, because iOS prints a millimetre 7% larger.
 const css = `
-  .slip { display: flex; flex-direction: column; min-height: 230mm }
-  .slip.half { min-height: 113mm; break-inside: avoid }
-  .answer { flex: 1; min-height: 8mm; max-height: 16mm; break-inside: avoid }
+  .slip { display: flex; flex-direction: column; min-height: calc(var(--page) - 2mm) }
+  .slip.half { min-height: calc(var(--page) / 2 - 7mm); break-inside: avoid }
+  .answer { flex: 1; min-height: 7.5mm; max-height: 16mm; break-inside: avoid }
   .mark { margin-left: 3mm; border-style: dotted }
   .foot { margin-top: auto; padding-top: 2mm }
-  .cut { margin: 5mm 0; border-top: 0.6pt dashed ${colors.inputBorder} }
+  .cut { margin: 6mm 0; border-top: 0.6pt dashed ${colors.inputBorder} }
   .cut:last-child { display: none }
 `;
 

@@ -1,6 +1,6 @@
 /**
  * Printout: `{title, css, template, view}`. The template is Mustache's, which escapes every value of the view. To spare
- * ink, printouts use lines and type, and fill nothing.
+ * ink, printouts use lines and type, and fill nothing. Their CSS may use `--page`, the height between the margins.
  */
 import { colors } from '@tallyho/rules/palette';
 import Mustache from 'mustache';

@@ -2,12 +2,14 @@ import { formatNight } from '@tallyho/rules/dates';
 import { MAX_WAGER, basePoints, cascadingPoints, roundMaximum } from '@tallyho/rules/points';
 import { TYPE_LABELS, optionLetter } from '@tallyho/rules/questions';
 import { countOf } from '@tallyho/rules/text';
+import { withFewLines } from '../utils/withFewLines.js';
 
 function paperQuestion(question, index, base, pictureUris) {
   const { type, options, clues, alternatives } = question;
   return {
     ...question,
     number: index + 1,
+    prompt: withFewLines(question.prompt),
     picture: pictureUris[question.imageKey] ?? null,
     typeLabel: type === 'standard' ? null : TYPE_LABELS[type],
     isChoice: type === 'multipleChoice',

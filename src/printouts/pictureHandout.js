@@ -2,14 +2,14 @@ import { colors } from '@tallyho/rules/palette';
 import { countOf } from '@tallyho/rules/text';
 import { paperRounds, placeAndDate } from './paperRounds.js';
 
-/** The first that holds a round's pictures is used. Heights are in millimetres; twelve pictures fill a page. */
+/** The first that holds a round's pictures is used. A picture's `height` is a share of the page, which holds twelve. */
 const GRIDS = [
-  { most: 1, columns: 1, height: 150 },
-  { most: 2, columns: 1, height: 80 },
-  { most: 4, columns: 2, height: 68 },
-  { most: 6, columns: 2, height: 46 },
-  { most: 9, columns: 3, height: 42 },
-  { most: Infinity, columns: 3, height: 31 },
+  { most: 1, columns: 1, height: 0.6 },
+  { most: 2, columns: 1, height: 0.31 },
+  { most: 4, columns: 2, height: 0.27 },
+  { most: 6, columns: 2, height: 0.19 },
+  { most: 9, columns: 3, height: 0.17 },
+  { most: Infinity, columns: 3, height: 0.135 },
 ];
 
 const css = `
@@ -28,7 +28,7 @@ const template = `
   <div class="pictures" style="grid-template-columns: repeat({{grid.columns}}, minmax(0, 1fr))">
     {{#questions}}
     <figure>
-      <img alt="" src="{{picture}}" style="height: {{grid.height}}mm">
+      <img alt="" src="{{picture}}" style="height: calc(var(--page) * {{grid.height}})">
       <figcaption><b>{{number}}.</b> <bdi>{{prompt}}</bdi>{{#options}}<br><b>{{letter}}</b> <bdi>{{text}}</bdi>{{/options}}</figcaption>
       <div class="row">{{> answerSpace}}</div>
     </figure>
@@ -38,12 +38,17 @@ const template = `
 </section>
 {{/rounds}}`;
 
+function picturesOnly(round) {
+  const questions = round.questions.filter((question) => question.imageKey);
+  const maximum = questions.length === round.questions.length && round.maximum;
+  return { ...round, questions, maximum, grid: GRIDS.find(({ most }) => questions.length <= most) };
+}
+
 /** A page for each round that has pictures, numbered as on the answer sheet. */
 export function pictureHandout(event, roundId, pictureUris) {
   const rounds = paperRounds(event, roundId, pictureUris)
-    .map((round) => ({ ...round, questions: round.questions.filter((question) => question.imageKey) }))
-    .filter((round) => round.questions.length > 0)
-    .map((round) => ({ ...round, grid: GRIDS.find(({ most }) => round.questions.length <= most) }));
+    .map(picturesOnly)
+    .filter((round) => round.questions.length > 0);
   const missing = rounds.flatMap((round) => round.questions).filter((question) => !question.picture).length;
   if (missing > 0) throw new Error(`${countOf(missing, 'picture')} could not be fetched. Check your connection.`);
 

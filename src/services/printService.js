@@ -37,7 +37,9 @@ export function printService(api) {
       await print(pictureHandout(event, roundId, await printableUris(event)), paper);
     },
 
-    leagueTable: ({ league, standings, paper }) =>
-      print(leagueTable(league, standings, league.publishedAt && api.urlOf(`/l/${league.publicSlug}`)), paper),
+    async leagueTable({ league, standings, paper }) {
+      const link = league.publishedAt && api.urlOf(`/l/${league.publicSlug}`);
+      await print(await leagueTable(league, standings, link), paper);
+    },
   };
 }

@@ -35,16 +35,23 @@ async function printInFrame(html) {
   frame.contentWindow.print();
 }
 
+const withStyle = (html, css) => html.replace('</head>', `<style>${css}</style></head>`);
+
 /** Opens the system's print dialog. `paper` is `{width, height}` in points. */
 export async function printHtml(html, { width, height }) {
+  const room = height - 2 * MARGIN;
   if (Platform.OS === 'ios') {
     const margins = { top: MARGIN, right: MARGIN, bottom: MARGIN, left: MARGIN };
-    return printAsync({ html, width, height, margins }).catch((error) => {
+    // WebKit scales a page as it prints, so a tenth is left spare.
+    const sized = withStyle(html, `:root { --page: ${room * 0.9}pt }`);
+    return printAsync({ html: sized, width, height, margins }).catch((error) => {
       // This is how iOS says that the dialog was closed.
       if (error.code !== 'ERR_PRINT_INCOMPLETE') throw error;
     });
   }
-  const pageRule = `<style>@page { size: ${width}pt ${height}pt; margin: ${MARGIN}pt }</style>`;
-  const onPaper = html.replace('</head>', `${pageRule}</head>`);
-  return Platform.OS === 'web' ? printInFrame(onPaper) : printAsync({ html: onPaper, width, height });
+  const sized = withStyle(
+    html,
+    `:root { --page: ${room}pt } @page { size: ${width}pt ${height}pt; margin: ${MARGIN}pt }`,
+  );
+  return Platform.OS === 'web' ? printInFrame(sized) : printAsync({ html: sized, width, height });
 }
