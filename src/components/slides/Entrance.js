@@ -1,7 +1,7 @@
 import { createContext, use, useEffect, useState } from 'react';
 import { Animated, Easing, Platform, StyleSheet, View } from 'react-native';
 
-const DURATION = 200;
+const DURATION = 160;
 // Legible from the first frame, so that the transition never delays the slide.
 const FROM = { opacity: 0.55, drop: 14 };
 

@@ -1,7 +1,8 @@
 import { useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SlideText } from './SlideText.js';
-import { SMALLEST, narrowSearch, sizeForWholeWords, startSearch } from './textSizes.js';
+import { SMALLEST, narrowSearch, startSearch } from './sizeSearch.js';
+import { sizeForWholeWords } from './textSizes.js';
 
 /**
  * Draws `children(size)` at the largest size, up to `largest`, at which they fit a box. The box takes the room that is
@@ -17,16 +18,17 @@ export function Fit({ largest, height, texts = [], style, children }) {
   // A new function means that the parent has drawn again, perhaps with other words or in other room.
   const search = progress?.draw === children ? progress.search : startSearch(largest);
 
-  const overflows = () => content.current?.offsetHeight > box.current?.offsetHeight;
+  const fullness = () => content.current?.offsetHeight / box.current?.offsetHeight || 0;
 
   useLayoutEffect(() => {
     if (search.done) return;
-    const tooLarge = overflows() || search.size > sizeForWholeWords(texts, box.current?.offsetWidth, largest);
-    if (tooLarge || search.size < largest) setProgress({ draw: children, search: narrowSearch(search, !tooLarge) });
+    const wholeWords = Math.floor(sizeForWholeWords(texts, box.current?.offsetWidth, largest));
+    const next = search.size > wholeWords ? startSearch(wholeWords) : narrowSearch(search, fullness());
+    if (next.size !== search.size) setProgress({ draw: children, search: next });
   }, [search, children, texts, largest]);
 
   // Safari lets the app start before its fonts have come, and they are wider than those that stand in.
-  const fitAgain = () => search.size > SMALLEST && overflows() && setProgress({ draw: null });
+  const fitAgain = () => search.size > SMALLEST && fullness() > 1 && setProgress({ draw: null });
 
   return (
     <View ref={box} testID="fit" style={[styles.box, height ? { height } : styles.fill, style]}>

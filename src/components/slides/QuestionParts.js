@@ -3,10 +3,10 @@ import { optionLetter } from '@tallyho/rules/questions';
 import { countOf } from '@tallyho/rules/text';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../theme.js';
+import { withFewLines } from '../../utils/withFewLines.js';
 import { Columns, Stack } from '../base/index.js';
 import { PLATE_INKS, Plate } from './Plate.js';
 import { SlideIcon, SlideText } from './SlideText.js';
-import { withFewLines } from './textSizes.js';
 
 // Padding gives way faster than text does.
 const padding = (size) => ({ paddingVertical: (size * size) / 80 });

@@ -1,12 +1,13 @@
 import { countOf } from '@tallyho/rules/text';
 import { StyleSheet, View } from 'react-native';
+import { withFewLines } from '../../utils/withFewLines.js';
 import { Stack, TYPE_ICONS } from '../base/index.js';
 import { Fit } from './Fit.js';
 import { Answer, Clues, Correction, Options } from './QuestionParts.js';
 import { SlideFrame, roundHeading } from './SlideFrame.js';
 import { SlidePicture } from './SlidePicture.js';
 import { SlideText } from './SlideText.js';
-import { shareOfSize, sizeForWholeWords, withFewLines } from './textSizes.js';
+import { shareOfSize, sizeForWholeWords } from './textSizes.js';
 
 const VOID_NOTICE = 'This question does not count';
 const BODY_WIDTH = 1152;
@@ -21,12 +22,6 @@ function noteOf({ type, points, clues, answer }, given) {
   return answer || given === 0 ? `Up to ${countOf(points, 'point')}` : `Clue ${given} of ${clues.length}`;
 }
 
-/** Gives the size of some texts, in a column of this `width`, for each size that the whole slide is tried at. */
-function sizer(texts, { largest, weight, width }) {
-  const most = Math.min(largest, sizeForWholeWords(texts, width, largest));
-  return (size) => Math.min(most, size * weight * shareOfSize(texts));
-}
-
 export function QuestionSlide({ slide }) {
   const { type, prompt, options, clues, answer, imageUrl } = slide;
   const given = clues.map((clue) => clue.text).filter((text) => text !== null);
@@ -39,14 +34,19 @@ export function QuestionSlide({ slide }) {
   const width = BODY_WIDTH * (1 - share) - (imageUrl ? GUTTER : 0);
   const columns = share > 0.4 ? 1 : 2;
 
-  const promptSize = sizer([prompt], { largest: answerText || clues.length > 0 ? 60 : 76, weight: 1, width });
+  /** Gives the size of some texts, in a column `across` wide, for each size that the prompt is tried at. */
+  function sizer(texts, { largest, weight, across }) {
+    const most = Math.min(largest, sizeForWholeWords(texts, across, largest));
+    return (size) => Math.round(Math.min(most, (size * weight * shareOfSize(texts)) / shareOfSize([prompt])));
+  }
+  const promptSize = sizer([prompt], { largest: answerText || clues.length > 0 ? 60 : 76, weight: 1, across: width });
   const listSize = sizer([...options, ...given], {
     largest: 40,
     weight: answerText ? 0.62 : 0.76,
-    width: width / columns - 170,
+    across: width / columns - 170,
   });
-  const answerSize = sizer([answerText], { largest: imageUrl ? 64 : 84, weight: 1.15, width: width - 160 });
-  const correctionSize = sizer([correction], { largest: 32, weight: 0.55, width: width - 110 });
+  const answerSize = sizer([answerText], { largest: imageUrl ? 64 : 84, weight: 1.15, across: width - 160 });
+  const correctionSize = sizer([correction], { largest: 32, weight: 0.55, across: width - 110 });
 
   return (
     <SlideFrame
@@ -57,9 +57,9 @@ export function QuestionSlide({ slide }) {
       note={noteOf(slide, given.length)}
     >
       <View style={styles.sideBySide}>
-        <Fit largest={110}>
+        <Fit largest={76}>
           {(size) => (
-            <Stack gap={Math.min(40, size * 0.36)}>
+            <Stack gap={Math.min(40, size * 0.45)}>
               <SlideText role="heading" size={promptSize(size)} weight="black">
                 {withFewLines(prompt)}
               </SlideText>

@@ -25,7 +25,7 @@ export function SlideTag({ text, icon, size = 28, style }) {
 /** The lines above and below a slide's body. Above are a `tag` and a `heading`, or a `header` of the slide's own. */
 export function SlideFrame({ slide, tag, icon, heading = '', header, footer, note, children }) {
   return (
-    <View style={styles.frame}>
+    <View testID={slide.key} style={styles.frame}>
       <Row gap={18} style={styles.header}>
         {Boolean(tag) && <SlideTag text={tag} icon={icon} />}
         {header ?? <FitText largest={28}>{heading}</FitText>}

@@ -1,6 +1,7 @@
 import { Platform, StyleSheet, View } from 'react-native';
 import { colors, fonts } from '../../theme.js';
-import { AppText, Icon } from '../base/index.js';
+import { AppText } from '../base/AppText.js';
+import { Icon } from '../base/Icon.js';
 
 /** Text on a slide. Its size is fitted to the screen, so the system's text size does not apply. */
 export function SlideText({ size, weight = 'bold', color = colors.white, align, style, ...props }) {

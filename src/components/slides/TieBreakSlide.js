@@ -1,12 +1,12 @@
 import { formatPoints } from '@tallyho/rules/points';
 import { StyleSheet } from 'react-native';
+import { withFewLines } from '../../utils/withFewLines.js';
 import { Columns, Stack, TeamShield } from '../base/index.js';
 import { Fit } from './Fit.js';
 import { PLATE_INKS, Plate } from './Plate.js';
 import { Answer } from './QuestionParts.js';
 import { SlideFrame } from './SlideFrame.js';
 import { SlideText } from './SlideText.js';
-import { shareOfSize, withFewLines } from './textSizes.js';
 
 function Guesses({ nearest, size }) {
   return (
@@ -34,18 +34,14 @@ export function TieBreakSlide({ slide }) {
   const isRevealed = answer != null;
   return (
     <SlideFrame slide={slide} tag="Tie-break" icon="bullseye-arrow" heading="The nearest number wins">
-      <Fit largest={110}>
+      <Fit largest={isRevealed ? 56 : 76} texts={[prompt]}>
         {(size) => (
-          <Stack gap={size * 0.3}>
-            <SlideText
-              role="heading"
-              size={Math.min(isRevealed ? 56 : 76, size * shareOfSize([prompt]))}
-              weight="black"
-            >
+          <Stack gap={size * 0.45}>
+            <SlideText role="heading" size={size} weight="black">
               {withFewLines(prompt)}
             </SlideText>
-            {isRevealed && <Answer text={formatPoints(answer)} size={Math.min(84, size)} />}
-            {nearest.length > 0 && <Guesses nearest={nearest} size={Math.min(30, size * 0.4)} />}
+            {isRevealed && <Answer text={formatPoints(answer)} size={size * 1.4} />}
+            {nearest.length > 0 && <Guesses nearest={nearest} size={Math.min(30, size * 0.65)} />}
           </Stack>
         )}
       </Fit>

@@ -1,16 +1,3 @@
-/** Search, for the largest whole size that fits, by halving: `{size, fitting, tooLarge, done}`. `size` is on trial. */
-
-export const SMALLEST = 5;
-
-export const startSearch = (largest) => ({ size: largest, fitting: SMALLEST, tooLarge: largest + 1, done: false });
-
-export function narrowSearch(search, fits) {
-  const { fitting, tooLarge } = { ...search, [fits ? 'fitting' : 'tooLarge']: search.size };
-  // Nobody can see the last 4%, and each trial costs a layout.
-  const done = tooLarge - fitting <= Math.max(1, fitting * 0.04);
-  return { fitting, tooLarge, done, size: done ? fitting : Math.round(Math.sqrt(fitting * tooLarge)) };
-}
-
 // Chinese, Japanese, Thai and emoji may break anywhere, so they make no long words.
 const WORD = /[^\s\u0e00-\u0eff\u2e80-\uffff-]+/g;
 
@@ -25,11 +12,3 @@ export function sizeForWholeWords(texts, width, largest) {
 
 /** Where texts share a slide, the shorter keep more of their size: a long option need not shrink a short question. */
 export const shareOfSize = (texts) => (30 / Math.max(30, ...texts.map((text) => text.length))) ** 0.25;
-
-const MOST_LINES = 8;
-
-/** Keeps the line breaks of a verse or a short list, but not so many that the words would be too small to read. */
-export function withFewLines(text) {
-  const lines = text.split(/\s*\n\s*/);
-  return lines.join(lines.length > MOST_LINES ? ' / ' : '\n');
-}
