@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { nextEvening } from '@tallyho/rules/wallClock';
 import { useState } from 'react';
 import { useCreateEvent, useUpdateEvent } from '../../hooks/useEvents.js';
 import { useRecordForm } from '../../hooks/useRecordForm.js';
@@ -7,17 +6,7 @@ import { useUser } from '../../hooks/useServices.js';
 import { FormModal, TextField } from '../base/index.js';
 import { EventFields } from './EventFields.js';
 import { ScoringModeField } from './ScoringModeField.js';
-import { checkValues, deviceTimeZone, eventOf, valuesOf } from './eventForm.js';
-
-const blankEvent = (user) => ({
-  title: '',
-  venueName: '',
-  startsAt: nextEvening(deviceTimeZone(), Date.now()),
-  timeZone: deviceTimeZone(),
-  leagueId: null,
-  scoringMode: user.defaultScoringMode,
-  defaultPoints: user.defaultPoints,
-});
+import { blankEvent, checkValues, eventOf, valuesOf } from './eventForm.js';
 
 /** Edits `event`. Without one it creates an event, starting from any `initial` fields, and opens it. */
 export function EventFormModal({ event, initial, onClose }) {

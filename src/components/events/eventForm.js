@@ -2,13 +2,23 @@
 import { eventProblems } from '@tallyho/rules/events';
 import { formatPoints, parsePoints } from '@tallyho/rules/points';
 import { problemsOf } from '@tallyho/rules/problems';
-import { startOf, wallClockOf } from '@tallyho/rules/wallClock';
+import { nextEvening, startOf, wallClockOf } from '@tallyho/rules/wallClock';
 
-export const deviceTimeZone = () => new Intl.DateTimeFormat().resolvedOptions().timeZone;
+const deviceTimeZone = () => new Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 /** "New York time", for a zone other than this device's. */
 export const otherZoneName = (timeZone) =>
   timeZone !== deviceTimeZone() && `${timeZone.split('/').at(-1).replaceAll('_', ' ')} time`;
+
+export const blankEvent = (user) => ({
+  title: '',
+  venueName: '',
+  startsAt: nextEvening(deviceTimeZone(), Date.now()),
+  timeZone: deviceTimeZone(),
+  leagueId: null,
+  scoringMode: user.defaultScoringMode,
+  defaultPoints: user.defaultPoints,
+});
 
 export function valuesOf(event) {
   const { title, venueName, timeZone, leagueId, scoringMode } = event;
