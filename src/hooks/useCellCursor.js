@@ -1,7 +1,7 @@
 import { cellKey } from '@tallyho/rules/cells';
 import { createContext, use, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
-import { createCellCursor } from '../services/cellCursor.js';
+import { createCellCursor } from '../services/scoring/cellCursor.js';
 import { useAsk, useToast } from './useOverlays.js';
 import { useScoreboard } from './useScoreboard.js';
 import { useShowRound } from './useScoringPlace.js';

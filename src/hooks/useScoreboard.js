@@ -1,9 +1,11 @@
+import { findEntry, placeOf } from '@tallyho/rules/cells';
+import { teamsMissing } from '@tallyho/rules/marking';
 import { isTieBreakDue } from '@tallyho/rules/tieBreak';
-import { createContext, use, useLayoutEffect, useState } from 'react';
+import { createContext, use, useLayoutEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { tick } from '../services/device/haptics.js';
-import { createScoreboard, entriesOf, roundScoreOf, scorerOn } from '../services/scoreboard.js';
+import { createScoreboard, entriesOf, roundScoreOf, scorerOn } from '../services/scoring/scoreboard.js';
 import { useToast } from './useOverlays.js';
 
 export const ScoreboardContext = createContext(null);
@@ -26,20 +28,28 @@ export const useBoardEvent = () => useBoard((state) => state.event);
 
 export const useIsLocked = () => useBoard((state) => Boolean(state.lockedBecause));
 
-export const useTeamEntries = (teamId) => useBoard(useShallow((state) => entriesOf(state, teamId)));
+export const useTeamEntries = (teamId) => useBoard((state) => entriesOf(state, teamId));
 
-export const useVoidedIds = () =>
-  useBoard(useShallow((state) => entriesOf(state).flatMap((entry) => (entry.voided ? [entry.questionId] : []))));
+/** The entry of a team's answer to a question or, with no question, of its total for the round. */
+export const useEntry = (cell) => useBoard((state) => findEntry(entriesOf(state, cell.teamId), placeOf(cell)));
 
-/** How a team stands in a round: its `score` or null, whether it plays its `joker`, and who else has its sheet open. */
-export const useTeamInRound = (teamId, round) =>
-  useBoard(
-    useShallow((state) => ({
-      score: roundScoreOf(state, teamId, round),
-      joker: state.rowsByTeam.get(teamId)?.jokerRoundId === round.id,
-      openedBy: scorerOn(state, teamId, round)?.name,
-    })),
-  );
+export function useVoidedIds() {
+  const entries = useTeamEntries(null);
+  return useMemo(() => entries.filter((entry) => entry.voided).map((entry) => entry.questionId), [entries]);
+}
+
+/** A team's score in a round, or null while it has no mark there. */
+export const useRoundScore = (teamId, round) => useBoard((state) => roundScoreOf(state, teamId, round));
+
+/** Whether a team plays its `joker` on a round, and the name of any other scorer that its sheet is `openedBy`. */
+export const useSheetFacts = (teamId, round) => ({
+  joker: useBoard((state) => state.rowsByTeam.get(teamId)?.jokerRoundId === round.id),
+  openedBy: useBoard((state) => scorerOn(state, teamId, round)?.name),
+});
+
+export const useIsEntered = (teamId, round) => useBoard((state) => roundScoreOf(state, teamId, round) !== null);
+
+export const useIsAllEntered = (round) => useBoard(({ rankings }) => teamsMissing(rankings, round.index).length === 0);
 
 /** The teams with no mark in a round, in check-in order. */
 export const useMissingTeams = (round) =>

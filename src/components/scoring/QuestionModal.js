@@ -1,6 +1,5 @@
-import { LIMITS } from '@tallyho/rules/limits';
+import { correctionProblems } from '@tallyho/rules/events';
 import { basePoints, cascadingPoints } from '@tallyho/rules/points';
-import { problemsOf, tooLong } from '@tallyho/rules/problems';
 import { countOf } from '@tallyho/rules/text';
 import { useRecordForm } from '../../hooks/useRecordForm.js';
 import { useCorrectQuestion } from '../../hooks/useRounds.js';
@@ -67,7 +66,7 @@ export function QuestionModal({ questionId, onClose }) {
 
   const form = useRecordForm({
     initial: { correction: question.correction ?? '' },
-    check: ({ correction }) => problemsOf({ correction: tooLong(correction, 'A correction', LIMITS.textLength) }),
+    check: correctionProblems,
     save,
   });
   const Frame = canCorrect ? FormModal : ModalFrame;

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../../hooks/useLayout.js';
-import { useBoardEvent } from '../../hooks/useScoreboard.js';
+import { useBoardEvent, useIsLocked } from '../../hooks/useScoreboard.js';
 import { VIEW_TABS } from '../../hooks/useScoringPlace.js';
 import { TOUCH, widths } from '../../theme.js';
 import { Notice, Row, SegmentedTabs } from '../base/index.js';
@@ -21,7 +21,7 @@ function ViewChoice({ place: { round, view, setView }, style }) {
 }
 
 /** The banner never moves the marks: a tall phone folds its two rows into one for it, and a short one keeps its place. */
-function PhoneRoundBar({ place, isLive }) {
+function PhoneRoundBar({ place, takesMarks }) {
   const { round, setRound } = place;
   const { height, fontScale } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
@@ -31,7 +31,7 @@ function PhoneRoundBar({ place, isLive }) {
     <View style={[styles.rows, isTall && { height: Math.max(TOUCH, bannerHeight) + GAP + TOUCH }]}>
       <View>
         <View onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}>
-          <SyncBanner eventId={round.eventId} steady={isLive && !isTall} />
+          <SyncBanner eventId={round.eventId} steady={takesMarks && !isTall} />
         </View>
         {isTall && bannerHeight === 0 && <RoundChips round={round} onChange={setRound} />}
       </View>
@@ -47,10 +47,10 @@ function PhoneRoundBar({ place, isLive }) {
 export function RoundBar({ place }) {
   const { id, status } = useBoardEvent();
   const { width, isPhone, isWide } = useLayout();
-  const isLive = status === 'live';
-  if (isPhone) return <PhoneRoundBar place={place} isLive={isLive} />;
+  const takesMarks = !useIsLocked() && status !== 'completed';
+  if (isPhone) return <PhoneRoundBar place={place} takesMarks={takesMarks} />;
 
-  const banner = <SyncBanner eventId={id} steady={isLive} />;
+  const banner = <SyncBanner eventId={id} steady={takesMarks} />;
   const bannerFitsInRow = width >= widths.content;
   return (
     <>
@@ -59,7 +59,7 @@ export function RoundBar({ place }) {
         <RoundChips round={place.round} onChange={place.setRound} />
         {bannerFitsInRow && <View style={styles.banner}>{banner}</View>}
         <ViewChoice place={place} style={styles.views} />
-        {isWide && isLive && <StatusButton variant="accent" />}
+        {isWide && status === 'live' && <StatusButton variant="accent" />}
       </Row>
     </>
   );

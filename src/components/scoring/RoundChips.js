@@ -1,13 +1,13 @@
 import { teamsMissing } from '@tallyho/rules/marking';
 import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useBoard, useBoardEvent, useScoreboard } from '../../hooks/useScoreboard.js';
+import { useBoardEvent, useIsAllEntered, useScoreboard } from '../../hooks/useScoreboard.js';
 import { TOUCH } from '../../theme.js';
 import { enteredText } from '../../utils/scoreWords.js';
 import { Chip, MenuModal } from '../base/index.js';
 
 function RoundChip({ round, selected, onPress }) {
-  const isDone = useBoard(({ rankings }) => teamsMissing(rankings, round.index).length === 0);
+  const isDone = useIsAllEntered(round);
   const number = round.index + 1;
   return (
     <Chip

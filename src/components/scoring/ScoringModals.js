@@ -18,7 +18,8 @@ function TeamPickerModal({ round, onPick, missingFirst = true, onClose }) {
 
   function pick(team) {
     onClose();
-    onPick(team);
+    // Afterwards, since a closing modal hands the focus back to whatever opened it.
+    setTimeout(() => onPick(team));
   }
 
   return (

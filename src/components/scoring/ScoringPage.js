@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { STATUS_LABELS, canPresent } from '@tallyho/rules/eventStates';
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useKeepAwake } from '../../hooks/useKeepAwake.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { useKeepPictures } from '../../hooks/usePictures.js';
@@ -14,8 +14,10 @@ import { ScoringModals } from './ScoringModals.js';
 import { StatusNotice } from './StatusNotice.js';
 import { StatusSteps } from './StatusSteps.js';
 
-/** Below this height, as on a phone held sideways, the page scrolls so that the marks keep their room. */
-const LEAST_HEIGHT = 520;
+/** The marks keep this much room. Where the screen has less, as on a phone held sideways, the page scrolls. */
+const LEAST_ROOM = 420;
+const TOP_BAR_ROOM = 100;
+const inBrowser = Platform.OS === 'web';
 
 function NothingToScore({ event }) {
   const navigation = useNavigation();
@@ -42,7 +44,8 @@ export const ScoringPage = memo(function ScoringPage() {
   const event = useBoardEvent();
   const correcting = useBoard((state) => state.correcting);
   const { isPhone, height } = useLayout();
-  const isShort = height < LEAST_HEIGHT;
+  // A browser's window shrinks under its keyboard, and a new frame then would throw away an open form.
+  const needsScrollingFrame = !inBrowser && height < LEAST_ROOM + TOP_BAR_ROOM;
   const isReady = event.status !== 'draft' && event.teams.length > 0 && event.rounds.length > 0;
   const title = correcting ? 'Correct a score' : 'Scoring';
   const goTo = (screen) => () => navigation.navigate(screen, { eventId: event.id }, { pop: true });
@@ -52,7 +55,7 @@ export const ScoringPage = memo(function ScoringPage() {
   return (
     <PageFrame
       tight
-      scroll={isShort}
+      scroll={needsScrollingFrame}
       maxWidth={widths.grid}
       title={isPhone ? title : `${event.title} · ${title}`}
       badge={STATUS_LABELS[event.status] + (event.role === 'coHost' ? ' · Co-host' : '')}
@@ -62,22 +65,26 @@ export const ScoringPage = memo(function ScoringPage() {
         isReady && { icon: 'dots-horizontal', label: 'More', onPress: () => board.open('more') },
       ]}
     >
-      <Stack gap={isPhone ? 8 : 10} style={isShort ? styles.tallEnough : styles.fill}>
-        {isReady ? (
-          <StatusSteps eventId={event.id}>
-            {correcting ? <FixesBanner /> : <StatusNotice />}
-            <ScoringDesk />
-            <ScoringModals />
-          </StatusSteps>
-        ) : (
-          <NothingToScore event={event} />
-        )}
-      </Stack>
+      <View style={[styles.fill, inBrowser && styles.scrollsIfShort]}>
+        <Stack gap={isPhone ? 8 : 10} style={needsScrollingFrame ? styles.leastRoom : styles.allRoom}>
+          {isReady ? (
+            <StatusSteps eventId={event.id}>
+              {correcting ? <FixesBanner /> : <StatusNotice />}
+              <ScoringDesk />
+              <ScoringModals />
+            </StatusSteps>
+          ) : (
+            <NothingToScore event={event} />
+          )}
+        </Stack>
+      </View>
     </PageFrame>
   );
 });
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  tallEnough: { height: 420 },
+  scrollsIfShort: { overflowY: 'auto', margin: -8, padding: 8 },
+  allRoom: { flex: 1, minHeight: LEAST_ROOM },
+  leastRoom: { height: LEAST_ROOM },
 });

@@ -1,7 +1,7 @@
 import { searchKey } from '@tallyho/rules/text';
 import { memo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { useBoard, useBoardEvent, useMissingTeams, useTeamInRound } from '../../hooks/useScoreboard.js';
+import { useBoard, useBoardEvent, useMissingTeams, useRoundScore, useSheetFacts } from '../../hooks/useScoreboard.js';
 import { useTeamRows } from '../../hooks/useTeamRows.js';
 import { colors, radii } from '../../theme.js';
 import { scoreText, tableText } from '../../utils/scoreWords.js';
@@ -9,11 +9,12 @@ import { AppText, Badge, EmptyState, SearchField, Stack, Tappable } from '../bas
 import { TeamName, sheetNotes } from './TeamName.js';
 
 const TeamChoice = memo(function TeamChoice({ team, round, height, onPick }) {
-  const { score, ...standing } = useTeamInRound(team.teamId, round);
+  const score = useRoundScore(team.teamId, round);
+  const note = sheetNotes(useSheetFacts(team.teamId, round));
   const inHand = useBoard((state) => state.teamId === team.teamId);
   return (
     <Tappable onPress={() => onPick(team)} style={[styles.choice, { height }, inHand && styles.inHand]}>
-      <TeamName team={team} detail={tableText(team.tableLabel)} note={sheetNotes(standing)} />
+      <TeamName team={team} detail={tableText(team.tableLabel)} note={note} />
       {score === null ? (
         <Badge text="Missing" tone="neutral" style={styles.badge} />
       ) : (

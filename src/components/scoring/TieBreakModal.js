@@ -22,6 +22,7 @@ export function TieBreakForm({ night: { event, entries, rankings }, record, onCl
   const toast = useToast();
   const updateEvent = useUpdateEvent(event.id);
   const canAsk = event.role === 'owner' && event.status !== 'completed';
+  const hasBegun = event.status !== 'draft' && event.status !== 'scheduled';
   const guessOf = (teamId) => findEntry(entries, { kind: 'tieBreak', teamId })?.guess ?? null;
   const [guessers, setGuessers] = useState(() => {
     const guessed = new Set(entries.filter((entry) => entry.guess != null).map((entry) => entry.teamId));
@@ -81,7 +82,7 @@ export function TieBreakForm({ night: { event, entries, rankings }, record, onCl
           {...form.field(guessField(teamId))}
         />
       ))}
-      {others.length > 0 && event.lockedAt && (
+      {others.length > 0 && hasBegun && (
         <SelectField
           label="Add a team's guess"
           options={others.map((row) => ({ value: row, label: row.name, hint: `On ${formatPoints(row.total)}` }))}
@@ -97,5 +98,7 @@ export function TieBreakModal({ eventId, onClose }) {
   const night = useNight(eventId);
   const { record } = useNightActions(eventId);
   if (!night.event) return null;
-  return <TieBreakForm night={night} record={(edits) => void record(edits)} onClose={onClose} />;
+  return (
+    <TieBreakForm night={night} record={(edits) => !record(edits) && 'The guesses were not saved'} onClose={onClose} />
+  );
 }

@@ -1,7 +1,7 @@
 import { formatPoints } from '@tallyho/rules/points';
 import { useLayoutEffect } from 'react';
 import { Platform, StyleSheet, TextInput } from 'react-native';
-import { useCursor, useDraft } from '../../../hooks/useCellCursor.js';
+import { useCursor, useDraft, useIsInHand } from '../../../hooks/useCellCursor.js';
 import { useIsLocked } from '../../../hooks/useScoreboard.js';
 import { colors, fonts } from '../../../theme.js';
 import { inputStyles } from '../../base/index.js';
@@ -17,13 +17,19 @@ export function NumberCell({ cell, label, number, placeholder }) {
   const cursor = useCursor();
   const locked = useIsLocked();
   const draft = useDraft(cell);
-  const { inHand, ref, ...focus } = useCellFocus(cell);
+  const inHand = useIsInHand(cell);
+  const { ref, ...focus } = useCellFocus(cell);
   const startsAfresh = inHand && (draft?.text === undefined || Boolean(draft.problem));
 
   // react-native-web's selectTextOnFocus selects after a timeout, which would swallow a quick typist's first digit.
   useLayoutEffect(() => {
     if (startsAfresh && inBrowser && ref.current.isFocused()) ref.current.select();
   }, [startsAfresh, number, ref]);
+
+  // Without this, a tap on the same cell could not bring the keypad back.
+  useLayoutEffect(() => {
+    if (!inHand && ref.current.isFocused()) ref.current.blur();
+  }, [inHand, ref]);
 
   function type(text) {
     cursor.moveTo(cell);
@@ -48,7 +54,7 @@ export function NumberCell({ cell, label, number, placeholder }) {
       submitBehavior="submit"
       onChangeText={type}
       onSubmitEditing={() => inHand && cursor.move('down')}
-      onBlur={() => inHand && cursor.settle()}
+      onBlur={() => cursor.settle(cell)}
       style={[
         cellStyles.box,
         styles.number,

@@ -8,7 +8,7 @@ import { useCellFocus } from './useCellFocus.js';
 /** A tick that turns from right to wrong and back, or one half of a Bet's pair. A long press unmarks the answer. */
 export function VerdictCell({ cell, label, verdict }) {
   const cursor = useCursor();
-  const { inHand, ...focus } = useCellFocus(cell);
+  const focus = useCellFocus(cell);
   const isRight = verdict === true && cell.part !== 'wrong';
   const isWrong = verdict === false && cell.part !== 'right';
   return (

@@ -1,6 +1,6 @@
-import { takesNumber } from '@tallyho/rules/cells';
+import { cellKey, takesNumber } from '@tallyho/rules/cells';
 import { useLayoutEffect, useRef } from 'react';
-import { useCursor, useIsInHand } from '../../../hooks/useCellCursor.js';
+import { useCursor } from '../../../hooks/useCellCursor.js';
 
 const ARROWS = { ArrowUp: 'up', ArrowDown: 'down', ArrowLeft: 'left', ArrowRight: 'right' };
 
@@ -18,20 +18,18 @@ function actionFor(cursor, cell, { key, shiftKey }) {
   return !takesNumber(cell.part) && verdictAction(cursor, cell, key);
 }
 
+function takeFocus(node) {
+  node.focus({ preventScroll: true });
+  node.scrollIntoView?.({ block: 'nearest', inline: 'nearest' });
+}
+
 /** Ties a cell to the cursor: it takes the focus while in hand, and answers keys as in a spreadsheet. */
 export function useCellFocus(cell) {
   const cursor = useCursor();
-  const inHand = useIsInHand(cell);
   const ref = useRef(null);
+  const key = cellKey(cell);
 
-  useLayoutEffect(() => {
-    const node = ref.current;
-    // Without this, a tap on the same cell could not bring the keypad back.
-    if (!inHand && node.isFocused?.()) node.blur();
-    if (!inHand || !cursor.claimFocus()) return;
-    node.focus({ preventScroll: true });
-    node.scrollIntoView?.({ block: 'nearest', inline: 'nearest' });
-  }, [inHand, cursor]);
+  useLayoutEffect(() => cursor.attach(key, () => takeFocus(ref.current)), [cursor, key]);
 
   function onKeyDownCapture(event) {
     const isShortcut = event.ctrlKey || event.metaKey || event.altKey;
@@ -43,11 +41,5 @@ export function useCellFocus(cell) {
     action();
   }
 
-  // Scrolling now would take the cell from under a finger that has not yet lifted.
-  function onFocus() {
-    cursor.moveTo(cell);
-    cursor.claimFocus();
-  }
-
-  return { inHand, ref, onKeyDownCapture, onFocus };
+  return { ref, onKeyDownCapture, onFocus: () => cursor.moveTo(cell, { hasFocus: true }) };
 }

@@ -1,6 +1,6 @@
 import { useCursorState } from '../../../hooks/useCellCursor.js';
 import { useLayout } from '../../../hooks/useLayout.js';
-import { useMissingTeams } from '../../../hooks/useScoreboard.js';
+import { useIsAllEntered } from '../../../hooks/useScoreboard.js';
 import { questionNumber } from '../../../utils/scoreWords.js';
 import { AppText, Row, Stack } from '../../base/index.js';
 import { AcceptedAnswer } from '../AcceptedAnswer.js';
@@ -10,23 +10,27 @@ import { UndoButton } from '../UndoButton.js';
 const TOUCH_HINT = 'Tap again for wrong. Hold to unmark.';
 const KEY_HINT = 'Arrows and Enter move · Space ticks · 1 is right, 0 is wrong · Delete unmarks';
 
-/** Undo, the answer to the question in hand, and the way on once every sheet is in. */
-export function GridFooter({ round }) {
+function AnswerInHand({ round }) {
   const { isWide } = useLayout();
   const questionId = useCursorState(({ cell }) => cell?.question.id);
   const question = round.questions.find(({ id }) => id === questionId);
-  const isDone = useMissingTeams(round).length === 0;
+  return question ? (
+    <AcceptedAnswer question={question} lead={`${questionNumber(round, questionId)}. `} numberOfLines={1} />
+  ) : (
+    <AppText variant="caption" numberOfLines={2}>
+      {isWide ? KEY_HINT : TOUCH_HINT}
+    </AppText>
+  );
+}
+
+/** Undo, the answer to the question in hand, and the way on once every sheet is in. */
+export function GridFooter({ round }) {
+  const isDone = useIsAllEntered(round);
   return (
     <Row gap={10}>
       <UndoButton />
       <Stack fill gap={0}>
-        {question ? (
-          <AcceptedAnswer question={question} lead={`${questionNumber(round, question.id)}. `} numberOfLines={1} />
-        ) : (
-          <AppText variant="caption" numberOfLines={2}>
-            {isWide ? KEY_HINT : TOUCH_HINT}
-          </AppText>
-        )}
+        <AnswerInHand round={round} />
       </Stack>
       {isDone && <NextStepButton round={round} />}
     </Row>

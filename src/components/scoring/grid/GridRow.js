@@ -1,7 +1,7 @@
 import { findEntry, placeOf, takesNumber } from '@tallyho/rules/cells';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useScoreboard, useTeamEntries, useTeamInRound } from '../../../hooks/useScoreboard.js';
+import { useRoundScore, useScoreboard, useSheetFacts, useTeamEntries } from '../../../hooks/useScoreboard.js';
 import { TOUCH, cardShadow, colors, fonts, radii } from '../../../theme.js';
 import { scoreText } from '../../../utils/scoreWords.js';
 import { AppText, Tappable } from '../../base/index.js';
@@ -38,20 +38,29 @@ const Refusals = memo(function Refusals({ teamId, round, layout }) {
   });
 });
 
+const NameButton = memo(function NameButton({ team, round, compact }) {
+  const board = useScoreboard();
+  const note = sheetNotes(useSheetFacts(team.teamId, round));
+  return (
+    <Tappable onPress={() => board.open('team', { teamId: team.teamId })} style={styles.nameButton}>
+      <TeamName team={team} note={note} compact={compact} />
+    </Tappable>
+  );
+});
+
 export const GridRow = memo(function GridRow({ team, round, layout, height }) {
   const { teamId } = team;
   const { columns, nameWidth, room, compact } = layout;
-  const board = useScoreboard();
   const entries = useTeamEntries(teamId);
-  const { score, ...standing } = useTeamInRound(teamId, round);
+  const score = scoreText(useRoundScore(teamId, round));
   const total = findEntry(entries, placeOf({ teamId, round }));
   return (
     <View role="group" aria-label={team.name} style={[gridStyles.row, { height }]}>
       <Frozen style={{ width: total ? room - (compact ? 0 : SCORE_WIDTH) : nameWidth }}>
-        <Tappable onPress={() => board.open('team', { teamId })} style={[styles.name, { width: nameWidth }]}>
-          <TeamName team={team} note={sheetNotes(standing)} compact={compact} />
-          {compact && <AppText style={styles.compactScore}>{scoreText(score)}</AppText>}
-        </Tappable>
+        <View style={[styles.name, { width: nameWidth }]}>
+          <NameButton team={team} round={round} compact={compact} />
+          {compact && <AppText style={styles.compactScore}>{score}</AppText>}
+        </View>
         {total && <ReplacedByTotal team={team} round={round} total={total} style={styles.replaced} />}
       </Frozen>
       {!total &&
@@ -64,14 +73,15 @@ export const GridRow = memo(function GridRow({ team, round, layout, height }) {
             entry={findEntry(entries, placeOf({ teamId, round, question: column.question }))}
           />
         ))}
-      {!compact && <AppText style={[gridStyles.score, styles.score]}>{scoreText(score)}</AppText>}
+      {!compact && <AppText style={[gridStyles.score, styles.score]}>{score}</AppText>}
       <Refusals teamId={teamId} round={round} layout={layout} />
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  name: { minHeight: TOUCH, flexDirection: 'row', alignItems: 'center', gap: 4, paddingRight: 6 },
+  nameButton: { flex: 1, minHeight: TOUCH },
+  name: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingRight: 6 },
   replaced: { flex: 1, marginLeft: 3 },
   score: { fontFamily: fonts.black },
   compactScore: { fontFamily: fonts.black, fontSize: 13, color: colors.primary },

@@ -2,7 +2,7 @@ import { sheetEdits } from '@tallyho/rules/cells';
 import { teamAfter } from '@tallyho/rules/markingOrder';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { useBoardEvent, useIsLocked, useMissingTeams, useScoreboard } from '../../../hooks/useScoreboard.js';
+import { useBoardEvent, useIsLocked, useIsAllEntered, useScoreboard } from '../../../hooks/useScoreboard.js';
 import { Button, Row } from '../../base/index.js';
 import { NextStepButton } from '../NextStepButton.js';
 import { UndoButton } from '../UndoButton.js';
@@ -12,7 +12,7 @@ export const SheetActions = memo(function SheetActions({ team, round, onPickTeam
   const board = useScoreboard();
   const event = useBoardEvent();
   const locked = useIsLocked();
-  const isDone = useMissingTeams(round).length === 0;
+  const isDone = useIsAllEntered(round);
 
   function markAll(correct) {
     const entries = [...board.entriesOf(), ...board.entriesOf(teamId)];

@@ -1,14 +1,35 @@
 import { StyleSheet } from 'react-native';
-import { useScoreboard, useTeamInRound } from '../../../hooks/useScoreboard.js';
+import { useRoundScore, useScoreboard, useSheetFacts } from '../../../hooks/useScoreboard.js';
 import { TOUCH, colors } from '../../../theme.js';
 import { scoreText, tableText } from '../../../utils/scoreWords.js';
 import { AppText, Icon, Row, Stack, Tappable, TeamShield } from '../../base/index.js';
 import { MissingLine, useProgressWords } from '../Progress.js';
 
+function SheetScore({ team, round, joker }) {
+  const board = useScoreboard();
+  const score = useRoundScore(team.teamId, round);
+  return (
+    <Tappable
+      label={`${scoreText(score ?? 0)} this round. Marks, joker and bonuses`}
+      onPress={() => board.open('team', { teamId: team.teamId })}
+      style={styles.score}
+    >
+      <AppText variant="title" color={score === null ? colors.textSecondary : colors.primary} style={styles.points}>
+        {scoreText(score ?? 0)}
+      </AppText>
+      {joker && (
+        <AppText variant="label" color={colors.accentText} style={styles.small}>
+          Joker ×2
+        </AppText>
+      )}
+    </Tappable>
+  );
+}
+
 /** Whose sheet this is. The name leads to any other team, and the score to this team's marks. */
 export function SheetHeader({ team, round, onPickTeam }) {
   const board = useScoreboard();
-  const { score, joker, openedBy } = useTeamInRound(team.teamId, round);
+  const { joker, openedBy } = useSheetFacts(team.teamId, round);
   const { entered, missing } = useProgressWords(round);
   return (
     <Row style={styles.header}>
@@ -37,20 +58,7 @@ export function SheetHeader({ team, round, onPickTeam }) {
           )}
         </Stack>
       </Tappable>
-      <Tappable
-        label={`${scoreText(score ?? 0)} this round. Marks, joker and bonuses`}
-        onPress={() => board.open('team', { teamId: team.teamId })}
-        style={styles.score}
-      >
-        <AppText variant="title" color={score === null ? colors.textSecondary : colors.primary} style={styles.points}>
-          {scoreText(score ?? 0)}
-        </AppText>
-        {joker && (
-          <AppText variant="label" color={colors.accentText} style={styles.small}>
-            Joker ×2
-          </AppText>
-        )}
-      </Tappable>
+      <SheetScore team={team} round={round} joker={joker} />
     </Row>
   );
 }

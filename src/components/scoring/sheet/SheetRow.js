@@ -1,7 +1,7 @@
 import { verdictOf } from '@tallyho/rules/cells';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useBoardEvent, useScoreboard } from '../../../hooks/useScoreboard.js';
+import { useBoardEvent, useEntry, useScoreboard } from '../../../hooks/useScoreboard.js';
 import { TOUCH, colors } from '../../../theme.js';
 import { NUMBER_NAMES } from '../../../utils/scoreWords.js';
 import { AppText, Badge, QuestionTypeIcon, Row, Stack, Tappable } from '../../base/index.js';
@@ -11,14 +11,36 @@ import { CellProblem } from '../cells/CellProblem.js';
 import { CELL_GAP } from '../cells/cellStyles.js';
 import { sheetParts } from '../cells/steps.js';
 
-/** One answer on a team's sheet. Once the sheet is `begun`, a Bet or Cascading answer left unmarked stands out. */
-export const SheetRow = memo(function SheetRow({ team, round, question, number, entry, voided, begun }) {
+function MarkedCells({ team, round, question, parts }) {
+  const entry = useEntry({ teamId: team.teamId, round, question });
+  return <AnswerCells team={team} round={round} question={question} parts={parts} entry={entry} />;
+}
+
+/** Names the number that a Bet or Cascading answer takes. Once the sheet is `begun`, it asks for what is lacking. */
+function NumberHint({ team, round, question, begun }) {
+  const entry = useEntry({ teamId: team.teamId, round, question });
+  const name = NUMBER_NAMES[question.type];
+  return (
+    <Row gap={4}>
+      <QuestionTypeIcon type={question.type} size={15} />
+      {begun && verdictOf(entry) === null ? (
+        <Badge text={entry ? 'Right?' : `${name}?`} />
+      ) : (
+        <AppText variant="caption" style={styles.hint}>
+          {name}
+        </AppText>
+      )}
+    </Row>
+  );
+}
+
+/** One answer on a team's sheet. */
+export const SheetRow = memo(function SheetRow({ number, voided, begun, ...answer }) {
+  const { team, question } = answer;
   const board = useScoreboard();
   const parts = sheetParts(useBoardEvent(), question);
-  const needs = !voided && NUMBER_NAMES[question.type];
-  const isOverlooked = Boolean(needs) && begun && verdictOf(entry) === null;
   return (
-    <View style={[styles.row, isOverlooked && styles.overlooked]}>
+    <View style={styles.row}>
       <Row gap={CELL_GAP}>
         <Tappable
           tabIndex={-1}
@@ -30,20 +52,13 @@ export const SheetRow = memo(function SheetRow({ team, round, question, number, 
           </AppText>
           <Stack fill gap={0}>
             <AcceptedAnswer question={question} />
-            {needs && (
-              <Row gap={4}>
-                <QuestionTypeIcon type={question.type} size={15} />
-                <AppText variant={isOverlooked ? 'label' : 'caption'} color={isOverlooked && colors.accentText}>
-                  {isOverlooked ? `${entry ? 'Right or wrong' : needs}?` : needs}
-                </AppText>
-              </Row>
-            )}
+            {!voided && question.type in NUMBER_NAMES && <NumberHint {...answer} begun={begun} />}
           </Stack>
         </Tappable>
         {voided ? (
           <Badge text="Void" tone="neutral" style={styles.voided} />
         ) : (
-          <AnswerCells team={team} round={round} question={question} parts={parts} entry={entry} />
+          <MarkedCells {...answer} parts={parts} />
         )}
       </Row>
       <CellProblem cell={{ part: parts[0], teamId: team.teamId, question }} style={styles.problem} />
@@ -53,7 +68,7 @@ export const SheetRow = memo(function SheetRow({ team, round, question, number, 
 
 const styles = StyleSheet.create({
   row: { paddingVertical: 0.5, paddingHorizontal: 3, borderBottomWidth: 1, borderBottomColor: colors.border },
-  overlooked: { backgroundColor: colors.accentTint },
+  hint: { paddingVertical: 1.5 },
   words: { flex: 1, minHeight: TOUCH, paddingVertical: 3, flexDirection: 'row', alignItems: 'center' },
   number: { minWidth: 24 },
   voided: { alignSelf: 'center' },

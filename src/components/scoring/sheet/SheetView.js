@@ -1,10 +1,9 @@
-import { findEntry, placeOf, takesNumber } from '@tallyho/rules/cells';
-import { isMark } from '@tallyho/rules/entries';
+import { takesNumber } from '@tallyho/rules/cells';
 import { useCallback, useLayoutEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { CursorContext, useCursor, useNewCursor } from '../../../hooks/useCellCursor.js';
 import { useLayout } from '../../../hooks/useLayout.js';
-import { useBoard, useScoreboard, useTeamEntries, useVoidedIds } from '../../../hooks/useScoreboard.js';
+import { useBoard, useEntry, useIsEntered, useScoreboard, useVoidedIds } from '../../../hooks/useScoreboard.js';
 import { colors } from '../../../theme.js';
 import { NUMBER_NAMES } from '../../../utils/scoreWords.js';
 import { Stack } from '../../base/index.js';
@@ -21,11 +20,10 @@ const ROOM_FOR_TEAMS = 1100;
 function Answers({ team, round }) {
   const { teamId } = team;
   const cursor = useCursor();
-  const entries = useTeamEntries(teamId);
   const voidedIds = useVoidedIds();
   const list = useRef(null);
-  const total = findEntry(entries, placeOf({ teamId, round }));
-  const begun = !total && entries.some((entry) => entry.roundId === round.id && isMark(entry));
+  const total = useEntry({ teamId, round });
+  const begun = useIsEntered(teamId, round) && !total;
 
   useLayoutEffect(() => list.current.scrollToOffset({ offset: 0, animated: false }), [teamId]);
 
@@ -53,7 +51,6 @@ function Answers({ team, round }) {
             round={round}
             question={question}
             number={index + 1}
-            entry={findEntry(entries, placeOf({ teamId, round, question }))}
             voided={voidedIds.includes(question.id)}
             begun={begun && question.type in NUMBER_NAMES}
           />

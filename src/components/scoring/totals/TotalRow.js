@@ -1,8 +1,8 @@
-import { findEntry, numberIn, placeOf } from '@tallyho/rules/cells';
+import { numberIn } from '@tallyho/rules/cells';
 import { memo } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { useCursor, useIsInHand } from '../../../hooks/useCellCursor.js';
-import { useTeamEntries, useTeamInRound } from '../../../hooks/useScoreboard.js';
+import { useEntry, useRoundScore, useSheetFacts } from '../../../hooks/useScoreboard.js';
 import { colors } from '../../../theme.js';
 import { cellLabel, scoreText, tableText } from '../../../utils/scoreWords.js';
 import { Row } from '../../base/index.js';
@@ -14,8 +14,9 @@ export const TotalRow = memo(function TotalRow({ team, round, height }) {
   const cell = { part: 'total', teamId: team.teamId, round };
   const cursor = useCursor();
   const inHand = useIsInHand(cell);
-  const total = numberIn(findEntry(useTeamEntries(team.teamId), placeOf(cell)), 'total');
-  const { score, ...standing } = useTeamInRound(team.teamId, round);
+  const total = numberIn(useEntry(cell), 'total');
+  const score = useRoundScore(team.teamId, round);
+  const note = sheetNotes(useSheetFacts(team.teamId, round));
   const fromAnswers = total === null && score !== null;
   return (
     // The whole row leads to its cell, which is what keyboards and screen readers stop at.
@@ -28,7 +29,7 @@ export const TotalRow = memo(function TotalRow({ team, round, height }) {
       <Row style={{ height: height - 1 }}>
         <TeamName
           team={team}
-          note={sheetNotes(standing)}
+          note={note}
           detail={fromAnswers ? 'Marked answer by answer' : tableText(team.tableLabel)}
         />
         <NumberCell

@@ -2,7 +2,7 @@
  * The cell in hand and what is being typed, for one view of one round. The keyboard, the keypad and taps all go
  * through it.
  *
- * Its state is `{cell, drafts}`. A draft, kept by cell key, is `{text?, problem?, verdict?}`: what was typed, why it
+ * Its state is `{cell, drafts}`. A draft, kept by cell key, is `{cell, text?, problem?, verdict?}`: what was typed, why it
  * was refused, and a verdict that waits for this wager or clue.
  */
 import {
@@ -18,19 +18,20 @@ import {
 } from '@tallyho/rules/cells';
 import { TOTAL_POINTS, parsePoints, pointsProblem, roundMaximum } from '@tallyho/rules/points';
 import { createStore } from 'zustand/vanilla';
-import { cellName } from '../utils/scoreWords.js';
-import { entriesOf } from './scoreboard.js';
+import { cellName } from '../../utils/scoreWords.js';
+import { createDrawnCells } from './drawnCells.js';
 
 /** `step(cell, direction)` is the view's layout: the cell that lies `up`, `down`, `left`, `right` or `next`, if any. */
 export function createCellCursor({ board, ask, toast, showRound, step }) {
   const store = createStore(() => ({ cell: null, drafts: {} }));
-  const visited = new Set();
-  let focusIsDue = false;
+  const drawn = createDrawnCells(tellOfRefusal);
   const night = board.store.getState;
-  const entryIn = (cell) => findEntry(entriesOf(night(), cell.teamId), placeOf(cell));
+  const entryIn = (cell) => findEntry(board.entriesOf(cell.teamId), placeOf(cell));
   const draftOf = (cell) => store.getState().drafts[cellKey(cell)];
-  const setDraft = (cell, draft) => store.setState(({ drafts }) => ({ drafts: { ...drafts, [cellKey(cell)]: draft } }));
-  const record = (cell, edit) => board.record([edit], cellName(night().rowsByTeam.get(cell.teamId)?.name, cell), cell);
+  const setDraft = (cell, draft) =>
+    store.setState(({ drafts }) => ({ drafts: { ...drafts, [cellKey(cell)]: draft && { cell, ...draft } } }));
+  const nameOf = (cell) => cellName(night().rowsByTeam.get(cell.teamId)?.name, cell);
+  const record = (cell, edit) => board.record([edit], nameOf(cell), cell);
 
   const confirmTotal = (round, total) =>
     ask({
@@ -39,6 +40,12 @@ export function createCellCursor({ board, ask, toast, showRound, step }) {
       confirm: `Keep ${total}`,
       cancel: 'Change it',
     });
+
+  /** A refusal that leaves the screen with its cell must not pass for a saved number. */
+  function tellOfRefusal(key) {
+    const { cell, text, problem } = store.getState().drafts[key] ?? {};
+    if (text && problem) toast(`Not saved: ${nameOf(cell)}. ${problem}`, { tone: 'danger' });
+  }
 
   /** Resolves to whether the number was saved. A refused one stays in its cell, with the reason. */
   async function saveNumber(cell, text, verdict) {
@@ -50,26 +57,25 @@ export function createCellCursor({ board, ask, toast, showRound, step }) {
     }
     const problem = record(cell, numberEdit(cell, entryIn(cell), number, verdict));
     if (problem) setDraft(cell, { text, problem, verdict });
+    if (problem && !drawn.has(cellKey(cell))) tellOfRefusal(cellKey(cell));
     return !problem;
   }
 
-  /** Saves what was typed in the cell in hand, as a spreadsheet does on leaving it. */
-  function settle() {
-    const { cell } = store.getState();
+  /** Saves what was typed in a cell, as a spreadsheet does on leaving it. */
+  function settle(cell = store.getState().cell) {
     const draft = cell && draftOf(cell);
-    if (draft?.text !== undefined) saveNumber(cell, draft.text);
+    if (draft && !draft.problem) saveNumber(cell, draft.text);
   }
 
-  function moveTo(next) {
+  function moveTo(next, { hasFocus } = {}) {
     const { cell } = store.getState();
     if (cell && next && cellKey(cell) === cellKey(next)) return;
     if (cell && draftOf(cell) && draftOf(cell).text === undefined) setDraft(cell, undefined);
     settle();
-    focusIsDue = true;
     store.setState({ cell: next });
     if (!next) return;
-    visited.add(cellKey(next));
     board.chooseTeam(next.teamId);
+    if (!hasFocus) drawn.focus(cellKey(next));
   }
 
   /** Stays put while what was typed is refused. With nowhere `next`, it lets go of the cell. */
@@ -117,19 +123,15 @@ export function createCellCursor({ board, ask, toast, showRound, step }) {
     saveNumber,
     mark,
     press,
-    /** True once after each move, so that a cell which scrolls back into a windowed list does not pull the list to it. */
-    claimFocus() {
-      const wasDue = focusIsDue;
-      focusIsDue = false;
-      return wasDue;
-    },
+    attach: drawn.attach,
     /** Drops what is being typed, or else takes back the last action and returns to where it was made. */
     undo() {
       const { cell } = store.getState();
       if (cell && draftOf(cell)) return setDraft(cell, undefined);
       const undone = board.undo();
       if (!undone) return;
-      moveTo(visited.has(cellKey(undone)) ? undone : null);
+      if (drawn.has(cellKey(undone))) moveTo(undone);
+      else if (cell?.question) moveTo(null);
       board.chooseTeam(undone.teamId);
       showRound(undone.round);
     },

@@ -20,11 +20,17 @@ export const roundScoreOf = (state, teamId, round) => state.rowsByTeam.get(teamI
 export const scorerOn = (state, teamId, round) =>
   state.scorers.find((scorer) => scorer.teamId === teamId && scorer.roundId === round.id);
 
-function withLookups(night) {
+/** A team whose entries have not changed keeps the same list, so its row is not drawn again. */
+function withLookups(night, listsBefore = []) {
   const entriesByTeam = new Map();
   for (const entry of night.entries) {
     const teamId = entry.teamId ?? null;
     if (!entriesByTeam.get(teamId)?.push(entry)) entriesByTeam.set(teamId, [entry]);
+  }
+  for (const [teamId, before] of listsBefore) {
+    const now = entriesByTeam.get(teamId);
+    if (now?.length === before.length && now.every((entry, place) => entry === before[place]))
+      entriesByTeam.set(teamId, before);
   }
   return { ...night, entriesByTeam, rowsByTeam: new Map(night.rankings.map((row) => [row.teamId, row])) };
 }
@@ -80,7 +86,7 @@ export function createScoreboard(night, { tick, toast }) {
     record,
     undo,
     forgetActions: () => store.setState({ undoable: [] }),
-    follow: (latest) => store.setState(withLookups(latest)),
+    follow: (latest) => store.setState((state) => withLookups(latest, state.entriesByTeam)),
     chooseTeam: (teamId) => teamId !== store.getState().teamId && store.setState({ teamId }),
     open: (name, props) => store.setState({ modal: { name, props } }),
     close: () => store.setState({ modal: null }),
