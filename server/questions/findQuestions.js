@@ -10,6 +10,7 @@ import { questionStats } from '../sharing/questionStats.js';
 import { promptHash, selectQuestions } from './questionRows.js';
 import { neverUsed, usesOf } from './usage.js';
 
+const wordsOf = (search) => [...new Set(searchKey(search).split(' '))].filter(Boolean);
 const holdsWord = (word) => sql`strpos(search_text, ${word}) > 0`;
 
 /** A condition on `questions` for the filters of `GET /questions`. A search wants each of its words, in any order. */
@@ -19,7 +20,7 @@ export const matching =
     eb.and(
       [
         eb.and({ category, type, difficulty, status }),
-        ...searchKey(search).split(' ').filter(Boolean).map(holdsWord),
+        ...wordsOf(search).map(holdsWord),
         prompt && eb('promptHash', '=', promptHash(prompt)),
         tag.length > 0 && sql`tags @> ${[tag].flat()}::text[]`,
         unused && neverUsed(eb),

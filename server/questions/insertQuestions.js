@@ -28,8 +28,8 @@ async function refuseOverflow(db, ownerId, adding) {
   throw conflict('bank_full', `A bank holds at most ${countOf(LIMITS.questionsPerAccount, 'question')}, and ${left}`);
 }
 
-/** Saves questions inside the caller's transaction, and gives their ids in order. */
-export async function insertQuestions(db, ownerId, questions, { importId = null } = {}) {
+/** Saves questions inside the caller's transaction, and gives their ids in order. `onProgress` gets the count so far. */
+export async function insertQuestions(db, ownerId, questions, { importId = null, onProgress } = {}) {
   await lockBank(db, ownerId);
   await refuseOverflow(db, ownerId, questions.length);
   const ids = [];
@@ -46,6 +46,7 @@ export async function insertQuestions(db, ownerId, questions, { importId = null 
       )
       .execute();
     ids.push(...rows.map((row) => row.id));
+    onProgress?.(ids.length);
   }
   // Until PostgreSQL next counts by itself, it would plan searches for the small bank that this was.
   if (questions.length > BATCH_SIZE) await sql`analyze (skip_locked) questions (owner_id)`.execute(db);
