@@ -5,6 +5,7 @@ import { DAY } from '@tallyho/rules/time';
 import { says, startModelServer } from '../testing/modelServer.js';
 import { startTestServer } from '../testing/server.js';
 import { createAiClient } from './aiClient.js';
+import { consult } from './consult.js';
 
 const KEY = 'key-for-the-test-model';
 const model = await startModelServer();
@@ -90,7 +91,7 @@ test('verifying asks blind first, and only then shows the answer', async () => {
   const check = await host.post('/ai/verify', { question: { ...PORTO, sourceNote: 'A Douro guide', tags: ['Douro'] } });
   assert.deepEqual(check, {
     verdict: 'correct',
-    comments: 'Before seeing your answer, the AI said: The Douro\nIt is sound.',
+    comments: 'Before seeing your answer, the AI said: The Douro\n\nIt is sound.',
   });
   const [blind, compare] = model.requests.map(({ messages }) => messages);
   assert.doesNotMatch(JSON.stringify(blind), /Douro|Duero/);
@@ -188,4 +189,9 @@ test('a server that needs no key is sent none', async () => {
     'Hello',
   );
   assert.equal(model.requests[0].headers.authorization, undefined);
+});
+
+test('with no model set, the AI is unavailable', async () => {
+  const call = consult({ ai: null }, { action: 'generate' }, assert.fail);
+  await assert.rejects(call, { statusCode: 503, message: 'AI unavailable, try later' });
 });

@@ -22,6 +22,6 @@ export async function checkQuestion(ask, question) {
   const blindAnswer = clip(blindReply.split('\n')[0].trim(), LIMITS.textLength);
   return {
     verdict: wasTalkedRound ? 'unsure' : verdict,
-    comments: clip(`Before seeing your answer, the AI said: ${blindAnswer}\n${comments}`.trim(), AI_NOTE_LENGTH),
+    comments: clip(`Before seeing your answer, the AI said: ${blindAnswer}\n\n${comments}`.trim(), AI_NOTE_LENGTH),
   };
 }

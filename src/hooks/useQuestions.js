@@ -1,5 +1,6 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { promptKey } from '@tallyho/rules/questions';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useRef, useState } from 'react';
 import { useDebounce } from 'use-debounce';
 import { questionService } from '../services/questionService.js';
 import { usePagedList } from './usePagedList.js';
@@ -18,6 +19,13 @@ export function useQuestions({ search: typed, ...filters }) {
 /** A mutation that takes filters, and gives as many of their questions as one request can change. */
 export const useMatchingQuestions = () =>
   useMutation({ mutationFn: useService(questionService).list, meta: { refresh: false } });
+
+/** Whether, as the caller mounted, the lists of questions had yet to catch up with a change. */
+export function useListsWereBehind() {
+  const client = useQueryClient();
+  const [wereBehind] = useState(() => client.isFetching({ queryKey: ['questions'] }) > 0);
+  return wereBehind;
+}
 
 /** Never from the cache, since a form starts from it. */
 export function useQuestion(id) {
@@ -38,7 +46,7 @@ export function useRepeatOf(typed, ownId) {
     queryFn: () => list({ prompt, limit: 2 }),
     enabled: prompt !== '',
   });
-  return data?.items.find((question) => question.id !== ownId);
+  return data?.items.find((question) => question.id !== ownId && promptKey(question.prompt) === promptKey(typed));
 }
 
 export function useCreateQuestion() {

@@ -2,18 +2,21 @@ import { countOf } from '@tallyho/rules/text';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { GenerateModal } from '../components/ai/GenerateModal.js';
-import { EmptyState, PageFrame, Row } from '../components/base/index.js';
-import { FileButtons, WriteButtons } from '../components/questions/BankActions.js';
+import { Button, EmptyState, PageFrame, Row } from '../components/base/index.js';
 import { BankList } from '../components/questions/BankList.js';
-import { BankSearch } from '../components/questions/BankSearch.js';
+import { BankSearch, isNarrowed } from '../components/questions/BankSearch.js';
 import { BlockedDeleteModal } from '../components/questions/BlockedDeleteModal.js';
 import { BulkBar } from '../components/questions/BulkBar.js';
 import { QuestionCard } from '../components/questions/QuestionCard.js';
 import { QuestionFormModal } from '../components/questions/QuestionFormModal.js';
 import { useDeletion } from '../components/questions/useDeletion.js';
 import { useSelection } from '../components/questions/useSelection.js';
+import { useDownload } from '../hooks/useDownload.js';
 import { useLayout } from '../hooks/useLayout.js';
+import { useAttempt } from '../hooks/useOverlays.js';
 import { useQuestions } from '../hooks/useQuestions.js';
+
+const EXPORT = { path: '/questions/export', name: 'Tallyho questions.csv', mimeType: 'text/csv' };
 
 const emptyBank = (
   <EmptyState
@@ -23,7 +26,7 @@ const emptyBank = (
   />
 );
 
-export default function QuestionsScreen() {
+export default function QuestionsScreen({ navigation }) {
   const { isWide } = useLayout();
   const [filters, setFilters] = useState({});
   const [editing, setEditing] = useState(null);
@@ -31,37 +34,51 @@ export default function QuestionsScreen() {
   const query = useQuestions(filters);
   const selection = useSelection();
   const { remove, blocked } = useDeletion(selection.drop);
+  const download = useDownload();
+  const attempt = useAttempt();
   const total = query.data?.total;
   const selecting = selection.ids.size > 0;
 
-  const writeButtons = <WriteButtons onWrite={() => setEditing({})} onGenerate={() => setGenerating(true)} />;
-  const footer = selecting ? (
-    <BulkBar selection={selection} filters={filters} total={total} onDelete={remove} />
-  ) : (
-    !isWide && <Row wrap>{writeButtons}</Row>
+  const exporting = {
+    icon: 'file-export-outline',
+    label: 'Export as CSV',
+    disabled: download.isPending,
+    onPress: () => attempt(() => download.mutateAsync(EXPORT)),
+  };
+  const newQuestion = <Button fill variant="accent" icon="plus" title="New question" onPress={() => setEditing({})} />;
+  // On a phone the row scrolls away with the list, and its two ends move to the footer and the top bar.
+  const tools = (
+    <Row wrap gap={10} style={!isWide && styles.inList}>
+      {isWide && newQuestion}
+      <Button fill variant="glass" icon="creation" title="Generate with AI" onPress={() => setGenerating(true)} />
+      <Button
+        fill
+        variant="glass"
+        icon="file-import-outline"
+        title="Import"
+        onPress={() => navigation.navigate('Import')}
+      />
+      {isWide && <Button fill variant="glass" title={exporting.label} {...exporting} />}
+    </Row>
   );
+  const bulkBar = <BulkBar selection={selection} filters={filters} total={total} onDelete={remove} />;
 
   return (
-    <PageFrame title="Questions" badge={query.data && countOf(total, 'question')} scroll={false} footer={footer}>
+    <PageFrame
+      title="Questions"
+      badge={query.data && countOf(total, 'question')}
+      actions={[!isWide && exporting]}
+      scroll={false}
+      footer={selecting ? bulkBar : !isWide && newQuestion}
+    >
+      {isWide && tools}
       <BankSearch filters={filters} onChange={setFilters} total={total} />
-      {isWide && (
-        <Row wrap gap={10}>
-          {writeButtons}
-          <FileButtons />
-        </Row>
-      )}
       <BankList
+        query={query}
         filters={filters}
         onClearFilters={() => setFilters({})}
-        query={query}
         columns={isWide ? 2 : 1}
-        ListHeaderComponent={
-          !isWide && (
-            <Row wrap style={styles.files}>
-              <FileButtons />
-            </Row>
-          )
-        }
+        ListHeaderComponent={isWide || isNarrowed(filters) ? null : tools}
         renderItem={(question) => (
           <QuestionCard
             question={question}
@@ -82,5 +99,5 @@ export default function QuestionsScreen() {
 }
 
 const styles = StyleSheet.create({
-  files: { padding: 5 },
+  inList: { padding: 5 },
 });

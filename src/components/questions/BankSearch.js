@@ -25,25 +25,24 @@ export function BankSearch({ filters, onChange, total, plain }) {
   const { isPhone } = useLayout();
   const [choosing, setChoosing] = useState(false);
   const applied = appliedFilters(filters);
-  const FiltersButton = isPhone ? IconButton : Chip;
+  const filtersButton = {
+    icon: 'tune-variant',
+    onPress: () => setChoosing(true),
+    style: [styles.filters, { backgroundColor: plain ? colors.surfaceMuted : colors.white }],
+  };
   return (
     <Stack gap={8}>
       <Row style={styles.bar}>
         <SearchField
           plain={plain}
           label="Search questions"
+          placeholder="Search"
           maxLength={LIMITS.textLength}
           value={filters.search ?? ''}
           onChange={(search) => onChange({ ...filters, search })}
           style={styles.search}
         />
-        <FiltersButton
-          icon="tune-variant"
-          label="Filters"
-          {...(!isPhone && { text: 'Filters' })}
-          onPress={() => setChoosing(true)}
-          style={[styles.filters, { backgroundColor: plain ? colors.surfaceMuted : colors.white }]}
-        />
+        {isPhone ? <IconButton label="Filters" {...filtersButton} /> : <Chip text="Filters" {...filtersButton} />}
       </Row>
       {applied.length > 0 && (
         <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.applied}>

@@ -22,7 +22,8 @@ export function BulkBar({ selection, filters, total, onDelete }) {
   async function apply(changes) {
     await update.mutateAsync({ ids: [...selection.ids], ...changes });
     toast(`${countOf(questions.length, 'question')} updated`);
-    selection.clear();
+    selection.amend(changes);
+    setOpen(null);
   }
 
   const mark = (status) => () => attempt(() => apply({ status }));
@@ -58,7 +59,7 @@ export function BulkBar({ selection, filters, total, onDelete }) {
             <Button key={label} variant={danger ? 'warning' : 'quiet'} title={label} {...action} />
           ))
         ) : (
-          <Button fill variant="quiet" icon="dots-horizontal" title="More" onPress={() => setOpen('more')} />
+          <Button fill variant="quiet" title="More" onPress={() => setOpen('more')} />
         )}
       </Row>
       {open === 'more' && (

@@ -7,7 +7,7 @@ import { Button, Field, IconButton, Row, TextField } from '../base/index.js';
  * A list of texts, with a row for each. `nameOf(index)` labels a row, `lead(index)` is drawn before it, and `children`
  * stand beside the button that adds one. `onChange` gets the list, and the index of a row that was removed.
  */
-export function ListField({ value: texts, onChange, count, nameOf, lead, addTitle, children, ...field }) {
+export function ListField({ value: texts, onChange, count, nameOf, lead, addTitle, multiline, children, ...field }) {
   const [added, setAdded] = useState(null);
 
   function add() {
@@ -26,6 +26,8 @@ export function ListField({ value: texts, onChange, count, nameOf, lead, addTitl
           <TextField
             aria-label={nameOf(index)}
             autoFocus={index === added}
+            multiline={multiline}
+            inputStyle={multiline && styles.twoLines}
             value={text}
             onChange={(typed) => write(index, typed)}
             style={styles.text}
@@ -51,5 +53,6 @@ export function ListField({ value: texts, onChange, count, nameOf, lead, addTitl
 
 const styles = StyleSheet.create({
   text: { flex: 1, minWidth: 0 },
+  twoLines: { minHeight: 68 },
   remove: { marginLeft: -6, marginRight: -10 },
 });

@@ -1,7 +1,7 @@
 import { blocksEditing } from '@tallyho/rules/questions';
 import { useLayout } from '../../hooks/useLayout.js';
 import { VerifyPanel } from '../ai/VerifyPanel.js';
-import { AppText, Button, ChoiceField, Columns, FormModal, Notice, Stack, TextField } from '../base/index.js';
+import { Button, ChoiceField, Columns, FormModal, Notice, Stack, TextField } from '../base/index.js';
 import { QuestionPreview } from '../slides/QuestionPreview.js';
 import { CategoryField } from './CategoryField.js';
 import { DIFFICULTY_CHOICES, DIFFICULTY_HINT, STATUS_CHOICES } from './choices.js';
@@ -16,7 +16,6 @@ export function QuestionEditor({ question: opened, onSaved, onClose }) {
   const { isWide } = useLayout();
   const form = useQuestionForm(opened, { onSaved, onClose });
   const question = questionOf(form.values);
-  const preview = <QuestionPreview question={{ ...question, imageUrl: form.values.imageUrl }} />;
 
   function accept({ status, aiNote }) {
     setStatus(form, status);
@@ -37,7 +36,9 @@ export function QuestionEditor({ question: opened, onSaved, onClose }) {
         <Stack gap={14}>
           <WordingFields form={form} questionId={opened.id} />
           <PictureField form={form} />
-          {!isWide && preview}
+        </Stack>
+        <Stack gap={14}>
+          <QuestionPreview question={{ ...question, imageUrl: form.values.imageUrl }} />
           <VerifyPanel question={question} onAccept={accept} onClearNote={() => form.set('aiNote', null)} />
           <ChoiceField
             label="Status"
@@ -45,9 +46,6 @@ export function QuestionEditor({ question: opened, onSaved, onClose }) {
             value={question.status}
             onChange={(status) => setStatus(form, status)}
           />
-        </Stack>
-        <Stack gap={14}>
-          {isWide && preview}
           <CategoryField {...form.field('category')} />
           <ChoiceField
             label="Difficulty"
@@ -64,7 +62,7 @@ export function QuestionEditor({ question: opened, onSaved, onClose }) {
           />
         </Stack>
       </Columns>
-      {opened.id && <AppText variant="caption">{historyOf(opened)}</AppText>}
+      <Notice tone="info" icon="history" text={historyOf(opened)} />
       {!opened.prompt && (
         <Button variant="quiet" icon="playlist-plus" title="Save and write another" onPress={form.saveAndContinue} />
       )}

@@ -1,8 +1,8 @@
-import { useQuestion } from '../../hooks/useQuestions.js';
+import { useListsWereBehind, useQuestion } from '../../hooks/useQuestions.js';
 import { ModalFrame, QueryState } from '../base/index.js';
 import { QuestionEditor } from './QuestionEditor.js';
 
-function WholeQuestion({ question, ...props }) {
+function FreshEditor({ question, ...props }) {
   const query = useQuestion(question.id);
   if (query.data) return <QuestionEditor question={query.data} {...props} />;
   return (
@@ -17,7 +17,8 @@ function WholeQuestion({ question, ...props }) {
  * `onSaved(question)` and shows its failure, and closes itself.
  */
 export function QuestionFormModal({ question, ...props }) {
-  // An event has only some fields of its questions, and saving those alone would wipe the rest.
-  const Editor = question?.id && !question.tags ? WholeQuestion : QuestionEditor;
+  const mayBeOld = useListsWereBehind();
+  // Saving writes every field, so it must not start from an old row, nor from the few fields that an event has.
+  const Editor = question?.id && (mayBeOld || !question.tags) ? FreshEditor : QuestionEditor;
   return <Editor question={question ?? {}} {...props} />;
 }

@@ -25,7 +25,7 @@ export const historyOf = ({ lastUsed, plannedFor, stats }) =>
     plannedFor && `Planned for ${whereAndWhen(plannedFor)}`,
   ]
     .filter(Boolean)
-    .join('\n') || 'Never used';
+    .join('\n');
 
 /** A question's type, prompt and answer, over any children. */
 export function QuestionHeading({ question, lines, children }) {
@@ -57,7 +57,7 @@ export function QuestionSummary({ question }) {
       <Row wrap style={styles.standing}>
         <QuestionStatusBadge status={status} />
         <AppText variant="caption" style={styles.history}>
-          {historyOf(question)}
+          {historyOf(question) || 'Never used'}
         </AppText>
       </Row>
     </QuestionHeading>

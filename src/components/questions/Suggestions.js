@@ -8,10 +8,9 @@ const SUGGESTIONS = 5;
 /** The names in use of a `facet`, `categories` or `tags`, that hold what was typed. The most used come first. */
 export function useNamesInUse(facet, typed) {
   const inUse = useQuestionFacets().data?.[facet];
-  return useMemo(() => {
-    const wanted = searchKey(typed);
-    return (inUse ?? []).map(({ name }) => name).filter((name) => searchKey(name).includes(wanted));
-  }, [inUse, typed]);
+  const keyed = useMemo(() => (inUse ?? []).map(({ name }) => ({ name, key: searchKey(name) })), [inUse]);
+  const wanted = searchKey(typed);
+  return keyed.filter(({ key }) => key.includes(wanted)).map(({ name }) => name);
 }
 
 export function Suggestions({ facet, typed, except, icon, onPick }) {

@@ -36,6 +36,7 @@ export function WordingFields({ form, questionId }) {
       {type === 'cascading' && (
         <ListField
           label="Clues, from hardest to easiest"
+          multiline
           count={CLUE_COUNT}
           nameOf={(index) => `Clue ${index + 1}`}
           lead={(index) => (

@@ -26,6 +26,7 @@ export function useSelection() {
     toggle,
     drop,
     add: (more) => setQuestions(capped([...questions, ...more.filter(({ id }) => !ids.has(id))])),
+    amend: (changes) => setQuestions((ticked) => ticked.map((question) => ({ ...question, ...changes }))),
     clear: () => setQuestions([]),
   };
 }
