@@ -1,25 +1,34 @@
 import { LIMITS } from '@tallyho/rules/limits';
-import { SECOND } from '@tallyho/rules/time';
+import { HOUR, SECOND } from '@tallyho/rules/time';
 import { z } from 'zod';
 import { badRequest, notFound, tooLarge } from '../core/errors.js';
 import { id } from '../core/shapes.js';
 import { readImage, saveImage } from './images.js';
 import { linkLifetime, mediaLink } from './mediaLinks.js';
+import { sweepImages } from './sweep.js';
 
 const signedLink = z.object({ expires: z.coerce.number().default(0), signature: z.string().default('') });
 
+const MULTIPART_FRAMING_BYTES = 16_384;
+const overLimit = () => tooLarge(`An image can be at most ${LIMITS.imageBytes >> 20} MB`);
+
 async function uploadedBytes(request) {
+  // The parser would wait for the whole of an oversized file before refusing it.
+  if (request.headers['content-length'] > LIMITS.imageBytes + MULTIPART_FRAMING_BYTES) throw overLimit();
   try {
     const file = await request.file({ limits: { fileSize: LIMITS.imageBytes, files: 1, fields: 10 } });
     if (file) return await file.toBuffer();
   } catch (error) {
-    if (error.code === 'FST_REQ_FILE_TOO_LARGE')
-      throw tooLarge(`An image can be at most ${LIMITS.imageBytes >> 20} MB`);
+    if (error.code === 'FST_REQ_FILE_TOO_LARGE') throw overLimit();
   }
   throw badRequest('Send one image, as the multipart field "file"');
 }
 
 export default async function mediaRoutes(app, deps) {
+  const report = (error) => deps.log.warn({ code: error.code }, 'Unused images could not be swept');
+  const sweeping = setInterval(() => sweepImages(deps).catch(report), HOUR).unref();
+  app.addHook('onClose', async () => clearInterval(sweeping));
+
   app.post(
     '/media',
     { config: { access: 'account' }, schema: { summary: 'Upload an image, as the multipart field `file`' } },
