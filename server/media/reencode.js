@@ -1,5 +1,6 @@
 // An upload is never stored as it came: drawing it again drops its metadata and whatever else rode along.
 import { IMAGE_SIDE, pixelsProblem } from '@tallyho/rules/images';
+import pLimit from 'p-limit';
 import { badRequest, tooLarge } from '../core/errors.js';
 
 // Not SVG, which is a document that can take any time to draw.
@@ -19,8 +20,7 @@ function refuseUnreadable() {
   throw badRequest('That file is not an image that can be read. Use a JPEG, PNG, WebP, GIF or AVIF.');
 }
 
-/** Gives `{bytes, contentType, width, height}`, upright and no larger than a slide needs. */
-export async function reencode(upload) {
+async function redraw(upload) {
   if (upload.length === 0) throw badRequest('That file is empty');
   const sharp = await (loading ??= loadSharp());
   // The size is checked from the header, before any pixel is decoded.
@@ -33,3 +33,9 @@ export async function reencode(upload) {
   const { data, info } = await encoded.toBuffer({ resolveWithObject: true }).catch(refuseUnreadable);
   return { bytes: data, contentType: `image/${info.format}`, width: info.width, height: info.height };
 }
+
+// An interlaced image at the size limit takes 300 MB to decode.
+const oneAtATime = pLimit(1);
+
+/** Gives `{bytes, contentType, width, height}`, upright and no larger than a slide needs. */
+export const reencode = (upload) => oneAtATime(redraw, upload);
