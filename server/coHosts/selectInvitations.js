@@ -3,6 +3,7 @@
  * `event` is `{id, title, venueName, startsAt, timeZone, status}`. `coHostName` is null until it is accepted, so
  * inviting an address never tells whether it has an account.
  */
+import { EVENT_STATUSES, isOver } from '@tallyho/rules/eventStates';
 import { sql } from 'kysely';
 import { oneOr404, pageOf } from '../core/records.js';
 
@@ -27,7 +28,7 @@ async function list(query, page) {
   return { items: items.map(asInvitation), total };
 }
 
-const isOver = sql`events.status in ('completed', 'cancelled')`;
+const nightIsOver = sql`events.status = any(${EVENT_STATUSES.filter(isOver)})`;
 
 export const addressOf = (db, userId) => db.selectFrom('users').select('email').where('id', '=', userId);
 
@@ -41,13 +42,13 @@ export const listForEvent = (db, eventId, page) => list(selectInvitations(db).wh
 
 /** Nights still to come stand first, then the past ones from the latest back. */
 export const listSent = (db, ownerId, page) =>
-  list(selectInvitations(db).where('ownerId', '=', ownerId).orderBy(isOver).orderBy('startsAt', 'desc'), page);
+  list(selectInvitations(db).where('ownerId', '=', ownerId).orderBy(nightIsOver).orderBy('startsAt', 'desc'), page);
 
 export const listReceived = (db, userId, page) =>
   list(
     selectInvitations(db)
       .where('invitations.email', '=', addressOf(db, userId))
-      .where((eb) => eb.not(isOver))
+      .where((eb) => eb.not(nightIsOver))
       .orderBy('startsAt'),
     page,
   );

@@ -1,5 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { accountService } from '../services/accountService.js';
+import { forgetSavedFiles } from '../services/device/files.js';
 import { useService, useServices, useUser } from './useServices.js';
 
 /** A mutation for `call(account, input, services)` that leaves nothing on show to refresh. */
@@ -26,6 +28,13 @@ export const useSignOutEverywhere = () =>
     await account.signOutEverywhere();
     await session.end();
   });
+
+/** For the Sign-in screen: however the last sign-in ended, the files that it downloaded leave the phone. */
+export function useForgetSavedFiles() {
+  useEffect(() => {
+    forgetSavedFiles();
+  }, []);
+}
 
 /** The signed-in user, brought up to date with any change made on another device. */
 export function useFreshUser() {

@@ -1,7 +1,8 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { invitationService } from '../services/invitationService.js';
 import { usePagedList } from './usePagedList.js';
-import { useService, useServices } from './useServices.js';
+import { useService, useServices, useSession } from './useServices.js';
 
 export function useEventInvitations(eventId) {
   const { listForEvent } = useService(invitationService);
@@ -23,6 +24,19 @@ export function useAcceptInvitation() {
   return useMutation({
     mutationFn: (invitation) => accept(invitation).then(({ eventId, token }) => session.setEventToken(eventId, token)),
   });
+}
+
+/**
+ * Whether this device holds the event's token. For an invitation that was accepted on another device it asks for one
+ * by itself, so that a link straight to the event works too.
+ */
+export function useHoldsEventToken({ id, eventId, accepted }) {
+  const holdsToken = useSession((session) => Boolean(session.eventTokens[eventId]));
+  const { mutate: accept } = useAcceptInvitation();
+  useEffect(() => {
+    if (id && accepted && !holdsToken) accept({ id });
+  }, [id, accepted, holdsToken, accept]);
+  return holdsToken;
 }
 
 export function useDeclineInvitation() {

@@ -3,12 +3,14 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { Brand } from '../components/account/Brand.js';
 import { SignInCard } from '../components/account/SignInCard.js';
 import { Backdrop, Button, Rings, Stack } from '../components/base/index.js';
+import { useForgetSavedFiles } from '../hooks/useAccount.js';
 import { useLayout } from '../hooks/useLayout.js';
 import { colors, radii, widths } from '../theme.js';
 
 const SIDE_BY_SIDE_WIDTH = 900;
 
 export default function SignInScreen({ navigation }) {
+  useForgetSavedFiles();
   const sideBySide = useLayout().width >= SIDE_BY_SIDE_WIDTH;
   return (
     <Backdrop>

@@ -13,7 +13,7 @@ const SIGNED_OUT = { user: null, token: null, eventTokens: {}, lapsed: false };
  * `store` holds `{restored, deviceId, user, token, eventTokens, lapsed}`. `eventTokens` are co-host tokens by event id,
  * and `lapsed` says that it was the server, not the user, that ended the last sign-in.
  */
-export function createSession({ storage, tokenStorage, newId }) {
+export function createSession({ storage, tokenStorage, newId, onStorageChange }) {
   const store = createStore(() => ({ restored: false, deviceId: null, ...SIGNED_OUT }));
 
   async function restore() {
@@ -72,6 +72,9 @@ export function createSession({ storage, tokenStorage, newId }) {
   }
 
   const tokenFor = (eventId) => store.getState().eventTokens[eventId] ?? store.getState().token;
+
+  // Signing out in one window must not leave the records on show in another.
+  onStorageChange?.((key) => (key === USER_KEY || key === CO_HOSTED_KEY) && restore());
 
   return { store, restore, start, setUser, setEventToken, end, dropToken, tokenFor };
 }

@@ -1,3 +1,4 @@
+import { EVENT_STATUSES, isOver } from '@tallyho/rules/eventStates';
 import { useState } from 'react';
 import { useEvents } from '../../hooks/useEvents.js';
 import { useSentInvitations } from '../../hooks/useInvitations.js';
@@ -5,7 +6,7 @@ import { Button, Notice } from '../base/index.js';
 import { CoHostList } from './CoHostList.js';
 import { InviteModal } from './InviteModal.js';
 
-const NOT_OVER = { status: ['draft', 'scheduled', 'live', 'scoringClosed'] };
+const NOT_OVER = { status: EVENT_STATUSES.filter((status) => !isOver(status)) };
 
 /** The co-hosts of all of an organizer's events. */
 export function AllCoHostsCard() {

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatStart } from '@tallyho/rules/dates';
-import { useAcceptInvitation, useDeclineInvitation } from '../../hooks/useInvitations.js';
+import { useAcceptInvitation, useDeclineInvitation, useHoldsEventToken } from '../../hooks/useInvitations.js';
 import { useAsk, useAttempt } from '../../hooks/useOverlays.js';
-import { useSession } from '../../hooks/useServices.js';
 import { colors } from '../../theme.js';
 import { AppText, Badge, Button, IconButton, Notice, Row, Stack } from '../base/index.js';
 import { EventStatusBadge } from '../events/EventStatusBadge.js';
@@ -17,11 +16,10 @@ export function CoHostBanner({ invitation }) {
   const attempt = useAttempt();
   const accept = useAcceptInvitation();
   const decline = useDeclineInvitation();
-  const hasToken = useSession((session) => Boolean(session.eventTokens[eventId]));
+  const hasToken = useHoldsEventToken(invitation);
 
   const join = () => attempt(() => accept.mutateAsync(invitation), `You are co-hosting ${event.title}`);
 
-  // It may have been accepted on another device, and each needs a token of its own.
   const open = (screen) =>
     attempt(async () => {
       if (!hasToken) await accept.mutateAsync(invitation);
