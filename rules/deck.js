@@ -17,23 +17,19 @@ const range = (length) => Array.from({ length }, (_, index) => index);
 
 export const pageCount = (event) => Math.max(1, Math.ceil(event.teams.length / TEAMS_PER_SLIDE));
 
-function askingSteps(round, question) {
-  if (question.type === 'cascading')
-    return question.clues.map((_, clue) => step('question', round, question, clue + 1));
-  return [question.type === 'bet' && step('wager', round, question), step('question', round, question)];
-}
-
 function roundSteps(event, round) {
-  const answerStep = (question) => step('answer', round, question);
-  const atOnce = event.answerAfterEachQuestion;
-  return [
-    step('roundIntro', round),
-    ...round.questions.flatMap((question) => [...askingSteps(round, question), atOnce && answerStep(question)]),
-    step('handIn', round),
-    ...(atOnce ? [] : round.questions.map(answerStep)),
-    ...range(round.showStandings ? pageCount(event) : 0).map((page) => step('standings', round, null, page)),
-    round.breakAfter && step('break', round),
-  ];
+  const steps = [step('roundIntro', round)];
+  const answers = [];
+  for (const question of round.questions) {
+    if (question.type === 'bet') steps.push(step('wager', round, question));
+    if (question.type !== 'cascading') steps.push(step('question', round, question));
+    else steps.push(...question.clues.map((_, clue) => step('question', round, question, clue + 1)));
+    (event.answerAfterEachQuestion ? steps : answers).push(step('answer', round, question));
+  }
+  steps.push(step('handIn', round), ...answers);
+  if (round.showStandings) steps.push(...range(pageCount(event)).map((page) => step('standings', round, null, page)));
+  if (round.breakAfter) steps.push(step('break', round));
+  return steps;
 }
 
 function finaleSteps(event) {
@@ -48,11 +44,11 @@ function finaleSteps(event) {
     ...range(places).map((called) => step('podium', null, null, places - called)),
     isCompleted && event.leagueId && step('league'),
     isCompleted && event.publishedAt && step('results'),
-  ];
+  ].filter(Boolean);
 }
 
 export const buildDeck = (event) =>
-  [step('title'), ...event.rounds.flatMap((round) => roundSteps(event, round)), ...finaleSteps(event)].filter(Boolean);
+  [step('title')].concat(...event.rounds.map((round) => roundSteps(event, round)), finaleSteps(event));
 
 /** Names a step in a way that outlasts changes to the deck. */
 export const stepKey = ({ kind, round, question, part }) => [kind, round?.id, question?.id, part].join('/');

@@ -1,12 +1,11 @@
 import { acceptsCommand } from '@tallyho/rules/control';
 import { canPresent } from '@tallyho/rules/eventStates';
 import { applyCommand, relocate } from '@tallyho/rules/presentation';
-import { visibleSlide } from '@tallyho/rules/slides';
 import { SECOND } from '@tallyho/rules/time';
 import { Refusal, notFound } from '../core/errors.js';
 import { Audience } from './audience.js';
+import { PackedShow } from './packedShow.js';
 import { loadMembers, storeMembers } from './presence.js';
-import { RoomShow } from './roomShow.js';
 import { giveControl, loadSettledState, storeCommand } from './storedState.js';
 
 /** One event's presentation, as this process holds it. It does one thing at a time, and stores before it tells. */
@@ -30,7 +29,7 @@ export class Room {
     this.#deps = deps;
     this.#eventId = eventId;
     this.#onEmpty = onEmpty;
-    this.#show = new RoomShow(deps, eventId);
+    this.#show = new PackedShow(deps, eventId);
   }
 
   join(connection) {
@@ -104,24 +103,27 @@ export class Room {
   }
 
   async #apply({ role, deviceId }, command) {
-    const show = this.#show;
     if (!this.#state) await this.#load({ ownMembers: true });
-    const isInTurn = this.#state && acceptsCommand(this.#state, { deviceId, seq: command.seq }, this.#displayCount);
-    const next = role === 'remote' && isInTurn && applyCommand(show, this.#state, command, Date.now());
+    if (role !== 'remote' || !this.#state) return false;
+    if (!acceptsCommand(this.#state, { deviceId, seq: command.seq }, this.#displayCount)) return false;
+
+    const { next, slide, slideCount } = await this.#outcomeOf(command);
     if (!next) return false;
-    await show.prepare(next);
     if (!(await storeCommand(this.#deps.db, this.#eventId, next))) {
       await this.#load({ stored: true });
       return false;
     }
-    this.#tell(next);
+    this.#state = next;
+    this.audience.tellState(next, slide, slideCount);
     if (this.#isShared) this.#publish({ type: 'presentation', state: next });
     return true;
   }
 
-  #tell(state) {
-    this.#state = state;
-    this.audience.tellState(state, visibleSlide(this.#show, state), this.#show.deck.length);
+  // Apart, so that the unpacked show is let go before the wait for the database.
+  async #outcomeOf(command) {
+    const show = await this.#show.unpack();
+    const next = applyCommand(show, this.#state, command, Date.now());
+    return { next, slide: next && (await this.#show.slideOf(show, next)), slideCount: show.deck.length };
   }
 
   async #catchUp() {
@@ -140,8 +142,7 @@ export class Room {
   }
 
   async #load(changed) {
-    const show = this.#show;
-    await show.update(changed);
+    const show = await this.#show.unpack(changed);
     if (!canPresent(show.event.status)) throw notFound('presentation');
 
     const newcomers = changed.ownMembers ? this.audience.newcomers : [];
@@ -149,10 +150,10 @@ export class Room {
     const members = (changed.ownMembers || changed.stored) && (await this.#loadStored());
     if (!this.#state) return;
 
-    const state = relocate(show, this.#state);
-    await show.prepare(state);
+    this.#state = relocate(show, this.#state);
+    const slide = await this.#show.slideOf(show, this.#state);
     this.audience.seat(newcomers);
-    this.#tell(state);
+    this.audience.tellState(this.#state, slide, show.deck.length);
     if (members) this.audience.tellPresence(members, this.#displayCount);
   }
 

@@ -7,7 +7,7 @@ import { useServices } from './useServices.js';
 
 /**
  * This device as a remote for an event, while `enabled`: what `createRemoteControl` holds and does, whether it
- * `canDrive` just now, and whether it has `lostControl`.
+ * `canDrive` just now, and if another remote does (`isControlBusy`), whether this one `lostControl` to it.
  */
 export function useRemote(eventId, enabled) {
   const services = useServices();
@@ -33,5 +33,7 @@ export function useRemote(eventId, enabled) {
   }, [lostControl, toast]);
 
   const { send, takeControl, resume } = control;
-  return { ...room, send, takeControl, resume, lostControl, canDrive: room.inControl && room.displays > 0 };
+  const canDrive = room.displays > 0 && room.inControl;
+  const isControlBusy = room.displays > 0 && !room.inControl;
+  return { ...room, send, takeControl, resume, canDrive, isControlBusy, lostControl };
 }

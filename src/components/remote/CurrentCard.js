@@ -1,13 +1,17 @@
 import { formatPoints } from '@tallyho/rules/points';
 import { stepOnScreen, visibleSlide } from '@tallyho/rules/slides';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout.js';
 import { radii } from '../../theme.js';
 import { stepPlace, stepTitle } from '../../utils/stepText.js';
-import { AppText, Badge, Card, Row } from '../base/index.js';
+import { AppText, Badge, Card, Row, Stack } from '../base/index.js';
 import { Slide } from '../slides/Slide.js';
 import { AnswerBox } from './AnswerBox.js';
 import { QuestionScript } from './QuestionScript.js';
 import { TableScript } from './TableScript.js';
+
+const TALL = 700;
+const SERVER_ONLY_KINDS = ['league', 'results'];
 
 function StateBadge({ state, remote, isReading }) {
   if (isReading) return <Badge tone="neutral" text="Reading" />;
@@ -38,11 +42,6 @@ function Script({ show, step, slide, isOnScreen }) {
     <>
       <AppText variant="title">{stepTitle(event, step)}</AppText>
       {slide.rows && <TableScript slide={slide} />}
-      {!slide.rows && isOnScreen && (
-        <View aria-hidden style={styles.picture}>
-          <Slide slide={slide} />
-        </View>
-      )}
     </>
   );
 }
@@ -53,8 +52,12 @@ export function CurrentCard({ show, state, remote, isReading, children }) {
   const own = visibleSlide(show, { ...state, blanked: false });
   // The server's slide is what the room sees: it has the league's table, and none of this phone's unsent marks.
   const isOnScreen = !isReading && !remote.isOffline && remote.slide?.key === own.key;
+  const slide = isOnScreen ? remote.slide : own;
+  const { isWide, height } = useLayout();
+  const hasRoom = (isWide && height > TALL) || !(slide.prompt || slide.rows);
+  const hasPicture = hasRoom && (isOnScreen || !SERVER_ONLY_KINDS.includes(slide.kind));
   return (
-    <Card role="region" aria-label="Current slide" style={styles.card}>
+    <Card role="region" aria-label="Current slide" style={styles.fill}>
       <Row wrap>
         <StateBadge state={state} remote={remote} isReading={isReading} />
         <AppText variant="caption" style={styles.place}>
@@ -64,14 +67,28 @@ export function CurrentCard({ show, state, remote, isReading, children }) {
           {state.slideIndex + 1}/{show.deck.length}
         </AppText>
       </Row>
-      <Script show={show} step={step} slide={isOnScreen ? remote.slide : own} isOnScreen={isOnScreen} />
+      {hasPicture && (
+        <View aria-hidden style={styles.picture}>
+          <Slide slide={slide} />
+        </View>
+      )}
+      <Stack style={styles.fill}>
+        <Script show={show} step={step} slide={slide} isOnScreen={isOnScreen} />
+      </Stack>
       {children}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1 },
+  fill: { flexGrow: 1 },
   place: { flex: 1, minWidth: 80 },
-  picture: { width: '100%', aspectRatio: 16 / 9, overflow: 'hidden', borderRadius: radii.control },
+  picture: {
+    width: '100%',
+    maxWidth: 560,
+    alignSelf: 'center',
+    aspectRatio: 16 / 9,
+    overflow: 'hidden',
+    borderRadius: radii.control,
+  },
 });

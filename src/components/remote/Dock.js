@@ -59,7 +59,7 @@ const Choice = ({ main, ...button }) => (
 
 function whyOffline(isConnected, isUnpaired) {
   if (!isConnected) return "This phone can't reach the server.";
-  return isUnpaired ? 'No TV is paired with this event yet.' : 'It keeps its slide, and is trying to come back.';
+  return isUnpaired ? 'No TV is paired with this event yet.' : 'The TV is trying to reconnect.';
 }
 
 function Offline({ eventId, remote, actions }) {
@@ -83,7 +83,7 @@ function Offline({ eventId, remote, actions }) {
 /** The tools above Next, or in their place whatever keeps this remote from driving. */
 export function Dock({ show, state, remote, actions }) {
   if (remote.isOffline) return <Offline eventId={show.event.id} remote={remote} actions={actions} />;
-  if (remote.displays > 0 && !remote.inControl) {
+  if (remote.isControlBusy) {
     const message = remote.lostControl ? 'Another remote has taken over.' : 'Another remote is driving the display.';
     return (
       <Situation icon="remote" title="Take control?" message={message}>

@@ -71,6 +71,7 @@ export function Remote({ event, entries, rankings, remote }) {
             <Dock show={show} state={state} remote={remote} actions={actions} />
           )
         }
+        isUrgent={!reading && (remote.isOffline || remote.isControlBusy)}
         steps={<StepButtons disabled={!canStep} isPrivate={Boolean(reading)} send={actions.send} />}
         next={
           <NextCard {...{ show, state, next }} onCountdown={!reading && remote.canDrive && (() => open('countdown'))} />

@@ -3,8 +3,9 @@ import { useLayout } from '../../hooks/useLayout.js';
 import { radii } from '../../theme.js';
 import { PageFrame, Stack } from '../base/index.js';
 
-/** Below this height, for the size of the text, only Back and Next stay put. */
-const ROOMY = 700;
+/** Heights, at the usual size of text, from which Next is at its largest, and the tools stay put above it. */
+const ROOMY = 760;
+const ROOM_FOR_TOOLS = 640;
 
 const Scrolling = ({ children, style }) => (
   <ScrollView tabIndex={0} style={styles.scroll} contentContainerStyle={[styles.content, style]}>
@@ -12,11 +13,12 @@ const Scrolling = ({ children, style }) => (
   </ScrollView>
 );
 
-/** Keeps `steps` under the thumb, whatever comes and goes above them. */
-export function RemoteFrame({ next, dock, steps, children, ...topBar }) {
+/** Keeps `steps` under the thumb, whatever comes and goes above them, and a dock that `isUrgent` in sight. */
+export function RemoteFrame({ next, dock, isUrgent, steps, children, ...topBar }) {
   const { height, fontScale } = useWindowDimensions();
   const { isPhone } = useLayout();
   const isRoomy = height / fontScale >= ROOMY;
+  const areToolsPinned = height / fontScale >= (isUrgent ? ROOMY : ROOM_FOR_TOOLS);
   const tools = (
     <>
       {next}
@@ -30,10 +32,11 @@ export function RemoteFrame({ next, dock, steps, children, ...topBar }) {
       {isPhone ? (
         <>
           <Scrolling>
+            {!areToolsPinned && isUrgent && dock}
             {children}
-            {!isRoomy && tools}
+            {!areToolsPinned && (isUrgent ? next : tools)}
           </Scrolling>
-          {isRoomy && tools}
+          {areToolsPinned && tools}
           {stepRow}
         </>
       ) : (

@@ -12,7 +12,7 @@ export function StepButtons({ disabled, isPrivate, send }) {
         <AppText variant="heading">Back</AppText>
       </Tappable>
       <Tappable disabled={disabled} onPress={() => send({ cmd: 'next' })} style={[styles.button, styles.next]}>
-        {!isPrivate && <LinearGradient colors={colors.hero} style={styles.gradient} />}
+        {!isPrivate && !disabled && <LinearGradient colors={colors.hero} style={styles.gradient} />}
         <AppText variant="title" color={colors.black} maxFontSizeMultiplier={1.2} style={styles.nextText}>
           Next
         </AppText>
