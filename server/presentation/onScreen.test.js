@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { advance, planNight, sendEdits, stamped, sums, teamIdOf, totalEdit } from '../testing/nights.js';
+import { advance, answerEdit, planNight, sendEdits, stamped, sums, teamIdOf, totalEdit } from '../testing/nights.js';
 import { startTestServer } from '../testing/server.js';
 import { joinDisplay, joinStaff } from '../testing/sockets.js';
 
@@ -97,6 +98,32 @@ test('standings follow a late mark without moving seq, and scorers hear of it', 
   assert.deepEqual([change.seq, ...table(change)], [1, '1 Bravo 3', '2 Alpha 2']);
   await scorer.next('scores', ({ entries }) => entries[0].points === 3);
   assert.ok(display.frames.every((frame) => frame.slide));
+});
+
+test('standings count every kind of entry', async () => {
+  const rounds = [...ALL_TYPES, { title: 'Sums', questions: sums(3) }];
+  const { event, remote } = await openRoom({ rounds, defaultPoints: 3, teams: ['Alpha', 'Bravo', 'Charlie'] });
+  const bonus = (points) =>
+    stamped({
+      kind: 'adjustment',
+      adjustmentId: randomUUID(),
+      teamId: teamIdOf(event, 'Charlie'),
+      points,
+      reason: 'Name',
+    });
+  await sendEdits(host, event, [
+    ...[0, 1, 2].map((question) => answerEdit(event, 'Alpha', 2, question)),
+    stamped({ kind: 'void', questionId: event.rounds[2].questionIds[2], voided: true }),
+    stamped({ kind: 'joker', teamId: teamIdOf(event, 'Alpha'), roundId: event.rounds[2].id }),
+    answerEdit(event, 'Bravo', 0, 1, { wager: 7, correct: false }),
+    answerEdit(event, 'Bravo', 1, 0, { clueIndex: 2, correct: true }),
+    answerEdit(event, 'Charlie', 0, 1, { wager: 9 }),
+    answerEdit(event, 'Charlie', 2, 0),
+    totalEdit(event, 'Charlie', 2, 4),
+    bonus(1),
+    bonus(1.5),
+  ]);
+  assert.deepEqual(table(await remote.command('standings')), ['1 Alpha 12', '2 Charlie 6.5', '3 Bravo -5']);
 });
 
 test('a late team lengthens the deck and the room stays on its slide; a voided question is skipped', async () => {

@@ -29,6 +29,7 @@ export function createRealtime({ serverUrl, WebSocket, session }) {
     let status;
     let heardAt = 0;
     let pingedAt = 0;
+    let silence;
 
     function report(next) {
       if (next === status) return;
@@ -44,13 +45,19 @@ export function createRealtime({ serverUrl, WebSocket, session }) {
       send({ type: 'ping' });
     }
 
-    socket.onopen = () => {
+    function heard() {
       heardAt = Date.now();
+      clearTimeout(silence);
+      silence = setTimeout(() => isConnected() && socket.reconnect(), LONGEST_SILENCE);
+    }
+
+    socket.onopen = () => {
+      heard();
       if (role === 'display') return;
       send({ type: 'hello', role, token: session.tokenFor(eventId), deviceId: session.store.getState().deviceId });
     };
     socket.onmessage = ({ data }) => {
-      heardAt = Date.now();
+      heard();
       const message = JSON.parse(data);
       // In a hidden tab the heartbeat's timer runs late, and the server asks after it.
       if (message.type === 'pong') return heardAt - pingedAt > HEARTBEAT && ping();
@@ -59,11 +66,7 @@ export function createRealtime({ serverUrl, WebSocket, session }) {
     };
     socket.onclose = (closing) => report(isRefusal(closing) ? 'refused' : 'offline');
 
-    const heartbeat = setInterval(() => {
-      if (isConnected() && Date.now() - heardAt >= LONGEST_SILENCE) socket.reconnect();
-      else ping();
-    }, HEARTBEAT);
-
+    const heartbeat = setInterval(ping, HEARTBEAT);
     report('connecting');
     return {
       send,
@@ -72,6 +75,7 @@ export function createRealtime({ serverUrl, WebSocket, session }) {
         status !== 'refused' && (!isConnected() || Date.now() - heardAt > LONGEST_SILENCE / 2) && socket.reconnect(),
       close() {
         clearInterval(heartbeat);
+        clearTimeout(silence);
         socket.onclose = null;
         socket.close();
       },
