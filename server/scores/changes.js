@@ -28,13 +28,18 @@ export async function loadClashes(db, eventId, since) {
     .selectFrom('scoreClashes')
     .leftJoin('users as winners', 'winners.id', 'winnerId')
     .leftJoin('users as losers', 'losers.id', 'loserId')
-    .select(['clash', 'winners.displayName as winnerName', 'losers.displayName as loserName'])
+    .select(['clash', 'winnerId', 'loserId', 'winners.displayName as winnerName', 'losers.displayName as loserName'])
     .where('eventId', '=', eventId)
     .where('revision', '>', since)
     .orderBy('revision', 'desc')
     .limit(KEPT_CLASHES)
     .execute();
-  return rows.reverse().map(({ clash, ...names }) => ({ ...clash, ...names }));
+  return rows.reverse().map(({ clash, winnerId, loserId, ...names }) => ({
+    ...clash,
+    ...names,
+    winner: { ...clash.winner, updatedBy: winnerId },
+    loser: { ...clash.loser, updatedBy: loserId },
+  }));
 }
 
 async function readChanges(db, eventId, since) {
@@ -44,7 +49,7 @@ async function readChanges(db, eventId, since) {
   if (!whole && from === revision) return { from, revision, entries: [], held: [], clashes: [] };
   const held = await db
     .selectFrom('heldEdits')
-    .select(['entry', 'heldFor'])
+    .select(['entry', 'heldFor', 'updatedBy'])
     .where('eventId', '=', eventId)
     .where('revision', '>', from)
     .execute();
@@ -53,7 +58,7 @@ async function readChanges(db, eventId, since) {
     revision,
     whole,
     entries: await (whole ? loadEntries(db, eventId) : loadEntriesSince(db, eventId, from)),
-    held: held.map(({ entry, heldFor }) => ({ ...entry, heldFor })),
+    held: held.map(({ entry, ...row }) => ({ ...entry, ...row })),
     clashes: await loadClashes(db, eventId, from),
   };
 }

@@ -16,7 +16,7 @@ export async function listHeldEdits(db, eventId) {
     .selectFrom('heldEdits')
     .leftJoin('users', 'users.id', 'updatedBy')
     .leftJoin('teams', 'teams.id', 'teamId')
-    .select(['entry', 'heldFor', 'revision', 'displayName as updatedByName', 'teams.name as teamName'])
+    .select(['entry', 'heldFor', 'revision', 'updatedBy', 'displayName as updatedByName', 'teams.name as teamName'])
     .where('eventId', '=', eventId)
     .orderBy('revision')
     .execute();

@@ -2,11 +2,16 @@
 import { entryKey } from '@tallyho/rules/entries';
 import { sql } from 'kysely';
 
-const withRows = (statement) => async (db, eventId, revision, rows) => {
-  if (rows.length > 0) await statement(sql`${eventId}::uuid, ${revision}::integer`, JSON.stringify(rows)).execute(db);
+const withRows = (asRow, statement) => async (db, eventId, revision, records) => {
+  if (records.length === 0) return;
+  await statement(sql`${eventId}::uuid, ${revision}::integer`, JSON.stringify(records.map(asRow))).execute(db);
 };
 
-const upsertEntries = withRows(
+// A scorer's id goes only into columns, which deleting their account empties.
+const unsigned = ({ updatedBy, ...entry }) => entry;
+
+export const saveEntries = withRows(
+  (entry) => ({ ...entry, key: entryKey(entry) }),
   (shared, rows) => sql`
     insert into score_entries (event_id, revision, key, kind, team_id, round_id, question_id, adjustment_id,
       correct, wager, clue_index, points, reason, voided, guess, op_id, updated_at, updated_by, device_id)
@@ -21,12 +26,8 @@ const upsertEntries = withRows(
       updated_at = excluded.updated_at, updated_by = excluded.updated_by, device_id = excluded.device_id`,
 );
 
-const withKey = (entry) => ({ ...entry, key: entryKey(entry) });
-
-export const saveEntries = (db, eventId, revision, entries) =>
-  upsertEntries(db, eventId, revision, entries.map(withKey));
-
 export const appendHistory = withRows(
+  (row) => ({ ...row, entry: row.entry && unsigned(row.entry) }),
   (shared, rows) => sql`
     insert into score_edits (event_id, revision, op_id, outcome, message, team_id, entry, updated_by, received_at)
     select ${shared}, * from json_to_recordset(${rows}) as sent (
@@ -34,6 +35,7 @@ export const appendHistory = withRows(
 );
 
 export const saveHeld = withRows(
+  (row) => ({ ...row, key: entryKey(row.entry), entry: unsigned(row.entry) }),
   (shared, rows) => sql`
     insert into held_edits (event_id, revision, op_id, held_for, key, team_id, entry, updated_by)
     select ${shared}, * from json_to_recordset(${rows}) as sent (
@@ -41,9 +43,14 @@ export const saveHeld = withRows(
 );
 
 export const saveClashes = withRows(
+  ({ winner, loser, ...clash }) => ({
+    id: clash.id,
+    clash: { ...clash, winner: unsigned(winner), loser: unsigned(loser) },
+    winnerId: winner.updatedBy,
+    loserId: loser.updatedBy,
+  }),
   (shared, rows) => sql`
     insert into score_clashes (event_id, revision, id, clash, winner_id, loser_id)
-    select ${shared}, clash->>'id', clash, (clash#>>'{winner,updatedBy}')::uuid, (clash#>>'{loser,updatedBy}')::uuid
-    from json_array_elements(${rows}) as clash
+    select ${shared}, * from json_to_recordset(${rows}) as sent (id text, clash json, "winnerId" uuid, "loserId" uuid)
     on conflict do nothing`,
 );

@@ -1,4 +1,3 @@
-import { entryKey } from '@tallyho/rules/entries';
 import { HOLD_MESSAGES, contest, gateOf } from '@tallyho/rules/outcomes';
 import { clampStamps, isAhead } from '@tallyho/rules/stamps';
 import { sql } from 'kysely';
@@ -60,7 +59,7 @@ export async function settleEdits({ db, clock }, event, edits, { revision, wasHe
     const outcome = outcomeOf(opId, verdicts[place]);
     return { opId, updatedBy, receivedAt: received, teamId: entry?.teamId, entry, heldFor, ...outcome };
   });
-  const held = history.filter((row) => row.heldFor).map((row) => ({ ...row, key: entryKey(row.entry) }));
+  const held = history.filter((row) => row.heldFor);
 
   await appendHistory(db, event.id, revision, history);
   await saveEntries(db, event.id, revision, entries);
