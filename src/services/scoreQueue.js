@@ -14,6 +14,8 @@ export const queuePrefix = (userId) => `tallyho.queue.${userId}.`;
 
 export const isWaiting = (item) => !item.problem;
 
+export const editOf = ({ edit, opId, updatedAt }) => ({ ...edit, opId, updatedAt });
+
 /** Several edits of one entry count once. */
 export const countDistinct = (items) => new Set(items.map((item) => item.key)).size;
 

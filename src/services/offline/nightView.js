@@ -4,7 +4,7 @@ import { entryKey } from '@tallyho/rules/entries';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
-import { countDistinct } from '../scoreQueue.js';
+import { countDistinct, editOf } from '../scoreQueue.js';
 import { emptyLedger } from './ledger.js';
 import { createBoard, laySteps } from './overlay.js';
 
@@ -29,19 +29,28 @@ export function createNightView(userId, concernsMe) {
   let laid = [];
   let aliases = {};
   let index;
+  let readings = new WeakMap();
 
   /** Reads an edit against the event on show: `{entry}` or `{problem}`. */
   const read = (edit) => readEdit({ ...edit, teamId: aliases[edit.teamId] ?? edit.teamId }, index);
 
-  function entriesOf(edits) {
-    return edits.flatMap((edit) => {
-      const { entry } = read(edit);
-      return entry ? board.keep(entryKey(entry), Object.assign(entry, { updatedBy: edit.updatedBy })) : [];
-    });
+  /** `[key, entry]`, or null for an edit that does not fit the event. */
+  function keyed(edit) {
+    const { entry } = read(edit);
+    if (!entry) return null;
+    entry.updatedBy = edit.updatedBy;
+    const key = entryKey(entry);
+    return [key, board.keep(key, entry)];
   }
 
-  const editsOf = (items) =>
-    items.flatMap(({ edit, opId, updatedAt }) => (edit ? { ...edit, opId, updatedAt, updatedBy: userId } : []));
+  /** Each queue item or held edit is read once, or sending a backlog would read the rest again after every batch. */
+  function entriesOf(items) {
+    for (const item of items) {
+      if (!readings.has(item))
+        readings.set(item, item.step ? null : keyed(item.heldFor ? item : { ...editOf(item), updatedBy: userId }));
+    }
+    return items.map((item) => readings.get(item)).filter(Boolean);
+  }
 
   function publish({ ledger, refusal }, waiting) {
     laid = waiting;
@@ -63,6 +72,7 @@ export function createNightView(userId, concernsMe) {
   function showEvent(copy, waiting) {
     const shown = laySteps(copy.event, waiting, copy.aliases);
     const event = replaceEqualDeep(index?.event, shown.event);
+    if (event !== index?.event || !shallow(aliases, shown.aliases)) readings = new WeakMap();
     aliases = shown.aliases;
     return event === index?.event ? index : indexEvent(event);
   }
@@ -71,7 +81,7 @@ export function createNightView(userId, concernsMe) {
     index = copy.event && showEvent(copy, waiting);
     // Marks that only wait for the event to go live are as good as made.
     const early = [...copy.ledger.held.values()].filter((edit) => edit.heldFor === 'notLive');
-    const entries = index ? entriesOf([...early, ...editsOf(waiting)]) : [];
+    const entries = index ? entriesOf([...early, ...waiting]) : [];
     board = createBoard(copy.ledger);
     board.lay(entries);
     publish(copy, waiting);
@@ -83,7 +93,7 @@ export function createNightView(userId, concernsMe) {
     const onlyGrew = waiting[laid.length - 1] === laid.at(-1);
     if (onlyGrew && added.length === 0) return;
     if (!index || !onlyGrew || added.some((item) => item.step)) return showAll(copy, waiting);
-    board.lay(entriesOf(editsOf(added)));
+    board.lay(entriesOf(added));
     publish(copy, waiting);
   }
 

@@ -1,6 +1,6 @@
 // What a scorer sees: the server's event and entries, with what still waits in the queue laid over them.
 import { sameValues } from '@tallyho/rules/clashes';
-import { beats, entryKey } from '@tallyho/rules/entries';
+import { beats } from '@tallyho/rules/entries';
 import { defaultColour } from '@tallyho/rules/teams';
 import { nameKey } from '@tallyho/rules/text';
 
@@ -31,10 +31,9 @@ export function createBoard({ entries: standing, places }) {
     entries: standing.slice(),
     get: (key) => board.entries[placeOf(key)],
 
-    lay(entries) {
+    lay(keyedEntries) {
       board.entries = board.entries.slice();
-      for (const entry of entries) {
-        const key = entryKey(entry);
+      for (const [key, entry] of keyedEntries) {
         if (placeOf(key) === undefined) added.set(key, board.entries.length);
         if (beats(entry, board.get(key))) board.entries[placeOf(key)] = entry;
       }

@@ -1,4 +1,5 @@
 import { LIMITS } from '@tallyho/rules/limits';
+import { editOf } from '../scoreQueue.js';
 import { isPassing } from './connection.js';
 import { inTurns } from './inTurns.js';
 
@@ -29,8 +30,7 @@ export function createSender({ queue, remote, night, noteBlocked }, eventId) {
   }
 
   async function sendEdits(items, copy) {
-    const edits = items.map(({ edit, opId, updatedAt }) => ({ ...edit, opId, updatedAt }));
-    const { results, changes } = await remote.sendEdits(eventId, edits);
+    const { results, changes } = await remote.sendEdits(eventId, items.map(editOf));
     // Stored first, so that a restart finds each edit in the night or in the queue.
     await copy.receive(changes);
 
