@@ -122,6 +122,24 @@ test('the grid works by keyboard, as a spreadsheet does', async ({ host, open })
   await expectSavedTotals(host, event, { Alpha: 11, Bravo: 4 });
 });
 
+test('a round of 60 is drawn a stretch at a time, and can be typed from end to end', async ({ host, open }) => {
+  const event = await planNight(host, { rounds: [roundOf(sums(60))] });
+  const page = await open(scoringPath(event, 'grid'), { as: host, on: LAPTOP });
+  await cell(page, 'Alpha', 1).focus();
+  await expect(cell(page, 'Alpha', 60)).toHaveCount(0);
+  await page.keyboard.type('110'.repeat(21));
+  await expectSavedTotals(host, event, { Alpha: 40, Bravo: 2 });
+
+  await button(page, 'About question 60').scrollIntoViewIfNeeded();
+  const middles = await Promise.all(
+    [cell(page, 'Alpha', 60), button(page, 'About question 60')].map(async (part) => {
+      const { x, width } = await part.boundingBox();
+      return x + width / 2;
+    }),
+  );
+  expect(middles[0]).toBe(middles[1]);
+});
+
 test('25 totals take 25 taps, and odd ones can be typed', async ({ host, open }) => {
   const event = await planNight(host, { teams: numberedTeams(25), rounds: [roundOf(sums(10)), roundOf(sums(10))] });
   const page = await open(scoringPath(event, 'totals'), { as: host });

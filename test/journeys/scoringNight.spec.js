@@ -140,3 +140,19 @@ test('the morning after, fixes are collected and then applied in one step', asyn
   await expectSavedTotals(host, event, { Alpha: 2, Bravo: 3 });
   expect(await server.visitor.get(`/r/${publicSlug}`)).toMatch(/^(?:(?!Alpha).)*Bravo/s);
 });
+
+test('a night that is not live says why it takes no marks', async ({ host, open }) => {
+  const event = await planNight(host, { status: 'draft' });
+  const page = await open(scoringPath(event, 'nonsense', 99), { as: host });
+  await expect(shown(page, 'Nothing to score yet')).toBeVisible();
+  await host.post(`/events/${event.id}/status`, { status: 'scheduled' });
+  await page.reload();
+  await expect(shown(page, 'Marking starts when you go live')).toBeVisible();
+  await expect(page).toHaveURL(scoringPath(event, 'sheet'));
+  await cell(page, 'Alpha', 1).tap();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await expect(cell(page, 'Alpha', 1)).not.toBeChecked();
+  await host.post(`/events/${event.id}/status`, { status: 'cancelled' });
+  await expect(shown(page, 'This event was cancelled')).toBeVisible();
+  await expectAccessible(page);
+});

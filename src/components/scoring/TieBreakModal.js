@@ -52,7 +52,11 @@ export function TieBreakForm({ night: { event, entries, rankings }, record, onCl
     if (problem) throw new Error(problem);
     if (isChanged('tieBreakPrompt') || isChanged('tieBreakAnswer')) {
       const tieBreakPrompt = values.tieBreakPrompt.trim() || null;
-      await updateEvent.mutateAsync({ tieBreakPrompt, tieBreakAnswer: parseGuess(values.tieBreakAnswer) });
+      await updateEvent
+        .mutateAsync({ tieBreakPrompt, tieBreakAnswer: parseGuess(values.tieBreakAnswer) })
+        .catch((error) => {
+          throw edits.length > 0 ? new Error(`${error.message}. The guesses are saved, but not the question.`) : error;
+        });
     }
     onClose();
     toast('Tie-break saved');

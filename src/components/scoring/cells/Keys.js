@@ -43,7 +43,7 @@ export const numberKeys = (first, last, onPress, disabled) =>
   }));
 
 const styles = StyleSheet.create({
-  keys: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  keys: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 6 },
   key: {
     flexGrow: 1,
     minHeight: TOUCH + 2,
@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceMuted,
   },
   fifth: { flexBasis: '17%' },
-  flat: { flexBasis: TOUCH },
+  flat: { flexBasis: TOUCH, maxWidth: 2 * TOUCH },
   tall: { minHeight: 52 },
   main: { backgroundColor: colors.primary },
   pressed: { backgroundColor: colors.accent },

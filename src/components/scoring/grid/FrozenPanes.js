@@ -8,7 +8,7 @@ const inBrowser = Platform.OS === 'web';
 const HEADER = [0];
 const ScrolledContext = createContext(null);
 
-function BrowserPanes({ width, frozenWidth, rowHeight, ...list }) {
+function BrowserPanes({ width, frozenWidth, rowHeight, onScrollAcross, ...list }) {
   const clearOfPanes = {
     scrollPaddingLeft: frozenWidth + 6,
     scrollPaddingRight: 6,
@@ -18,6 +18,7 @@ function BrowserPanes({ width, frozenWidth, rowHeight, ...list }) {
   return (
     <FlatList
       stickyHeaderIndices={HEADER}
+      onScroll={({ nativeEvent }) => onScrollAcross(nativeEvent.contentOffset.x)}
       style={[styles.bothWays, clearOfPanes]}
       contentContainerStyle={{ minWidth: width }}
       {...list}
@@ -25,7 +26,7 @@ function BrowserPanes({ width, frozenWidth, rowHeight, ...list }) {
   );
 }
 
-function PhonePanes({ width, frozenWidth, rowHeight, ...list }) {
+function PhonePanes({ width, frozenWidth, rowHeight, onScrollAcross, ...list }) {
   const [scrolled] = useState(() => new Animated.Value(0));
   return (
     <ScrolledContext value={scrolled}>
@@ -33,7 +34,10 @@ function PhonePanes({ width, frozenWidth, rowHeight, ...list }) {
         horizontal
         bounces={false}
         keyboardShouldPersistTaps="handled"
-        onScroll={Animated.event([{ nativeEvent: { contentOffset: { x: scrolled } } }], { useNativeDriver: true })}
+        onScroll={Animated.event([{ nativeEvent: { contentOffset: { x: scrolled } } }], {
+          useNativeDriver: true,
+          listener: ({ nativeEvent }) => onScrollAcross(nativeEvent.contentOffset.x),
+        })}
         contentContainerStyle={[styles.atLeastFull, { width }]}
       >
         <FlatList stickyHeaderIndices={HEADER} removeClippedSubviews={false} {...list} />

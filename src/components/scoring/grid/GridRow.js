@@ -9,15 +9,17 @@ import { ReplacedByTotal } from '../ReplacedByTotal.js';
 import { TeamName, sheetNotes } from '../TeamName.js';
 import { AnswerCells } from '../cells/AnswerCells.js';
 import { CellProblem } from '../cells/CellProblem.js';
+import { CELL_GAP } from '../cells/cellStyles.js';
 import { Frozen } from './FrozenPanes.js';
 import { SCORE_WIDTH, gridStyles } from './gridLayout.js';
 
 const BUBBLE_WIDTH = 176;
 
-const GridAnswer = memo(function GridAnswer({ team, round, column, entry }) {
-  const { question, parts, width, voided } = column;
+const GridAnswer = memo(function GridAnswer({ team, round, column, before, entry }) {
+  const { question, parts, left, width, voided } = column;
+  const undrawnWidth = before ? left - before.left - before.width : 0;
   return (
-    <View style={[gridStyles.column, { width }]}>
+    <View style={[gridStyles.column, { width, marginLeft: undrawnWidth }]}>
       {voided ? (
         <AppText variant="caption">Void</AppText>
       ) : (
@@ -28,14 +30,16 @@ const GridAnswer = memo(function GridAnswer({ team, round, column, entry }) {
 });
 
 /** Refusals hang under their cells, above the names, and move nothing. */
-const Refusals = memo(function Refusals({ teamId, round, layout }) {
-  let left = layout.nameWidth;
-  return layout.columns.map(({ question, parts: [part], width }) => {
-    const place = { left: left + TOUCH + 6 - BUBBLE_WIDTH };
-    left += width;
-    if (!takesNumber(part)) return null;
-    return <CellProblem key={question.id} cell={{ part, teamId, round, question }} style={[styles.bubble, place]} />;
-  });
+const Refusals = memo(function Refusals({ teamId, round, columns, nameWidth }) {
+  return columns
+    .filter(({ parts }) => takesNumber(parts[0]))
+    .map(({ question, parts: [part], left }) => (
+      <CellProblem
+        key={question.id}
+        cell={{ part, teamId, round, question }}
+        style={[styles.bubble, { left: nameWidth + left + TOUCH + CELL_GAP - BUBBLE_WIDTH }]}
+      />
+    ));
 });
 
 const NameButton = memo(function NameButton({ team, round, compact }) {
@@ -48,9 +52,9 @@ const NameButton = memo(function NameButton({ team, round, compact }) {
   );
 });
 
-export const GridRow = memo(function GridRow({ team, round, layout, height }) {
+export const GridRow = memo(function GridRow({ team, round, layout, columns, height }) {
   const { teamId } = team;
-  const { columns, nameWidth, room, compact } = layout;
+  const { nameWidth, room, compact } = layout;
   const entries = useTeamEntries(teamId);
   const score = scoreText(useRoundScore(teamId, round));
   const total = findEntry(entries, placeOf({ teamId, round }));
@@ -64,17 +68,18 @@ export const GridRow = memo(function GridRow({ team, round, layout, height }) {
         {total && <ReplacedByTotal team={team} round={round} total={total} style={styles.replaced} />}
       </Frozen>
       {!total &&
-        columns.map((column) => (
+        columns.map((column, place) => (
           <GridAnswer
             key={column.question.id}
             team={team}
             round={round}
             column={column}
+            before={columns[place - 1]}
             entry={findEntry(entries, placeOf({ teamId, round, question: column.question }))}
           />
         ))}
       {!compact && <AppText style={[gridStyles.score, styles.score]}>{score}</AppText>}
-      <Refusals teamId={teamId} round={round} layout={layout} />
+      <Refusals teamId={teamId} round={round} columns={columns} nameWidth={nameWidth} />
     </View>
   );
 });

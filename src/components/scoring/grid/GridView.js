@@ -12,7 +12,7 @@ import { FrozenPanes, revealCell } from './FrozenPanes.js';
 import { GridFooter } from './GridFooter.js';
 import { GridHeader } from './GridHeader.js';
 import { GridRow } from './GridRow.js';
-import { gridLayout } from './gridLayout.js';
+import { columnsNear, gridLayout, stretchAt } from './gridLayout.js';
 
 const SCROLLBAR_WIDTH = 16;
 
@@ -40,6 +40,9 @@ export function GridView({ round }) {
     [event, round, voidedIds, room, isPhone],
   );
 
+  const [stretch, setStretch] = useState(0);
+  const columns = useMemo(() => columnsNear(layout, stretch), [layout, stretch]);
+
   const rowOf = (teamId) =>
     Math.max(
       0,
@@ -47,9 +50,9 @@ export function GridView({ round }) {
     );
 
   function pickTeam({ teamId }) {
-    const { question, parts } = layout.columns[0];
+    const first = layout.columns.find((column) => !column.voided);
     list.current.scrollToIndex({ index: rowOf(teamId), viewPosition: 0.5, animated: false });
-    cursor.moveTo({ part: parts[0], teamId, round, question });
+    if (first) cursor.moveTo({ part: first.parts[0], teamId, round, question: first.question });
   }
 
   // The keypad takes its room from the list, and must not cover the cell that it is for.
@@ -68,8 +71,11 @@ export function GridView({ round }) {
           width={layout.width}
           frozenWidth={layout.nameWidth}
           rowHeight={rowHeight}
+          onScrollAcross={(scrolled) => setStretch(stretchAt(scrolled))}
           data={event.teams}
-          renderItem={({ item }) => <GridRow team={item} round={round} layout={layout} height={rowHeight} />}
+          renderItem={({ item }) => (
+            <GridRow team={item} round={round} layout={layout} columns={columns} height={rowHeight} />
+          )}
           CellRendererComponent={LayeredRow}
           ListHeaderComponent={<GridHeader round={round} layout={layout} height={rowHeight} onPickTeam={pickTeam} />}
           ListFooterComponent={<View style={{ height: rowHeight }} />}

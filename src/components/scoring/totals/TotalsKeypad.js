@@ -32,7 +32,7 @@ function useHalfKey(round, inHand) {
   };
 }
 
-export function TotalsKeypad({ round }) {
+export function TotalsKeypad({ round, flat }) {
   const cursor = useCursor();
   const event = useBoardEvent();
   const { height } = useLayout();
@@ -42,7 +42,12 @@ export function TotalsKeypad({ round }) {
   const undoKey = useUndoKey();
 
   if (typing && inHand) {
-    return <DigitKeypad leaveKey={{ icon: 'gesture-tap', label: 'One tap a team', onPress: () => setTyping(false) }} />;
+    return (
+      <DigitKeypad
+        flat={flat}
+        leaveKey={{ icon: 'gesture-tap', label: 'One tap a team', onPress: () => setTyping(false) }}
+      />
+    );
   }
   const keys = [
     ...numberKeys(0, highestKey(roundMaximum(event, round), height), cursor.enter, !inHand),
@@ -51,5 +56,5 @@ export function TotalsKeypad({ round }) {
     undoKey,
     { text: 'Skip', disabled: !inHand, onPress: () => cursor.move('next') },
   ];
-  return <Keys keys={keys} />;
+  return <Keys flat={flat} keys={keys} />;
 }

@@ -12,7 +12,7 @@ import { stepInTotals } from '../cells/steps.js';
 import { TotalRow } from './TotalRow.js';
 import { TotalsKeypad } from './TotalsKeypad.js';
 
-const ROOM_BESIDE = 1000;
+const ROOM_BESIDE_RANKINGS = 1000;
 
 function TotalsHeader({ round, onPickTeam }) {
   const isDone = useIsAllEntered(round);
@@ -30,10 +30,10 @@ export function TotalsView({ round }) {
   const { teams } = useBoardEvent();
   const locked = useIsLocked();
   const cursor = useNewCursor(stepInTotals);
-  const { width, height } = useLayout();
+  const { width, isPhone, isWide } = useLayout();
   const { rowHeight, windowing } = useTeamRows();
   const list = useRef(null);
-  const sideBySide = width >= ROOM_BESIDE || width > height;
+  const sideBySide = isWide ? width >= ROOM_BESIDE_RANKINGS : !isPhone;
   const pickTeam = ({ teamId }) => cursor.moveTo({ part: 'total', teamId, round });
 
   function keepTeamInSight() {
@@ -70,7 +70,7 @@ export function TotalsView({ round }) {
                 One tap enters a total and moves on. With a keyboard, type it and press Enter.
               </AppText>
             )}
-            <TotalsKeypad round={round} />
+            <TotalsKeypad round={round} flat={isWide && !sideBySide} />
           </Stack>
         )}
       </View>
@@ -83,5 +83,5 @@ const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row', gap: 20 },
   header: { minHeight: 55, borderBottomWidth: 1, borderBottomColor: colors.border },
   progress: { flex: 1 },
-  keypadBeside: { width: 300, paddingTop: 12 },
+  keypadBeside: { width: 280, paddingTop: 12 },
 });
