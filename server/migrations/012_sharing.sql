@@ -82,3 +82,14 @@ begin
   from leagues
   where leagues.public_slug = slug and leagues.published_at is not null;
 end $$;
+
+-- How each question of a completed night fared, so that a page of the bank need not count raw scores.
+create table question_results (
+  event_id uuid not null,
+  question_id uuid not null,
+  "right" integer not null check ("right" between 0 and teams),
+  teams integer not null check (teams > 0),
+  primary key (event_id, question_id),
+  foreign key (event_id, question_id) references event_questions on delete cascade
+);
+create index on question_results (question_id);

@@ -1,3 +1,4 @@
+import { questionResults } from '@tallyho/rules/questionResults';
 import { sql } from 'kysely';
 
 // Entries are looked up by their keys, so that a question costs two index reads a team however long its night was.
@@ -53,4 +54,11 @@ export async function nightQuestionStats(db, event) {
       })),
     )
     .filter(({ questionId }) => stats.has(questionId));
+}
+
+/** Makes the stored counts agree with these entries of an event. One that is not completed passes none. */
+export async function storeQuestionResults(db, event, entries) {
+  await db.deleteFrom('questionResults').where('eventId', '=', event.id).execute();
+  const rows = questionResults(event, entries).map((result) => ({ eventId: event.id, ...result }));
+  if (rows.length > 0) await db.insertInto('questionResults').values(rows).execute();
 }
