@@ -16,6 +16,7 @@ export const EXPORTED_TABLES = {
   eventQuestions: { whose: ofItsEvents },
   eventTeams: { whose: ofItsEvents },
   eventResults: { whose: ofItsEvents },
+  questionResults: { whose: ofItsEvents },
   scoreEntries: { whose: ofItsEvents },
   scoreEdits: { whose: ofItsEvents },
   heldEdits: { whose: ofItsEvents },
