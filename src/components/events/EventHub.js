@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useEventActions } from '../../hooks/useEventActions.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { useStatusSteps } from '../../hooks/useStatusSteps.js';
+import { useSyncStatus } from '../../hooks/useSyncStatus.js';
 import { Button, Card, MenuModal, MenuRow, PageFrame, Row, Stack } from '../base/index.js';
 import { PrintModal } from '../print/PrintModal.js';
 import { SyncBanner } from '../sync/SyncBanner.js';
@@ -23,15 +24,20 @@ export function EventHub({ event, children }) {
   const actionsLead = event.status === 'live' || event.status === 'completed' || event.role === 'coHost';
   const close = () => setModal(null);
 
+  // Shown at the top, each check-in's passing line would move the regulars under the host's finger.
+  const { online, pendingCount } = useSyncStatus(event.id);
+  const isSending = online && pendingCount > 0;
+  const banner = <SyncBanner eventId={event.id} />;
+
   return (
     <PageFrame
       title={event.title}
       badge={STATUS_LABELS[event.status]}
       badgeTone={event.status === 'live' ? 'live' : 'accent'}
       actions={[!isWide && { icon: 'dots-horizontal', label: 'More', onPress: () => setModal('more') }]}
-      // At the top, each check-in's passing line would move the regulars under the host's finger.
-      footer={<SyncBanner eventId={event.id} />}
+      footer={isSending && banner}
     >
+      {!isSending && banner}
       <View style={[styles.columns, isWide && styles.sideBySide]}>
         <Stack style={isWide && styles.side}>
           <StatusCard event={event} steps={steps}>

@@ -41,9 +41,14 @@ export function StatusCard({ event, steps, children }) {
             />
           )}
         </Row>
-        <AppText variant="caption" style={styles.size}>
-          {event.venueName} · {describeSize(sizeOf(event))}
-        </AppText>
+        <Row wrap gap={3}>
+          <AppText variant="label" style={styles.small}>
+            {event.venueName} ·
+          </AppText>
+          <AppText variant="caption" style={styles.small}>
+            {describeSize(sizeOf(event))}
+          </AppText>
+        </Row>
       </Stack>
       {steps.error?.split('\n').map((line) => (
         <Notice key={line} text={line} />
@@ -58,6 +63,6 @@ const styles = StyleSheet.create({
   stage: { flex: 1, height: 6, borderRadius: 3, backgroundColor: colors.border },
   reached: { backgroundColor: colors.primary },
   summary: { flexGrow: 100, flexShrink: 1, flexBasis: 110 },
-  size: { fontSize: 12 },
+  small: { flexShrink: 1, fontSize: 12 },
   step: { flexGrow: 1 },
 });

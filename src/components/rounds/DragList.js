@@ -5,8 +5,9 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { TOUCH } from '../../theme.js';
 
 const isWeb = Platform.OS === 'web';
+const FOCUS_RING = 6;
 // Only the column of handles drags, so the rest of a row still scrolls the page.
-const HANDLE_COLUMN = { right: 0, width: TOUCH };
+const HANDLE_COLUMN = { right: 0, width: TOUCH + FOCUS_RING };
 const QUICK_SPRING = { mass: 0.2, stiffness: 400, damping: 18, energyThreshold: 1e-4 };
 
 /** A list inside a scrolling page, whose rows end in a `DragHandle`. `onMove` gets the item and its new place. */
@@ -42,11 +43,13 @@ export default function DragList({ items, renderItem, onMove }) {
         animationConfig={QUICK_SPRING}
         onContentSizeChange={noteHeight}
         onDragEnd={drop}
+        contentContainerStyle={styles.content}
       />
     </GestureHandlerRootView>
   );
 }
 
 const styles = StyleSheet.create({
-  root: { flexGrow: 0 },
+  root: { marginHorizontal: -FOCUS_RING },
+  content: { paddingHorizontal: FOCUS_RING },
 });
