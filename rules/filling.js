@@ -13,7 +13,7 @@ export const DIFFICULTY_BANDS = {
 
 export const countProblem = (count) =>
   !(Number.isInteger(count) && count >= 0 && count <= LIMITS.questionsPerEvent) &&
-  `Use a whole number up to ${LIMITS.questionsPerEvent}`;
+  `From 0 to ${LIMITS.questionsPerEvent}`;
 
 /** The category of most of the questions. A mixed round has none. */
 function themeOf(questions) {

@@ -24,11 +24,13 @@ test('a finger drags a question by its handle, and scrolls the page anywhere els
   await dragByTouch(page, handles(page).nth(9), handles(page).nth(6));
   await expectRounds(host, event, ['Sums 101 102 100 103 104 105 109 106 107 108']);
 
+  await page.reload();
+  await expect(handles(page)).toHaveCount(10);
   await page.context().setOffline(true);
   await expect(shown(page, 'Offline')).toBeVisible();
-  await dragByTouch(page, handles(page).nth(9), handles(page).nth(7));
-  await expect(shown(page, "Can't reach the server").first()).toBeVisible();
-  await expect(page.getByRole('button', { name: 'What is' }).last()).toContainText('108');
+  await dragByTouch(page, handles(page).nth(0), handles(page).nth(2));
+  await expect(shown(page, "Can't reach the server")).toBeVisible();
+  await expect(page.getByRole('button', { name: 'What is' }).first()).toContainText('101');
 });
 
 test('a new event gets its rounds from the bank and by hand, and is put in order', async ({ host, open }) => {

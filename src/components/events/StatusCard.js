@@ -41,9 +41,9 @@ export function StatusCard({ event, steps, children }) {
             />
           )}
         </Row>
-        <Row wrap gap={3}>
+        <Row wrap gap={0} style={styles.facts}>
           <AppText variant="label" style={styles.small}>
-            {event.venueName} ·
+            {event.venueName}
           </AppText>
           <AppText variant="caption" style={styles.small}>
             {describeSize(sizeOf(event))}
@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
   stage: { flex: 1, height: 6, borderRadius: 3, backgroundColor: colors.border },
   reached: { backgroundColor: colors.primary },
   summary: { flexGrow: 100, flexShrink: 1, flexBasis: 110 },
+  facts: { columnGap: 8 },
   small: { flexShrink: 1, fontSize: 12 },
   step: { flexGrow: 1 },
 });

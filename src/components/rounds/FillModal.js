@@ -99,7 +99,7 @@ export function FillModal({ event, rounds, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  draw: { alignItems: 'flex-end' },
+  draw: { alignItems: 'flex-start' },
   category: { flex: 3, minWidth: 0 },
   count: { flex: 1, minWidth: 72 },
 });
