@@ -5,7 +5,8 @@ import { createSession } from './session.js';
 
 /**
  * Builds the services that hold state, from the parts of a platform: `{serverUrl, fetch, WebSocket, storage,
- * tokenStorage, newId, now?, onNetworkChange?, onStorageChange?}`. Each `xService` holds none, and is made from `api`.
+ * tokenStorage, newId, now?, later?, onNetworkChange?, onStorageChange?}`, where `later` is `setTimeout`. Each
+ * `xService` holds none, and is made from `api`.
  */
 export function createServices(platform) {
   const session = createSession(platform);

@@ -19,7 +19,10 @@ export const editOf = ({ edit, opId, updatedAt }) => ({ ...edit, opId, updatedAt
 /** Several edits of one entry count once. */
 export const countDistinct = (items) => new Set(items.map((item) => item.key)).size;
 
-const withKey = (item) => ({ ...item, key: item.edit ? `${item.eventId}:${entryKey(item.edit)}` : item.opId });
+// Every field is spelled out, since a long queue of objects with one shape is scanned several times faster.
+function withKey({ opId, eventId, updatedAt, about, problem, edit, step }) {
+  return { opId, eventId, updatedAt, about, problem, edit, step, key: edit ? `${eventId}:${entryKey(edit)}` : opId };
+}
 
 /**
  * One account's unanswered and rejected items. Each is written once under a key of its own, so that no flush, crash or

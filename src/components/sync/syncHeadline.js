@@ -1,25 +1,28 @@
 import { countOf } from '@tallyho/rules/text';
 
+const line = (tone, icon, text) => ({ tone, icon, text });
+
 function connectionLine({ online, pendingCount }) {
+  if (pendingCount === 0) return !online && line('offline', 'cloud-off-outline', 'Offline');
   const pending = countOf(pendingCount, 'pending change');
-  if (online) return pendingCount > 0 && { tone: 'warning', icon: 'cloud-upload-outline', text: `Sending ${pending}` };
-  return { tone: 'offline', icon: 'cloud-off-outline', text: pendingCount > 0 ? `Offline · ${pending}` : 'Offline' };
+  return online
+    ? line('warning', 'cloud-upload-outline', `Sending ${pending}`)
+    : line('offline', 'cloud-off-outline', `Offline · ${pending}`);
 }
 
 /** `{tone, icon, text, more}`: the most pressing thing to say, and whether the details hold `more`. */
 export function syncHeadline(status) {
   const { storageFull, rejected, blocked, clashCount, heldCount, pendingCount } = status;
-  const line = (count, tone, icon, text) => count > 0 && { tone, icon, text };
   const unsent = pendingCount > 0 ? ` · ${pendingCount} pending` : '';
   const [first, second] = [
-    storageFull && { tone: 'danger', icon: 'content-save-alert-outline', text: `Storage is full${unsent}` },
+    storageFull && line('danger', 'content-save-alert-outline', `Storage is full${unsent}`),
     connectionLine(status),
-    line(rejected.length, 'danger', 'alert-circle', `${countOf(rejected.length, 'change')} rejected`),
-    line(blocked.length, 'danger', 'alert-circle', `${countOf(blocked.length, 'change')} can’t be sent`),
-    line(clashCount, 'warning', 'account-switch', `Scorers disagree on ${countOf(clashCount, 'mark')}`),
-    line(heldCount, 'warning', 'pause-circle-outline', countOf(heldCount, 'held change')),
+    rejected.length > 0 && line('danger', 'alert-circle', `${countOf(rejected.length, 'change')} rejected`),
+    blocked.length > 0 && line('danger', 'alert-circle', `${countOf(blocked.length, 'change')} can’t be sent`),
+    clashCount > 0 && line('warning', 'account-switch', `Scorers disagree on ${countOf(clashCount, 'mark')}`),
+    heldCount > 0 && line('warning', 'pause-circle-outline', countOf(heldCount, 'held change')),
   ].filter(Boolean);
   if (first) return { ...first, more: Boolean(second) };
-  if (status.waiting.length > 0) return { tone: 'quiet', icon: 'cloud-outline', text: 'Saving…' };
-  return { tone: 'quiet', icon: 'cloud-check-outline', text: 'All marks saved' };
+  if (status.waiting.length > 0) return line('quiet', 'cloud-outline', 'Saving…');
+  return line('quiet', 'cloud-check-outline', 'All marks saved');
 }

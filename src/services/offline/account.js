@@ -26,6 +26,7 @@ export function openAccount({ platform, api, realtime }, { userId, deviceId }) {
   const nights = new Map();
   let open = true;
   let retry = null;
+  const { later = (work, delay) => setTimeout(work, delay) } = platform;
 
   const isOpen = () => open;
   const records = createStoredRecords(platform.storage, userId, isOpen);
@@ -53,7 +54,7 @@ export function openAccount({ platform, api, realtime }, { userId, deviceId }) {
   /** The timer runs whatever the system says of the network, which is often wrong. */
   function planRetry() {
     if (retry || !open || (connection.store.getState().online && eventsToSend().length === 0)) return;
-    retry = setTimeout(async () => {
+    retry = later(async () => {
       const flushes = eventsToSend().map(flush);
       await Promise.allSettled(flushes.length > 0 ? flushes : [remote.probe()]);
       retry = null;
@@ -101,6 +102,7 @@ export function openAccount({ platform, api, realtime }, { userId, deviceId }) {
   const account = {
     scorer: { updatedBy: userId, deviceId },
     newId: platform.newId,
+    later,
     ...{ store, connection, clock, queue, records, remote, realtime, restored },
     ...{ night, flush, flushAll, retryItems, loadTeams, isOpen, close },
     keepTeams: () => loadTeams().catch(() => {}),

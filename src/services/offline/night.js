@@ -7,6 +7,8 @@ import { createNightView } from './nightView.js';
 import { createScorerLink } from './scorerLink.js';
 import { createServerCopy, isKept } from './serverCopy.js';
 
+const AFTER_THE_PAINT = 16;
+
 /** One event on this device, shared by every screen that shows it. */
 export function createNight(account, eventId) {
   const { queue, records, clock, newId, scorer } = account;
@@ -36,9 +38,9 @@ export function createNight(account, eventId) {
 
   const link = createScorerLink(account, eventId, { copy, view, restored, refresh });
 
-  async function enqueue(items) {
+  function enqueue(items) {
     const stored = queue.add(items.map((item) => ({ opId: newId(), eventId, ...item })));
-    account.flush(eventId);
+    account.later(() => account.flush(eventId), AFTER_THE_PAINT);
     return stored;
   }
 

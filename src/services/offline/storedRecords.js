@@ -21,8 +21,9 @@ export const clearOtherRecords = (storage, userId) =>
 export function createStoredRecords(storage, userId, isOpen) {
   const prefix = `${ROOT}${userId}.`;
   const keyOf = (...names) => prefix + names.join('.');
-  const read = async (...names) => unpack(await storage.getItem(keyOf(...names)));
-  const readMany = async (keys) => (keys.length > 0 ? (await storage.multiGet(keys)).map(([, text]) => text) : []);
+  const readText = (key) => storage.getItem(key).catch(() => null);
+  const readMany = (keys) => Promise.all(keys.map(readText));
+  const read = async (...names) => unpack(await readText(keyOf(...names)));
   // An answer that arrives after a sign-out must not put records back.
   const writeMany = async (pairs) => isOpen() && pairs.length > 0 && storage.multiSet(pairs);
   const write = (key, ...parts) => writeMany([[key, pack(...parts)]]);

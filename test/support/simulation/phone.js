@@ -10,16 +10,23 @@ export function createPhone({ chance, network, world, sabotage }, eventId) {
   let life;
 
   async function start() {
-    const own = (life = { writesLeft: Infinity });
+    const own = (life = { writesLeft: Infinity, timers: [] });
     const fetch = network.fetchFor(phone);
     const platform = {
       serverUrl: world.url,
       fetch: (...request) => (own.writesLeft < 0 ? Promise.reject(new Error('Killed')) : fetch(...request)),
       storage: storageOn(phone.disk, () => --own.writesLeft < 0 && forever()),
+      later: (work, delay) => own.timers.push({ work, due: world.time + delay }),
       newId: chance.uuid,
       now: () => world.time + phone.clockError,
     };
     phone.services = await startApp({ ...platform, ...sabotage?.(platform, phone) });
+  }
+
+  function runTimers() {
+    const due = life.timers.filter((timer) => timer.due <= world.time);
+    life.timers = life.timers.filter((timer) => !due.includes(timer));
+    due.forEach(({ work }) => work());
   }
 
   function stop() {
@@ -30,6 +37,7 @@ export function createPhone({ chance, network, world, sabotage }, eventId) {
   return Object.assign(phone, {
     start,
     stop,
+    runTimers,
     night: () => phone.services.nights.account().night(eventId),
     refresh: () =>
       void phone

@@ -93,6 +93,7 @@ async function play(parts, { host, phones, path }) {
 
   for (let turn = 0; turn < TURNS; turn += 1) {
     world.time += SECOND;
+    phones.forEach((phone) => phone.runTimers());
     if (turn === closesAt) await host.post(`${path}/status`, { status: 'scoringClosed', from: 'live' });
     await chance.pick(happenings)(chance.pick(phones));
     await everyoneWaits();
