@@ -1,8 +1,8 @@
 /**
  * What the Scoring screen shows and does, in a store so that a tap redraws only the parts that it changed.
  *
- * Its state is `{event, entries, rankings, entriesByTeam, rowsByTeam, correcting, lockedBecause}` from the night, with
- * the other `scorers`, the `teamId` in hand, the actions that are `undoable` and the open `modal`.
+ * Its state is `{event, entries, rankings, entriesByTeam, rowsByTeam, save, lockedBecause, correcting, fixes}` from the
+ * night, with the other `scorers`, the `teamId` in hand, the actions that are `undoable` and the open `modal`.
  */
 import { reverseOf, stands } from '@tallyho/rules/cells';
 import { indexEvent, readEdit } from '@tallyho/rules/edits';

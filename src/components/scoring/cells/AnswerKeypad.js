@@ -9,7 +9,7 @@ import { Keys, numberKeys } from './Keys.js';
 /** The keys for the points, wager or clue in hand. While there is none, it shows its children. */
 export function AnswerKeypad({ children }) {
   const cursor = useCursor();
-  const { isPhone } = useLayout();
+  const { isPhone, isWide } = useLayout();
   const locked = useIsLocked();
   const cell = useCursorState((state) => (state.cell && takesNumber(state.cell.part) ? state.cell : null));
   if (!cell || locked) return children;
@@ -20,6 +20,9 @@ export function AnswerKeypad({ children }) {
   const [first, last] = cell.part === 'wager' ? [0, MAX_WAGER] : [1, cell.question.clues.length];
   const clear = { text: 'Clear', onPress: () => cursor.enter('') };
   return (
-    <Keys flat={!isPhone || cell.part === 'clueIndex'} keys={[...numberKeys(first, last, cursor.enter), clear, hide]} />
+    <Keys
+      flat={!isPhone || cell.part === 'clueIndex'}
+      keys={[...numberKeys(first, last, cursor.enter), clear, ...(isWide ? [] : [hide])]}
+    />
   );
 }

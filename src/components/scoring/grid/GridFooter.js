@@ -14,12 +14,17 @@ function AnswerInHand({ round }) {
   const { isWide } = useLayout();
   const questionId = useCursorState(({ cell }) => cell?.question.id);
   const question = round.questions.find(({ id }) => id === questionId);
-  return question ? (
-    <AcceptedAnswer question={question} lead={`${questionNumber(round, questionId)}. `} numberOfLines={1} />
-  ) : (
-    <AppText variant="caption" numberOfLines={2}>
-      {isWide ? KEY_HINT : TOUCH_HINT}
-    </AppText>
+  return (
+    <>
+      {question && (
+        <AcceptedAnswer question={question} lead={`Q${questionNumber(round, questionId)}: `} numberOfLines={1} />
+      )}
+      {!question?.correction && (
+        <AppText variant="caption" numberOfLines={question ? 1 : 2}>
+          {isWide ? KEY_HINT : TOUCH_HINT}
+        </AppText>
+      )}
+    </>
   );
 }
 
