@@ -1,4 +1,5 @@
-import { createContext, use, useCallback } from 'react';
+import { createContext, use, useCallback, useEffect, useState } from 'react';
+import { useStore } from 'zustand';
 
 export const OverlayContext = createContext(null);
 
@@ -27,4 +28,22 @@ export function useAttempt() {
     },
     [toast],
   );
+}
+
+/**
+ * A modal's place among those that are open. The newest draws the questions and toasts: a toast would be hidden under
+ * it, and iOS opens a second modal only from inside the first.
+ */
+export function useModalLayer() {
+  const { store, nextNumber, Overlays } = use(OverlayContext);
+  const [layer] = useState(nextNumber);
+
+  useEffect(() => {
+    store.setState(({ layers }) => ({ layers: [...layers, layer] }));
+    return () => store.setState(({ layers }) => ({ layers: layers.filter((other) => other !== layer) }));
+  }, [store, layer]);
+
+  const isNewest = useStore(store, ({ layers }) => layer === Math.max(...layers));
+  const isCovered = useStore(store, ({ layers, questions }) => layer < Math.max(...layers) || questions.length > 0);
+  return { isCovered, overlays: isNewest && <Overlays /> };
 }

@@ -1,15 +1,14 @@
 import { BlurView } from 'expo-blur';
-import { use } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { OverlayContext } from '../../hooks/useOverlays.js';
+import { useModalLayer } from '../../hooks/useOverlays.js';
 import { colors, radii, widths } from '../../theme.js';
 import { AppText } from './AppText.js';
 import { IconButton } from './Button.js';
 import { Row } from './Layout.js';
 
 /** The dimmed screen and the white box on it. Tapping outside, Escape and Android's Back all call `onClose`. */
-export function ModalSurface({ label, onClose, wide, sheet, tall, above, children }) {
+export function ModalSurface({ label, onClose, wide, sheet, tall, isCovered, overlays, children }) {
   const insets = useSafeAreaInsets();
   const clearOfBars = { paddingTop: insets.top + 12, paddingBottom: sheet ? 0 : insets.bottom + 12 };
   const box = [styles.box, (wide || sheet) && styles.wide, tall && styles.fill];
@@ -20,6 +19,7 @@ export function ModalSurface({ label, onClose, wide, sheet, tall, above, childre
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
+      aria-hidden={isCovered}
       onRequestClose={onClose}
     >
       {Platform.OS === 'ios' && <BlurView intensity={20} tint="dark" style={styles.outside} />}
@@ -29,7 +29,7 @@ export function ModalSurface({ label, onClose, wide, sheet, tall, above, childre
           <View style={[box, sheet && [styles.sheet, { paddingBottom: insets.bottom }]]}>{children}</View>
         </View>
       </KeyboardAvoidingView>
-      {above}
+      {overlays}
     </Modal>
   );
 }
@@ -39,9 +39,9 @@ export function ModalSurface({ label, onClose, wide, sheet, tall, above, childre
  * `scroll={false}` it takes the full height, for a list that scrolls by itself.
  */
 export function ModalFrame({ title, onClose, scroll = true, footer, children, ...shape }) {
-  const { Outlet } = use(OverlayContext);
+  const layer = useModalLayer();
   return (
-    <ModalSurface label={title} onClose={onClose} tall={!scroll} above={<Outlet />} {...shape}>
+    <ModalSurface label={title} onClose={onClose} tall={!scroll} {...layer} {...shape}>
       <Row style={styles.header}>
         <AppText role="heading" aria-level={2} variant="title" numberOfLines={2} style={styles.title}>
           {title}

@@ -1,24 +1,12 @@
-import { use, useEffect, useState } from 'react';
+import { use, useState } from 'react';
 import { createStore, useStore } from 'zustand';
 import { OverlayContext } from '../../hooks/useOverlays.js';
 import { AskModal } from './AskModal.js';
 import { Toast } from './Toast.js';
 
-/**
- * Where questions and toasts are drawn. The app has one outlet and each open modal another, and the newest draws: a
- * toast would be hidden under a modal, and iOS opens a second modal only from inside the first.
- */
-function Outlet({ isRoot }) {
-  const { store, nextNumber, clearToast } = use(OverlayContext);
-  const { outlets, questions, toast } = useStore(store);
-  const [number] = useState(isRoot ? 0 : nextNumber);
-
-  useEffect(() => {
-    store.setState((state) => ({ outlets: [...state.outlets, number] }));
-    return () => store.setState((state) => ({ outlets: state.outlets.filter((other) => other !== number) }));
-  }, [store, number]);
-
-  if (number !== Math.max(...outlets)) return null;
+function Overlays() {
+  const { store, clearToast } = use(OverlayContext);
+  const { questions, toast } = useStore(store);
   return (
     <>
       {questions.length > 0 && <AskModal key={questions[0].number} {...questions[0]} />}
@@ -28,7 +16,7 @@ function Outlet({ isRoot }) {
 }
 
 function createOverlays() {
-  const store = createStore(() => ({ outlets: [], questions: [], toast: null }));
+  const store = createStore(() => ({ layers: [], questions: [], toast: null }));
   let count = 0;
   const nextNumber = () => (count += 1);
 
@@ -45,7 +33,7 @@ function createOverlays() {
   return {
     store,
     nextNumber,
-    Outlet,
+    Overlays,
     ask,
     toast: (message, options) => store.setState({ toast: { message, ...options } }),
     clearToast: () => store.setState({ toast: null }),
@@ -54,10 +42,11 @@ function createOverlays() {
 
 export function OverlayProvider({ children }) {
   const [overlays] = useState(createOverlays);
+  const noModalIsOpen = useStore(overlays.store, (state) => state.layers.length === 0);
   return (
     <OverlayContext value={overlays}>
       {children}
-      <Outlet isRoot />
+      {noModalIsOpen && <Overlays />}
     </OverlayContext>
   );
 }
