@@ -151,9 +151,9 @@ test('problem rows are listed as a spreadsheet numbers them', async () => {
   assert.deepEqual(
     reading.problems.map(({ row, message }) => `${row} ${message.split('.')[0]}`),
     [
-      '4 It has no answer',
-      '5 Its cells slid out of their columns',
-      '6 Its cells slid out of their columns',
+      '4 The answer is missing',
+      '5 Cells slid out of their columns',
+      '6 Cells slid out of their columns',
       '8 A question can be at most 500 characters',
     ],
   );

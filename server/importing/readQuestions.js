@@ -7,7 +7,7 @@ import { rowReader } from './rowReader.js';
 import { slideDetector } from './slidCells.js';
 
 const SPREADSHEET_ERROR = /^#(REF!|NAME\?|VALUE!|DIV\/0!|ERROR!|N\/A)$/;
-const SLID = 'Its cells slid out of their columns. Look for a stray separator or quotation mark.';
+const SLID = 'Cells slid out of their columns. Look for a stray separator or quotation mark.';
 
 /** The order follows from the texts, so what is saved is what the preview showed. */
 function shuffled(options, prompt) {
@@ -20,14 +20,14 @@ function readQuestion(cells, read, answerFormat) {
   const prompt = read.text(cells, 'prompt');
   const choice = read.choice(cells);
   if (!prompt && !choice.answer) return {};
-  if (!prompt || !choice.answer) return { problem: `It has no ${prompt ? 'answer' : 'question'}` };
-  if (SPREADSHEET_ERROR.test(choice.answer)) return { problem: `Its answer is the spreadsheet error ${choice.answer}` };
+  if (!prompt || !choice.answer) return { problem: `The ${prompt ? 'answer' : 'question'} is missing` };
+  if (SPREADSHEET_ERROR.test(choice.answer)) return { problem: `The answer is the spreadsheet error ${choice.answer}` };
 
   const listed = choice.options.filter(Boolean);
   const right = listed.length > 0 ? rightOptions(answerFormat, choice) : [choice.answer];
   const pointsAtNothing = listed.length === 0 && answerFormat && answerFormat !== 'text' && choice.answer.length === 1;
   if (!right || pointsAtNothing)
-    return { problem: `Its answer, "${choice.answer.slice(0, 60)}", is not one of its options` };
+    return { problem: `The answer, "${choice.answer.slice(0, 60)}", is not one of the options` };
 
   const [answer, ...alsoRight] = [...right, ...read.texts(cells, 'answer').filter(Boolean).slice(1)];
   const wrong = read.items(cells, 'wrongOption').filter(Boolean);
