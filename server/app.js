@@ -44,7 +44,11 @@ export async function buildApp({ web, appOrigins, trustProxy, logger = { level: 
   app.register(helmet, securityHeaders(deps.publicUrl));
   if (appOrigins) app.register(cors, { origin: appOrigins, methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'] });
   app.register(multipart);
-  app.register(websocket, { options: { maxPayload: LIMITS.socketFrameBytes } });
+  app.register(websocket, {
+    options: { maxPayload: LIMITS.socketFrameBytes },
+    // A bad frame is the sender's fault, and nothing for the log.
+    errorHandler: (error, socket) => socket.terminate(),
+  });
   app.register(api, deps);
   if (web) app.register(web);
   return app;

@@ -27,10 +27,12 @@ export function openDatabase(url) {
   // A broken connection fails its query and leaves the pool. Unheard, its error event would end the process too.
   const ignore = () => {};
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
-  return new Kysely({
+  const db = new Kysely({
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
+  // Kysely cannot name a statement, which the hottest query needs so that it is planned once.
+  return Object.assign(db, { pool });
 }
 
 async function getMigrations() {
