@@ -95,7 +95,7 @@ export class Room {
     if (this.#state || !this.#retry) this.#deps.log.error({ code: error.code, stack: error.stack }, error.message);
     this.#state = null;
     clearTimeout(this.#retry);
-    this.#retry = setTimeout(() => this.refresh({ ownMembers: true }), SECOND).unref();
+    this.#retry = setTimeout(() => this.refresh({ event: true, ownMembers: true }), SECOND).unref();
   }
 
   #publish(message) {

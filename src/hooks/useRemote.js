@@ -1,5 +1,4 @@
 import { useEffect, useMemo, useState } from 'react';
-import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { createRemoteControl } from '../services/remoteControl.js';
 import { useToast } from './useOverlays.js';
@@ -18,15 +17,7 @@ export function useRemote(eventId, enabled) {
   if (room.inControl && !hadControl) setHadControl(true);
   const lostControl = hadControl && !room.inControl;
 
-  useEffect(() => {
-    if (!enabled) return;
-    const disconnect = control.connect();
-    const waking = AppState.addEventListener('change', (state) => state === 'active' && control.wake());
-    return () => {
-      waking.remove();
-      disconnect();
-    };
-  }, [control, enabled]);
+  useEffect(() => (enabled ? control.connect() : undefined), [control, enabled]);
 
   useEffect(() => {
     if (lostControl) toast('Another remote has taken control');

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { openScanner } from '../services/device/scanner.js';
+import { openCameraSettings, openScanner } from '../services/device/scanner.js';
 
 /** `camera` is `closed` until `open()` asks for it, then `opening`, and `granted`, `denied` or `missing`. */
 export function useScanner() {
@@ -11,5 +11,5 @@ export function useScanner() {
     openScanner().then(setCamera, fail);
   }
 
-  return { camera, open, fail };
+  return { camera, open, fail, openSettings: openCameraSettings };
 }

@@ -1,6 +1,7 @@
 import { REFUSED } from '@tallyho/rules/sockets';
 import { createDisplayLink } from './displayLink.js';
 import { createRealtime } from './realtime.js';
+import { scriptedSockets } from './testing/scriptedSockets.js';
 
 jest.useFakeTimers();
 
@@ -11,25 +12,10 @@ let sockets;
 let display;
 afterEach(() => display.stop());
 
-class ScriptedSocket extends EventTarget {
-  readyState = 1;
-  sent = [];
-
-  constructor() {
-    super();
-    sockets.push(this);
-    setTimeout(() => this.emit('open'));
-  }
-
-  emit = (type, fields) => this.dispatchEvent(Object.assign(new Event(type), fields));
-  tell = (message) => this.emit('message', { data: JSON.stringify(message) });
-  send = (text) => this.sent.push(JSON.parse(text).type);
-  close = () => (this.readyState = 3);
-}
-
 async function start(stored, post) {
-  sockets = [];
-  const realtime = createRealtime({ serverUrl: 'http://localhost', WebSocket: ScriptedSocket });
+  const { WebSocket, opened } = scriptedSockets();
+  sockets = opened;
+  const realtime = createRealtime({ serverUrl: 'http://localhost', WebSocket });
   const storage = { getItem: async () => JSON.stringify(stored), setItem: async () => {} };
   display = createDisplayLink({ api: { post }, realtime, platform: { storage } });
   display.start();
@@ -55,7 +41,7 @@ test('it pings every two seconds, and takes six of silence for a drop, keeping i
   const shown = await start(PAIRED);
   sockets[0].tell({ type: 'state', seq: 1, slide: 'question' });
   await pass(5900);
-  expect([sockets[0].sent, shown().connection]).toEqual([['ping', 'ping'], 'open']);
+  expect([sockets[0].sent, shown().connection]).toEqual([[{ type: 'ping' }, { type: 'ping' }], 'open']);
   await pass(200);
   expect([sockets.length, shown().connection, shown().slide]).toEqual([2, 'offline', 'question']);
 });

@@ -8,13 +8,13 @@ globalThis.MessageEvent ??= class extends Event {};
 const isRefusal = ({ code }) => code === REFUSED;
 
 /** The sockets of events. They reconnect by themselves, and queue nothing meanwhile. */
-export function createRealtime({ serverUrl, WebSocket, session }) {
+export function createRealtime({ serverUrl, WebSocket, session, onNetworkChange }) {
   const address = `${serverUrl.replace(/^http/, 'ws').replace(/\/$/, '')}/ws/present`;
 
   /**
    * Joins an event as a `remote`, a `scorer` or, with its pairing `code`, a `display`. `onStatus` hears `connecting`
    * once, `open` just before the first message of each connection, `offline` after a drop, and `refused` when the
-   * server will not have it. `send` tells whether the message left. `wake` replaces a connection that has been asleep.
+   * server will not have it. `send` tells whether the message left.
    */
   function join({ eventId, role, code, onMessage, onStatus }) {
     const query = new URLSearchParams({ event: eventId, ...(code && { code }) });
@@ -66,14 +66,20 @@ export function createRealtime({ serverUrl, WebSocket, session }) {
     };
     socket.onclose = (closing) => report(isRefusal(closing) ? 'refused' : 'offline');
 
+    // A socket that slept with a locked phone still looks open, and waiting out its silence would take seconds.
+    function wake() {
+      const isLively = isConnected() && Date.now() - heardAt < LONGEST_SILENCE / 2;
+      if (!isLively && (status === 'open' || status === 'offline')) socket.reconnect();
+    }
+
     const heartbeat = setInterval(ping, HEARTBEAT);
+    const stopWaking = onNetworkChange?.(wake);
     report('connecting');
     return {
       send,
       reconnect: () => socket.reconnect(),
-      wake: () =>
-        status !== 'refused' && (!isConnected() || Date.now() - heardAt > LONGEST_SILENCE / 2) && socket.reconnect(),
       close() {
+        stopWaking?.();
         clearInterval(heartbeat);
         clearTimeout(silence);
         socket.onclose = null;

@@ -54,6 +54,5 @@ export function createRemoteControl({ realtime, session }, eventId) {
     send,
     takeControl: () => socket.send({ type: 'take_control' }),
     resume: () => socket.reconnect(),
-    wake: () => socket.wake(),
   };
 }

@@ -8,7 +8,10 @@ import { slideOn } from '../support/slides.js';
 let stopExtra;
 test.afterEach(() => stopExtra());
 
-test('a display keeps its slide through a drop, nothing is queued, and it resumes', async ({ host, open }) => {
+test('a display keeps its slide through a drop, nothing is queued, and it resumes or is handed back to', async ({
+  host,
+  open,
+}) => {
   const wifi = await startProxy({ host: '127.0.0.1', port: new URL(host.url).port });
   stopExtra = wifi.close;
   const { tv, phone } = await openRoom(open, host, await planNight(host), `http://127.0.0.1:${wifi.port}`);
@@ -29,8 +32,12 @@ test('a display keeps its slide through a drop, nothing is queued, and it resume
 
   await tv.goto('about:blank');
   await expect(shown(phone, 'Display offline')).toBeVisible();
-  await tv.goBack();
-  await button(phone, 'Next').click();
+  await button(phone, 'Present on this device').click();
+  await expect(slideOn(phone)).toContainText('What is 1 + 100?');
+  await phone.keyboard.press('ArrowRight');
+  await expect(slideOn(phone)).toContainText('What is 2 + 100?');
+  await Promise.all([tv.goBack(), phone.goBack()]);
+  await button(phone, 'Hand back to the TV').click();
   await expect(slideOn(tv)).toContainText('What is 2 + 100?');
 });
 

@@ -5,6 +5,7 @@ import { useHandBack } from '../../hooks/useHandBack.js';
 import { useStatusSteps } from '../../hooks/useStatusSteps.js';
 import { stepTitle } from '../../utils/stepText.js';
 import { AppText, Button, Card, Notice, Row } from '../base/index.js';
+import { SyncBanner } from '../sync/SyncBanner.js';
 
 const SKIP_REASONS = {
   spoiler: 'The standings come next, and give the winner away.',
@@ -59,6 +60,7 @@ export function Prompts({ show, state, next, remote, actions }) {
   const isAtEnd = state.slideIndex === deck.length - 1;
   return (
     <>
+      {!remote.isOffline && <SyncBanner eventId={event.id} />}
       {event.role === 'owner' && (event.status === 'scheduled' || isAtEnd) && <StatusPrompt event={event} />}
       {handBack && (
         <Prompt text={`This device presented up to: ${stepTitle(event, deck[handBack.state.slideIndex])}`}>

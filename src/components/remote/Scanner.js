@@ -1,7 +1,7 @@
 import { codeInLink } from '@tallyho/rules/pairing';
 import { CameraView } from 'expo-camera';
 import { useRef, useState } from 'react';
-import { Linking, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useScanner } from '../../hooks/useScanner.js';
 import { colors, radii } from '../../theme.js';
 import { Button, Notice } from '../base/index.js';
@@ -40,7 +40,7 @@ function Viewfinder({ onCode, onFail }) {
 
 /** Asks for the camera only when the host chooses to scan. */
 export function Scanner({ onCode }) {
-  const { camera, open, fail } = useScanner();
+  const { camera, open, fail, openSettings } = useScanner();
   if (camera === 'granted') return <Viewfinder onCode={onCode} onFail={fail} />;
   if (camera === 'missing')
     return <Notice tone="info" icon="camera-off" text="No camera is available here. Type the code instead." />;
@@ -58,9 +58,7 @@ export function Scanner({ onCode }) {
         icon="camera-off"
         text={camera === 'denied' && 'Tallyho is not allowed to use the camera. Type the code instead.'}
       >
-        {Platform.OS !== 'web' && (
-          <Button variant="link" title="Open settings" onPress={() => Linking.openSettings()} />
-        )}
+        {openSettings && <Button variant="link" title="Open settings" onPress={openSettings} />}
       </Notice>
     </>
   );

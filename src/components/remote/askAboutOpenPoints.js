@@ -32,8 +32,8 @@ const tieQuestion = ({ level }) => ({
 
 /** Puts `openPoints` to the host. Gives `show`, `scoring`, `noShows`, `tieBreak`, or false. */
 export async function askAboutOpenPoints(ask, event, points) {
-  // Before the night and after its close, nothing could be done about them.
-  if (event.status !== 'live') return 'show';
+  // Once scoring has closed, nothing can be done about them.
+  if (event.status === 'scoringClosed' || event.status === 'completed') return 'show';
   const answer = points.missing.length > 0 ? await ask(sheetsQuestion(event, points)) : 'show';
   return answer === 'show' && points.level.length > 0 ? ask(tieQuestion(points)) : answer;
 }

@@ -1,6 +1,6 @@
 import { Asset } from 'expo-asset';
 import { Camera, CameraView } from 'expo-camera';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 /** Left to itself, the decoder that browsers use is fetched from a public CDN. */
 async function serveOwnDecoder() {
@@ -11,6 +11,9 @@ async function serveOwnDecoder() {
     prepareZXingModule({ overrides: { locateFile: () => uri } });
   }
 }
+
+/** Null in browsers, where a page cannot open its own settings. */
+export const openCameraSettings = Platform.OS === 'web' ? null : () => Linking.openSettings();
 
 /** Asks for the camera and readies it for QR codes. Gives `granted`, `denied` or `missing`. */
 export async function openScanner() {
