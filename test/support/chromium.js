@@ -4,7 +4,8 @@ const onPath = ['chromium', 'chromium-browser', 'google-chrome'].map((name) => w
 const executablePath = process.env.CHROMIUM_PATH || onPath.find(Boolean);
 if (!executablePath) throw new Error('Chromium was not found. Install it, or set CHROMIUM_PATH to its program.');
 
-export const launchOptions = { executablePath, args: ['--disable-quic'] };
+// Where there is no GPU, drawing in software is far cheaper than emulating one.
+export const launchOptions = { executablePath, args: ['--disable-quic', '--disable-gpu'] };
 
 const inLondon = { locale: 'en-GB', timezoneId: 'Europe/London' };
 export const PHONE = { ...inLondon, viewport: { width: 390, height: 844 }, hasTouch: true };
