@@ -24,7 +24,7 @@ const COLUMN_TYPES = {
 };
 const WRITTEN_TYPES = { ...COLUMN_TYPES, searchText: 'text', promptHash: 'uuid' };
 
-export const QUESTION_FIELDS = [...Object.keys(COLUMN_TYPES), 'ownerId', 'updatedAt'];
+const QUESTION_FIELDS = [...Object.keys(COLUMN_TYPES), 'ownerId', 'updatedAt'];
 export const WRITTEN_COLUMNS = Object.keys(WRITTEN_TYPES);
 
 export const selectQuestions = (db, ownerId) =>
