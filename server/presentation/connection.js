@@ -1,4 +1,5 @@
 import { REFUSED } from '@tallyho/rules/sockets';
+import pLimit from 'p-limit';
 import { Refusal, unauthorized } from '../core/errors.js';
 import { admit } from './admission.js';
 import { parseFrame, readAs } from './frames.js';
@@ -7,6 +8,9 @@ import { PONG, watchSocket } from './watchdog.js';
 const TRY_AGAIN_LATER = 1013;
 const MOST_WAITING_FRAMES = 64;
 const MOST_UNSENT_BYTES = 4 * 1024 * 1024;
+
+// After a restart every socket comes back at once. Let in together, they would all time out on the database.
+const aFewAtATime = pLimit(5);
 
 /** One socket, from its pass to its close. Its messages are dealt with in the order they came. */
 export class Connection {
@@ -58,20 +62,22 @@ export class Connection {
 
   /** Closes the socket unless its token or pairing still holds. */
   recheck() {
-    if (this.#pass) this.#inTurn(() => admit(this.#deps, this.eventId, this.#pass));
+    return this.#pass && this.#inTurn(() => admit(this.#deps, this.eventId, this.#pass));
   }
 
   #enter(pass) {
     this.#pass = pass;
-    this.#inTurn(async () => {
-      const { member, userIds } = await admit(this.#deps, this.eventId, pass);
-      if (!this.#isOpen()) return;
-      this.member = member;
-      this.#userIds = userIds;
-      this.#heard();
-      this.#room = this.#roomOf(this.eventId);
-      await this.#room.join(this);
-    });
+    this.#inTurn(() => aFewAtATime(() => this.#isOpen() && this.#join()));
+  }
+
+  async #join() {
+    const { member, userIds } = await admit(this.#deps, this.eventId, this.#pass);
+    if (!this.#isOpen()) return;
+    this.member = member;
+    this.#userIds = userIds;
+    this.#heard();
+    this.#room = this.#roomOf(this.eventId);
+    await this.#room.join(this);
   }
 
   #leave() {

@@ -7,6 +7,7 @@
 import { randomUUID } from 'node:crypto';
 import { HEARTBEAT } from '@tallyho/rules/sockets';
 import { MINUTE } from '@tallyho/rules/time';
+import pLimit from 'p-limit';
 import { Connection } from './connection.js';
 import { renewDisplays } from './pairings.js';
 import { endPresence, renewPresence } from './presence.js';
@@ -17,6 +18,7 @@ export function openRooms(serverDeps) {
   const { db, bus, processId } = deps;
   const rooms = new Map();
   const connections = new Set();
+  const catchingUp = pLimit(3);
 
   const announce = (eventIds) => eventIds.forEach((eventId) => bus.publish({ type: 'room_changed', eventId }));
   const warn = (error) => deps.log.warn({ code: error.code }, `Presence was not stored: ${error.message}`);
@@ -48,10 +50,14 @@ export function openRooms(serverDeps) {
     }
   }
 
+  /** A few at a time, which leaves the database free for commands and marks. */
   function catchUp() {
-    recheck(() => true);
+    for (const connection of connections) catchingUp(() => connection.recheck());
     for (const [eventId, room] of rooms) {
-      for (const type of ['room_changed', 'event_changed', 'scores']) tellRoom(room, { type, eventId });
+      catchingUp(() => {
+        for (const type of ['event_changed', 'scores']) room.audience.tellScorers({ type, eventId });
+        return room.refresh({ event: true, voids: true, stored: true });
+      });
     }
   }
 

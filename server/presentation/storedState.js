@@ -1,7 +1,6 @@
 // An event's presentation state and its control. Each write names the state it follows, so only one process's counts.
 import { settleControl } from '@tallyho/rules/control';
 import { OPENING_STATE } from '@tallyho/rules/presentation';
-import { CompiledQuery } from 'kysely';
 
 // A slide's position outlives a killed server without waiting for the disk, which would double each command's time.
 const STORE_COMMAND = `
@@ -14,8 +13,9 @@ const STORE_COMMAND = `
 export async function storeCommand(db, eventId, state) {
   const { controllerId, seq, slideIndex, slideKey, revealed, blanked, standingsPage, countdown } = state;
   const values = [eventId, controllerId, seq, slideIndex, slideKey, revealed, blanked, standingsPage, countdown];
-  const { numAffectedRows } = await db.executeQuery(CompiledQuery.raw(STORE_COMMAND, values));
-  return numAffectedRows > 0;
+  // Named, so that PostgreSQL plans it once for each connection.
+  const { rowCount } = await db.pool.query({ name: 'store_command', text: STORE_COMMAND, values });
+  return rowCount > 0;
 }
 
 const changeControl = (db, eventId, control) =>

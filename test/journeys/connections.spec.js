@@ -8,7 +8,7 @@ import { slideOn } from '../support/slides.js';
 let stopExtra;
 test.afterEach(() => stopExtra());
 
-test('a display keeps its slide through a drop, nothing is queued, and it resumes or is handed back to', async ({
+test('a display keeps its slide through a drop, with nothing queued, and picks the night up again', async ({
   host,
   open,
 }) => {
