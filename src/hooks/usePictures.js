@@ -16,9 +16,9 @@ export function useKeepPictures(event) {
   useQuery({
     queryKey: ['pictures', 'kept', event?.id, isKept(event), links],
     enabled: Boolean(event),
-    async queryFn() {
+    async queryFn({ signal }) {
       await pictures.keepOnly([event, ...(await records.listEvents())].map(({ id }) => id));
-      if (isKept(event)) await pictures.keep(event);
+      if (isKept(event)) await pictures.keep(event, signal);
       await queryClient.invalidateQueries({ queryKey: storedKey(event.id) });
       return null;
     },

@@ -1,5 +1,6 @@
 // Copies of an event's pictures on this device, for presenting and printing with no network.
-import { MINUTE } from '@tallyho/rules/time';
+import { SECOND } from '@tallyho/rules/time';
+import { isUnreachable } from './apiClient.js';
 import { pictureStore } from './device/pictureStore.js';
 
 /** The questions of an event that have a picture. */
@@ -27,17 +28,20 @@ async function readPicture(response) {
 }
 
 export const pictureService = (api) => ({
-  /** Fetches what the device lacks. One that fails does not stop the others, and is tried again next time. */
-  async keep(event) {
+  /** Fetches what the device lacks, for as long as the server answers. What fails is tried again next time. */
+  async keep(event, signal) {
     const wanted = new Map(pictureQuestions(event).map(({ imageKey, imageUrl }) => [imageKey, imageUrl]));
     await removeFiles((file) => file.eventId === event.id && !wanted.has(file.imageKey));
     for (const file of await filesOf(event)) wanted.delete(file.imageKey);
     // In turn, to leave a weak connection free for marks.
     for (const [imageKey, imageUrl] of wanted) {
-      await api
-        .get(imageUrl, { read: readPicture, timeout: MINUTE })
-        .then(({ extension, bytes }) => pictureStore.save(`${event.id}.${imageKey}.${extension}`, bytes))
-        .catch(() => {});
+      if (signal?.aborted) return;
+      try {
+        const { extension, bytes } = await api.get(imageUrl, { read: readPicture, signal, timeout: 30 * SECOND });
+        await pictureStore.save(`${event.id}.${imageKey}.${extension}`, bytes);
+      } catch (error) {
+        if (isUnreachable(error)) return;
+      }
     }
   },
 
