@@ -2,17 +2,15 @@ import { PairedView } from '../components/display/PairedView.js';
 import { PairingView } from '../components/display/PairingView.js';
 import { useDisplay } from '../hooks/useDisplay.js';
 import { useFullScreen } from '../hooks/useFullScreen.js';
+import { useGoBack } from '../hooks/useGoBack.js';
 import { useKeepAwake } from '../hooks/useKeepAwake.js';
-import { useUser } from '../hooks/useServices.js';
 
-export default function DisplayScreen({ navigation }) {
+export default function DisplayScreen() {
   const display = useDisplay();
   const fullScreen = useFullScreen();
-  const start = useUser() ? 'Home' : 'SignIn';
+  const goBack = useGoBack();
   useKeepAwake();
 
-  const leave = () => (navigation.canGoBack() ? navigation.goBack() : navigation.replace(start));
-
   if (display.phase === 'paired') return <PairedView display={display} fullScreen={fullScreen} />;
-  return <PairingView {...display} fullScreen={fullScreen} onLeave={leave} />;
+  return <PairingView {...display} fullScreen={fullScreen} onLeave={goBack} />;
 }

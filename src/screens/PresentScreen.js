@@ -1,6 +1,7 @@
 import { canPresent } from '@tallyho/rules/eventStates';
 import { EmptyState, Loading, PageFrame, QueryState } from '../components/base/index.js';
 import { Presenter } from '../components/display/Presenter.js';
+import { useGoBack } from '../hooks/useGoBack.js';
 import { useLastPresentation } from '../hooks/useLastPresentation.js';
 import { useNight } from '../hooks/useNight.js';
 
@@ -8,6 +9,7 @@ export default function PresentScreen({ navigation, route }) {
   const { eventId } = route.params;
   const night = useNight(eventId);
   const last = useLastPresentation(eventId);
+  const goBack = useGoBack();
 
   if (night.event && canPresent(night.event.status) && last.loaded) {
     return (
@@ -15,7 +17,7 @@ export default function PresentScreen({ navigation, route }) {
         night={night}
         last={last}
         onHandBack={() => navigation.popTo('Remote', { eventId, handBack: 'true' })}
-        onLeave={() => (navigation.canGoBack() ? navigation.goBack() : navigation.replace('Home'))}
+        onLeave={goBack}
       />
     );
   }

@@ -37,8 +37,7 @@ export function printService(api) {
       await print(pictureHandout(event, roundId, await printableUris(event)), paper);
     },
 
-    async leagueTable({ league, standings, paper }) {
-      const link = league.publishedAt && api.urlOf(`/l/${league.publicSlug}`);
+    async leagueTable({ league, standings, link, paper }) {
       await print(await leagueTable(league, standings, link), paper);
     },
   };

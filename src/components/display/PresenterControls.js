@@ -31,7 +31,7 @@ export function PresenterControls({ state, actions, canReveal, fullScreen, onMor
           <Control icon="close" label="Stop presenting" onPress={onLeave} />
         </Row>
       </Row>
-      <AppText variant="caption" center color={colors.white}>
+      <AppText variant="caption" center color={colors.white} style={styles.hint}>
         {isLaptop ? KEYS_HINT : TAPS_HINT}
         {height > width && '.\nTurn the screen for a larger slide.'}
       </AppText>
@@ -41,5 +41,6 @@ export function PresenterControls({ state, actions, canReveal, fullScreen, onMor
 
 const styles = StyleSheet.create({
   centred: { justifyContent: 'center' },
+  hint: { paddingHorizontal: 10 },
   lit: { backgroundColor: colors.accent },
 });

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { SECOND } from '@tallyho/rules/time';
 import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
@@ -11,6 +12,8 @@ import { colors, radii } from '../../theme.js';
 import { Backdrop, IconButton, Loading } from '../base/index.js';
 import { Slide } from '../slides/Slide.js';
 
+const DOCK_HEIGHT = 180;
+
 const keepFocus = (event) => event.preventDefault();
 
 /**
@@ -21,12 +24,17 @@ export function ShowFrame({ slide, countdown, onTap, tapsDrive, controls, notice
   const { top, right, bottom, left } = useSafeAreaInsets();
   const { width, height } = useLayout();
   const [idle, wake] = useIdle(4 * SECOND);
+  const isInFront = useIsFocused();
   const moves = !useReducedMotion();
-  const insets = useMemo(() => ({ paddingTop: top, paddingLeft: left, paddingRight: right }), [top, left, right]);
+  // An upright phone has room to keep the controls under the slide.
+  const isDocked = tapsDrive && height > width;
+  const insets = useMemo(
+    () => ({ paddingTop: top, paddingLeft: left, paddingRight: right, paddingBottom: isDocked ? DOCK_HEIGHT : 0 }),
+    [top, left, right, isDocked],
+  );
   // The controls grow with a television, to be read from across the room.
   const zoom = Math.max(1, Math.min(width / 1280, height / 720));
-  // An upright screen has room under the slide.
-  const away = idle && width > height;
+  const away = idle && !isDocked;
 
   function tap(event) {
     if (!tapsDrive) wake();
@@ -39,8 +47,8 @@ export function ShowFrame({ slide, countdown, onTap, tapsDrive, controls, notice
       style={styles.fill}
       onPointerMove={(event) => event.nativeEvent.pointerType === 'mouse' && wake()}
     >
-      <StatusBar hidden />
-      <NavigationBar hidden />
+      <StatusBar hidden={isInFront} style="light" />
+      <NavigationBar hidden={isInFront} />
       <Pressable
         accessible={false}
         tabIndex={-1}
@@ -59,7 +67,11 @@ export function ShowFrame({ slide, countdown, onTap, tapsDrive, controls, notice
       </Pressable>
       {/* A clicked button must not take the focus, or Space would press it again in place of moving on. */}
       <View
-        style={[styles.dock, { bottom: bottom + 12, width: width / zoom - 16, transform: [{ scale: zoom }] }]}
+        style={[
+          styles.dock,
+          away && styles.oneLine,
+          { bottom: bottom + 12, width: width / zoom - 16, transform: [{ scale: zoom }] },
+        ]}
         onMouseDown={keepFocus}
       >
         {notice}
@@ -84,6 +96,7 @@ const styles = StyleSheet.create({
     gap: 8,
     pointerEvents: 'box-none',
   },
+  oneLine: { flexDirection: 'row', justifyContent: 'center' },
   bar: {
     maxWidth: '100%',
     padding: 8,

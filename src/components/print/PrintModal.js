@@ -14,7 +14,7 @@ function printoutsOf({ rounds }) {
       name: 'answerSheets',
       label: 'Answer sheets',
       icon: 'file-document-edit-outline',
-      hint: 'A page a round; short rounds fit twice',
+      hint: 'One for each round, with wager and clue boxes',
       rounds,
     },
     {

@@ -22,7 +22,7 @@ export function Fit({ largest, height, texts = [], style, children }) {
 
   useLayoutEffect(() => {
     if (search.done) return;
-    const wholeWords = Math.floor(sizeForWholeWords(texts, box.current?.offsetWidth, largest));
+    const wholeWords = sizeForWholeWords(texts, box.current?.offsetWidth, largest);
     const next = search.size > wholeWords ? startSearch(wholeWords) : narrowSearch(search, fullness());
     if (next.size !== search.size) setProgress({ draw: children, search: next });
   }, [search, children, texts, largest]);

@@ -2,8 +2,9 @@ import { Suspense, lazy } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../theme.js';
 
-// Fetched only when a code is drawn, so that screens which merely preview a slide do not carry it.
-const QrCode = lazy(() => import('react-native-qrcode-svg'));
+// Fetched only when a code is drawn, so that screens which merely preview a slide do not carry it. If the network
+// fails just then, an empty card is better than the end of the show.
+const QrCode = lazy(() => import('react-native-qrcode-svg').catch(() => ({ default: () => null })));
 
 /** A QR code on a white card, whose margin is the quiet zone that scanners need. */
 export function QrCard({ value, label, size }) {

@@ -36,7 +36,7 @@ export function QuestionSlide({ slide }) {
 
   /** Gives the size of some texts, in a column `across` wide, for each size that the prompt is tried at. */
   function sizer(texts, { largest, weight, across }) {
-    const most = Math.min(largest, sizeForWholeWords(texts, across, largest));
+    const most = sizeForWholeWords(texts, across, largest);
     return (size) => Math.round(Math.min(most, (size * weight * shareOfSize(texts)) / shareOfSize([prompt])));
   }
   const promptSize = sizer([prompt], { largest: answerText || clues.length > 0 ? 60 : 76, weight: 1, across: width });

@@ -4,10 +4,10 @@ const WORD = /[^\s\u0e00-\u0eff\u2e80-\uffff-]+/g;
 /** A generous guess at a word's width in heavy Montserrat, for a size of 1. */
 const widthOf = (word) => word.length * 0.64 + word.replace(/[^A-Zmw]/g, '').length * 0.2;
 
-/** The size above which a word would be split across lines. Keeping one whole is worth half the size, and no more. */
+/** The largest size at which no word is split across lines. A word that would need less than 40% of it may be split. */
 export function sizeForWholeWords(texts, width, largest) {
-  const words = texts.flatMap((text) => text.match(WORD) ?? []);
-  return Math.max(width / Math.max(1, ...words.map(widthOf)), largest / 2);
+  const sizes = texts.flatMap((text) => text.match(WORD) ?? []).map((word) => Math.floor(width / widthOf(word)));
+  return Math.min(largest, ...sizes.filter((size) => size >= largest * 0.4));
 }
 
 /** Where texts share a slide, the shorter keep more of their size: a long option need not shrink a short question. */
