@@ -55,9 +55,12 @@ test('in a cellar, a host starts the app, goes live and adds a late team', async
   await goOffline(page);
   await host.post('/teams', { name: 'Last Orders' });
 
-  await page.goto(gridOf(event));
+  await page.goto('/');
+  await shown(page, event.title).click();
   await button(page, 'Go live').click();
   await button(page.getByRole('dialog'), 'Go live').click();
+  await button(page, 'Scoring').click();
+  await page.getByRole('tab', { name: 'Grid' }).click();
   await button(page, 'More').click();
   await shown(page, 'Add a late team').click();
   await field(page, 'Team name').fill('last orders');
@@ -94,6 +97,10 @@ test('marks that arrive too late are held or rejected, and the host settles each
 
   await advance(host, event.id, 'completed');
   await sendEdits(host, event, [totalEdit(event, 'Bravo', 0, 3)]);
+  await page.goto('/app/');
+  await button(page, '1 held change').click();
+  await expect(shown(page, `${event.title}: 1 held change`)).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Discard').click();
   await button(page.getByRole('dialog', { name: 'Discard 1 held change?' }), 'Discard').click();
   await expect(shown(page, 'Nothing left to settle')).toBeVisible();
