@@ -1,6 +1,7 @@
 import { canPresent } from '@tallyho/rules/eventStates';
-import { EmptyState, Loading, PageFrame, QueryState } from '../components/base/index.js';
+import { Loading, PageFrame, QueryState } from '../components/base/index.js';
 import { Presenter } from '../components/display/Presenter.js';
+import { NothingToPresent } from '../components/remote/NothingToPresent.js';
 import { useGoBack } from '../hooks/useGoBack.js';
 import { useLastPresentation } from '../hooks/useLastPresentation.js';
 import { useNight } from '../hooks/useNight.js';
@@ -24,19 +25,7 @@ export default function PresentScreen({ navigation, route }) {
   return (
     <PageFrame title="Present">
       <QueryState query={night.query}>
-        {({ status }) =>
-          canPresent(status) ? (
-            <Loading onBackdrop />
-          ) : (
-            <EmptyState
-              icon="television-off"
-              title="Nothing to present"
-              message={
-                status === 'draft' ? 'Schedule this event, and its slides are ready.' : 'This event was cancelled.'
-              }
-            />
-          )
-        }
+        {({ status }) => (canPresent(status) ? <Loading onBackdrop /> : <NothingToPresent status={status} />)}
       </QueryState>
     </PageFrame>
   );

@@ -8,19 +8,26 @@ import { Plate } from './Plate.js';
 import { SlideFrame } from './SlideFrame.js';
 import { SlideText } from './SlideText.js';
 
-/** More letters than this could not be read across a room. Each team's shield and margins count as a few. */
+/** More letters than this could not be read across a room. */
 const ROOM_FOR_LETTERS = 1000;
+/** About the size at which that many fit. Starting from an estimate spares laying out every team several times. */
+const SIZE_WHEN_FULL = 14;
+
+/** A team's shield and margins count as a few letters. */
+const lettersOf = (team) => team.name.length + 6;
 
 /** The latest arrivals that there is room for, since they are the ones looking for their name. */
 function latestTeams(teams) {
   let letters = 0;
-  return teams.slice(teams.findLastIndex((team) => (letters += team.name.length + 6) > ROOM_FOR_LETTERS) + 1);
+  return teams.slice(teams.findLastIndex((team) => (letters += lettersOf(team)) > ROOM_FOR_LETTERS) + 1);
 }
 
 function TeamList({ teams }) {
   const named = latestTeams(teams);
+  const letters = named.reduce((sum, team) => sum + lettersOf(team), 0);
+  const largest = Math.min(30, Math.floor(SIZE_WHEN_FULL * Math.sqrt(ROOM_FOR_LETTERS / letters)));
   return (
-    <Fit largest={30} style={{ flex: teams.length > 8 ? 1.3 : 0.6 }}>
+    <Fit largest={largest} style={{ flex: teams.length > 8 ? 1.3 : 0.6 }}>
       {(size) => (
         <Row wrap gap={size * 0.4} style={styles.centred}>
           {named.map(({ teamId, name, colour }) => (
