@@ -62,7 +62,7 @@ const FIRST_SEEN = {
 };
 
 for (const [order, answerAfterEachQuestion] of [false, true].entries()) {
-  test(`no frame of a whole deck holds anything early, with answers after each ${order ? 'question' : 'round'}`, async () => {
+  test(`no frame of a whole deck holds anything early: answers after each ${order ? 'question' : 'round'}`, async () => {
     const event = await planNight(host, { rounds: ALL_TYPES, answerAfterEachQuestion });
     await host.patch(`/events/${event.id}`, { tieBreakPrompt: 'ASK-TIE', tieBreakAnswer: 8848.86 });
     const display = await joinDisplay(host, event.id);

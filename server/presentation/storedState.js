@@ -7,7 +7,8 @@ const STORE_COMMAND = `
   update presentations
   set seq = $3, slide_index = $4, slide_key = $5, revealed = $6, blanked = $7, standings_page = $8, countdown = $9,
     absent_controller_id = null
-  where event_id = $1 and controller_id = $2 and seq = $3 - 1 and set_config('synchronous_commit', 'off', true) = 'off'`;
+  where event_id = $1 and controller_id = $2 and seq = $3 - 1
+    and set_config('synchronous_commit', 'off', true) = 'off'`;
 
 /** Stores the state that a command led to. False if the stored `seq` or controller is no longer the one it followed. */
 export async function storeCommand(db, eventId, state) {

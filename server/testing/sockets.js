@@ -9,8 +9,8 @@ import { apiCaller } from './client.js';
 const PATIENCE = 15 * SECOND;
 
 /**
- * `frames` has every message but the pongs. `next(type, test?)` gives the first such message not yet given, passing over
- * earlier ones of its type. `closed` resolves to the close code.
+ * `frames` has every message but the pongs. `next(type, test?)` gives the first such message not yet given, passing
+ * over earlier ones of its type. `closed` resolves to the close code.
  */
 export async function openSocket(url, query, { heartbeat = true, ...options } = {}) {
   const socket = new WebSocket(`${url.replace('http', 'ws')}/ws/present?${new URLSearchParams(query)}`, options);

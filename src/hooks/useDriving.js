@@ -5,8 +5,8 @@ import { tick } from '../services/device/haptics.js';
 import { useLastPresentation } from './useLastPresentation.js';
 
 /**
- * The room's `state` in this device's deck, and `drive(command)`. A command that raises any of `openPoints` is sent only
- * if `settle(points)` resolves to true.
+ * The room's `state` in this device's deck, and `drive(command)`. A command that raises any of `openPoints` is sent
+ * only if `settle(points)` resolves to true.
  */
 export function useDriving(show, remote, settle) {
   const last = useLastPresentation(show.event.id);
