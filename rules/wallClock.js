@@ -1,16 +1,25 @@
 /**
- * Wall clock: `{date, time}` as YYYY-MM-DD and HH:mm, on the clock of the pub's wall. This uses only `formatToParts`,
- * as Day.js's time zones parse `toLocaleString`, which phones write differently.
+ * Wall clock: `{date, time}` as YYYY-MM-DD and HH:mm, on the clock of the pub's wall. It is read from the digits of a
+ * formatted date. Day.js's time zones need `formatToParts` and `toLocaleString`, which are not dependable on phones.
  */
 import { DAY } from './time.js';
 
-const TWO_DIGITS = { month: '2-digit', day: '2-digit', hour: '2-digit', minute: '2-digit' };
+const IN_DIGITS = {
+  year: 'numeric',
+  month: '2-digit',
+  day: '2-digit',
+  hour: '2-digit',
+  minute: '2-digit',
+  hourCycle: 'h23',
+};
 const USUAL_TIME = '20:00';
 
+const formats = new Map();
+
 export function wallClockOf({ startsAt, timeZone }) {
-  const format = new Intl.DateTimeFormat('en-GB', { year: 'numeric', ...TWO_DIGITS, hourCycle: 'h23', timeZone });
-  const parts = format.formatToParts(new Date(startsAt));
-  const { year, month, day, hour, minute } = Object.fromEntries(parts.map(({ type, value }) => [type, value]));
+  // Making a formatter costs far more than using one.
+  if (!formats.has(timeZone)) formats.set(timeZone, new Intl.DateTimeFormat('en-GB', { ...IN_DIGITS, timeZone }));
+  const [day, month, year, hour, minute] = formats.get(timeZone).format(new Date(startsAt)).match(/\d+/g);
   return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
 }
 
