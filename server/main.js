@@ -16,7 +16,7 @@ try {
     web: webApp(fileURLToPath(new URL('../dist', import.meta.url))),
   });
   closeWithGrace({ delay: 10 * SECOND }, async ({ err }) => {
-    if (err) console.error(err);
+    if (err) console.error(err.stack ?? err);
     await app.close();
   });
   console.log(`Tallyho is listening on ${app.listeningOrigin}`);

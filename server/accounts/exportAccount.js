@@ -45,6 +45,8 @@ async function zipSnapshot(db, userId, send) {
       use(null, Readable.from(chunks, { objectMode: false }).on('error', fail)),
     );
 
+  // It rests whenever the other end is slow. It holds no row's lock, and a download that stalls is dropped.
+  await run(sql`set local idle_in_transaction_session_timeout = '1h'`);
   const images = await db.selectFrom('media').select(['key', 'contentType']).where('ownerId', '=', userId).execute();
   for (const [table, { whose, omit }] of Object.entries(EXPORTED_TABLES)) {
     add(`${table}.json`, tableAsJson(run, db.selectFrom(table).selectAll().where(whose(userId)), omit));

@@ -9,27 +9,36 @@
  */
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
+import { Socket } from 'node:net';
 import { SECOND } from '@tallyho/rules/time';
 import pg from 'pg';
-import { connectionSettings } from './database.js';
+import { DATABASE_PATIENCE, connectionSettings } from './database.js';
 
 const CHANNEL = 'tallyho';
 const MAX_NOTIFY_BYTES = 7999;
 
-export async function openBus(databaseUrl) {
+/**
+ * Its connection only ever asks for trifles, so it can tell a database that has gone silent from one that is busy with
+ * a long statement. It calls `onSilence` then.
+ */
+export async function openBus(databaseUrl, { onSilence } = {}) {
   const sender = randomUUID();
   const local = new EventEmitter();
   const outbox = [];
   let sending = Promise.resolve();
   let client;
+  let socket;
   let retry;
   let closed = false;
+  // Counted in beats and not by the clock, so that a stall of this process is not blamed on the database.
+  let silentBeats = 0;
 
   // One query at a time, carrying all that was published meanwhile.
   async function sendOutbox() {
     const notifyAll = 'select pg_notify($1, payload) from unnest($2::text[]) as payload';
     // A notice lost with the connection is made up for by the resync that follows reconnecting.
     await client.query(notifyAll, [CHANNEL, outbox.splice(0)]).catch(() => {});
+    silentBeats = 0;
   }
 
   function notify(message) {
@@ -44,8 +53,17 @@ export async function openBus(databaseUrl) {
     notify(message);
   }
 
+  function beat() {
+    silentBeats += 1;
+    if (silentBeats === 1) sending = sending.then(sendOutbox);
+    if (silentBeats * SECOND <= DATABASE_PATIENCE) return;
+    silentBeats = 0;
+    socket.destroy();
+    onSilence?.();
+  }
+
   async function connect() {
-    client = new pg.Client(connectionSettings(databaseUrl));
+    client = new pg.Client({ ...connectionSettings(databaseUrl), stream: () => (socket = new Socket()) });
     client.on('error', () => {});
     client.on('notification', ({ payload }) => {
       const notice = JSON.parse(payload);
@@ -61,11 +79,13 @@ export async function openBus(databaseUrl) {
   function reconnect() {
     sending = connect().then(
       () => publish({ type: 'resync' }),
-      () => {},
+      // A standby takes the connection and refuses to listen. Ending it leads to the next try.
+      () => socket.destroy(),
     );
   }
 
   await connect();
+  const heartbeat = setInterval(beat, SECOND).unref();
   return {
     publish,
     subscribe: (listener) => local.on('message', listener),
@@ -73,6 +93,7 @@ export async function openBus(databaseUrl) {
       closed = true;
       clearTimeout(retry);
       await sending;
+      clearInterval(heartbeat);
       await client.end();
     },
   };

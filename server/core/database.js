@@ -1,4 +1,5 @@
 import { readFile, readdir } from 'node:fs/promises';
+import { Socket } from 'node:net';
 import { userInfo } from 'node:os';
 import { SECOND } from '@tallyho/rules/time';
 import { CamelCasePlugin, Kysely, Migrator, PostgresDialect, sql } from 'kysely';
@@ -16,14 +17,38 @@ pg.types.setTypeParser(TIMESTAMPTZ, (text) => parseTime(text).toISOString());
 // pg takes its default from USER, which services and containers leave unset.
 pg.defaults.user ??= userInfo().username;
 
+/** How long PostgreSQL may leave a trivial request unanswered before it counts as away. */
+export const DATABASE_PATIENCE = 5 * SECOND;
+
+// A process that freezes or loses the network inside a transaction must not keep a night locked. Compiling a query
+// costs more than any of ours could gain by it.
+const SESSION_SETTINGS = `
+  set idle_in_transaction_session_timeout = '10s';
+  set tcp_keepalives_idle = 5; set tcp_keepalives_interval = 1; set tcp_keepalives_count = 5;
+  set tcp_user_timeout = '10s';
+  set jit = off; set datestyle = iso`;
+
 export const connectionSettings = (url) => ({
   connectionString: url,
-  connectionTimeoutMillis: 5 * SECOND,
+  connectionTimeoutMillis: DATABASE_PATIENCE,
   keepAlive: true,
+  keepAliveInitialDelayMillis: DATABASE_PATIENCE,
 });
 
+/** Kysely, with its `pool` and with `hangUp()`, which drops every connection and so fails whatever waits on one. */
 export function openDatabase(url) {
-  const pool = new pg.Pool(connectionSettings(url));
+  const sockets = new Set();
+  function newSocket() {
+    const socket = new Socket().once('close', () => sockets.delete(socket));
+    sockets.add(socket);
+    return socket;
+  }
+
+  const pool = new pg.Pool({
+    ...connectionSettings(url),
+    stream: newSocket,
+    onConnect: (client) => client.query({ text: SESSION_SETTINGS, query_timeout: DATABASE_PATIENCE }),
+  });
   // A broken connection fails its query and leaves the pool. Unheard, its error event would end the process too.
   const ignore = () => {};
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
@@ -32,7 +57,7 @@ export function openDatabase(url) {
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
   // Kysely cannot name a statement, which the hottest query needs so that it is planned once.
-  return Object.assign(db, { pool });
+  return Object.assign(db, { pool, hangUp: () => sockets.forEach((socket) => socket.destroy()) });
 }
 
 async function getMigrations() {

@@ -1,29 +1,39 @@
 import { once } from 'node:events';
 import net from 'node:net';
-import { pipeline } from 'node:stream';
 import pg from 'pg';
 
-/** A TCP proxy on loopback. `cut()` ends its connections and refuses new ones until `restore()`. */
+/**
+ * A TCP proxy on loopback. Until `restore()`, `cut()` ends its connections and refuses new ones, and `hang()` leaves
+ * them open and silent. One that has hung never wakes, and neither end hears of the other's close.
+ */
 export async function startProxy(target) {
-  const clients = new Set();
-  let isCut = false;
-  const server = net.createServer({ noDelay: true }, (client) => {
-    if (isCut) return client.destroy();
-    clients.add(client);
-    pipeline(client, net.connect({ ...target, noDelay: true }), client, () => clients.delete(client));
+  const links = new Set();
+  let fault = null;
+
+  const end = (link) => link.ends.forEach((socket) => socket.destroy());
+  function silence(link) {
+    link.isHung = true;
+    link.ends.forEach((socket) => socket.unpipe().resume());
+  }
+
+  const server = net.createServer({ noDelay: true, allowHalfOpen: true }, (client) => {
+    const link = { ends: fault ? [client] : [client, net.connect({ ...target, noDelay: true })] };
+    links.add(link);
+    for (const socket of link.ends) {
+      socket.on('error', () => link.isHung || end(link));
+      socket.on('close', () => link.ends.every((other) => other.destroyed) && links.delete(link));
+    }
+    if (fault) fault(link);
+    else client.pipe(link.ends[1]).pipe(client);
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
-  function cut() {
-    isCut = true;
-    clients.forEach((client) => client.destroy());
-  }
-
   return {
     port: server.address().port,
-    cut,
-    restore: () => void (isCut = false),
-    close: () => (cut(), once(server.close(), 'close')),
+    cut: () => links.forEach((fault = end)),
+    hang: () => links.forEach((fault = silence)),
+    restore: () => void (fault = null),
+    close: () => (links.forEach((fault = end)), once(server.close(), 'close')),
   };
 }
 
