@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
+import http from 'node:http';
 import { test } from 'node:test';
+import { setTimeout as pause } from 'node:timers/promises';
 import { LIMITS } from '@tallyho/rules/limits';
 import { DAY } from '@tallyho/rules/time';
 import sharp from 'sharp';
@@ -52,6 +54,31 @@ test('what is not a whole picture is refused with its cause', async () => {
   );
   assert.equal((await host.send('POST', '/media', { file: 'x' })).status, 400);
   assert.equal((await host.send('POST', '/media', new FormData())).status, 400);
+});
+
+test('an image of exactly 15 MB and 50 megapixels is taken', async () => {
+  const largest = Buffer.concat([await picture(10_000, 5000).jpeg().toBuffer()], LIMITS.imageBytes);
+  assert.equal((await upload(largest)).status, 201);
+});
+
+test("an account's stalled uploads hold up only its own, and only until they are dropped", async () => {
+  const [busy, bytes] = [await server.signIn(), await picture().png().toBuffer()];
+  const headers = { authorization: `Bearer ${busy.token}`, 'content-type': 'multipart/form-data; boundary=edge' };
+  const arrived = [];
+  server.app.server.on('request', (request) => arrived.push(request));
+  const stalled = Array.from({ length: 8 }, () => http.request(`${server.url}/media`, { method: 'POST', headers }));
+  for (const request of stalled) {
+    request
+      .on('error', () => {})
+      .write('--edge\r\ncontent-disposition: form-data; name="file"; filename="a"\r\n\r\nhalf');
+  }
+  const beingRead = () => arrived.filter((request) => request.readableDidRead && !request.complete).length;
+  while (arrived.length < stalled.length || beingRead() < 3) await pause(10);
+
+  assert.equal((await upload(bytes)).status, 201);
+  assert.equal(beingRead(), 3);
+  stalled.reverse().forEach((request) => request.destroy());
+  assert.equal((await upload(bytes, busy)).status, 201);
 });
 
 test("a question cannot take another owner's image", async () => {

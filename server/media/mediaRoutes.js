@@ -3,6 +3,7 @@ import { HOUR, SECOND } from '@tallyho/rules/time';
 import { z } from 'zod';
 import { badRequest, notFound, tooLarge } from '../core/errors.js';
 import { id } from '../core/shapes.js';
+import { inUploadTurn } from '../core/uploadTurns.js';
 import { readImage, saveImage } from './images.js';
 import { linkLifetime, mediaLink } from './mediaLinks.js';
 import { sweepImages } from './sweep.js';
@@ -33,7 +34,8 @@ export default async function mediaRoutes(app, deps) {
     '/media',
     { config: { access: 'account' }, schema: { summary: 'Upload an image, as the multipart field `file`' } },
     async (request, reply) => {
-      const imageKey = await saveImage(deps, request.caller.userId, await uploadedBytes(request));
+      const save = async () => saveImage(deps, request.caller.userId, await uploadedBytes(request));
+      const imageKey = await inUploadTurn(request, save);
       return reply.code(201).send({ imageKey, imageUrl: mediaLink(deps, imageKey) });
     },
   );
