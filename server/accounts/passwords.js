@@ -1,12 +1,16 @@
 import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
+import pLimit from 'p-limit';
 
 // One of OWASP's equally strong settings for scrypt, taking 32 MB a hash.
 const COST = { N: 2 ** 15, r: 8, p: 3 };
 const KEY_BYTES = 32;
 
+// Node's four worker threads also read files and compress answers, so a flood of guesses must not take them all.
+const twoAtATime = pLimit(2);
+
 const derive = (password, salt, cost) =>
-  promisify(scrypt)(password, salt, KEY_BYTES, { ...cost, maxmem: 256 * cost.N * cost.r });
+  twoAtATime(promisify(scrypt), password, salt, KEY_BYTES, { ...cost, maxmem: 256 * cost.N * cost.r });
 
 /** `scrypt$N$r$p$salt$key`. Each hash carries its cost, so the cost can rise without locking anyone out. */
 export async function hashPassword(password) {

@@ -1,15 +1,18 @@
+import { normalizeIP } from '@fastify/rate-limit';
 import { z } from 'zod';
+import { tokenOf } from '../core/access.js';
 import { text } from '../core/shapes.js';
 import { proof } from './proof.js';
 import { readEmail } from './readEmail.js';
 import { sendSignInCode, signIn } from './signIn.js';
 import { keepSweeping } from './sweep.js';
-import { signOut } from './tokens.js';
+import { endReplacedSignIn, signOut } from './tokens.js';
 
 const signedOut = { access: 'public', limitByAddress: true };
 const signedIn = { access: 'account' };
 
-const visitorOf = ({ body, ip }) => ({ email: readEmail(body.email), ip });
+// An IPv6 network counts as one address, since whoever has one has them all.
+const visitorOf = ({ body, ip }) => ({ email: readEmail(body.email), ip: normalizeIP(ip) });
 
 export default async function signInRoutes(app, deps) {
   app.addHook('onClose', keepSweeping(deps));
@@ -29,7 +32,11 @@ export default async function signInRoutes(app, deps) {
       config: signedOut,
       schema: { summary: 'Sign in with a code or a password', body: z.object({ email: text, ...proof }) },
     },
-    async (request) => signIn(deps, visitorOf(request), request.body),
+    async (request) => {
+      const { token, user } = await signIn(deps, visitorOf(request), request.body);
+      await endReplacedSignIn(deps, user.id, tokenOf(request));
+      return { token, user };
+    },
   );
 
   app.post('/auth/logout', { config: signedIn, schema: { summary: 'End this sign-in' } }, async ({ caller }, reply) => {

@@ -31,6 +31,12 @@ export async function signOut(deps, { userId, signInId }, { everywhere = false }
   announceEndedTokens(deps, userId);
 }
 
+/** A device that signs in to its account again, bearing its token, gives that one up for the new. */
+export async function endReplacedSignIn(deps, userId, token) {
+  const caller = token && (await findCaller(deps, token));
+  if (caller?.userId === userId) await signOut(deps, caller);
+}
+
 /** The caller that a token stands for, or null. */
 export async function findCaller({ db, clock }, token) {
   const tokenHash = hashToken(token);

@@ -31,6 +31,8 @@ export async function authorize(deps, token, rule, rawEventId) {
   return caller;
 }
 
+export const tokenOf = ({ headers }) => /^Bearer (\S+)$/i.exec(headers.authorization ?? '')?.[1];
+
 /** Enforces each route's rule before its body is read, and sets `request.caller`. */
 export function guardRoutes(app, deps) {
   app.decorateRequest('caller', null);
@@ -41,7 +43,6 @@ export function guardRoutes(app, deps) {
     const { access } = request.routeOptions.config;
     reply.header('cache-control', 'no-store');
     if (access === 'public') return;
-    const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    request.caller = await authorize(deps, token, access, request.params.id);
+    request.caller = await authorize(deps, tokenOf(request), access, request.params.id);
   });
 }
