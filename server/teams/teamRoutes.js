@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, idParams, paging, text } from '../core/shapes.js';
+import { id, idParams, paging, text, time } from '../core/shapes.js';
 import { deleteTeam } from './deleteTeam.js';
 import { previewMerge } from './mergePlan.js';
 import { mergeTeams } from './mergeTeams.js';
@@ -7,7 +7,7 @@ import { createTeam, getTeam, listTeams, updateTeam } from './teams.js';
 
 const config = { access: 'account' };
 const team = z.object({ name: text, captainNickname: text.nullish(), colour: text.optional() });
-const changes = team.extend({ archived: z.boolean() }).partial();
+const changes = team.extend({ archived: z.boolean(), archivedAt: time.nullable() }).partial();
 const filters = z.object({ search: text.optional(), archived: z.stringbool().optional(), ...paging });
 const mergeTarget = z.object({ intoId: id });
 const merge = mergeTarget.extend({ duplicateRoundIds: z.array(id).optional() });

@@ -64,8 +64,9 @@ export const updateTeam = ({ db, bus, clock }, ownerId, id, { archived, ...chang
   changeTeams({ db, bus }, ownerId, [id], async (transaction) => {
     const team = await getTeam(transaction, ownerId, id);
     refuseIfMerged(team);
-    const columns = teamColumns({ ...team, ...changes });
-    const archivedAt = (archived ?? team.archivedAt) ? (team.archivedAt ?? clock()) : null;
+    const changed = { ...team, ...changes };
+    const columns = teamColumns(changed);
+    const archivedAt = (archived ?? changed.archivedAt) ? (changed.archivedAt ?? clock()) : null;
     return transaction
       .updateTable('teams')
       .set({ ...columns, archivedAt })
