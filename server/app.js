@@ -6,11 +6,15 @@ import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import websocket from '@fastify/websocket';
 import { LIMITS } from '@tallyho/rules/limits';
+import { MINUTE } from '@tallyho/rules/time';
 import Fastify from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import { guardRoutes } from './core/access.js';
+import { drainOnClose } from './core/draining.js';
+import { ignoreEmptyInput } from './core/emptyInput.js';
 import { handleError } from './core/errorHandler.js';
 import { notFound } from './core/errors.js';
+import { refuseLongLists } from './core/longLists.js';
 import { limitRequests } from './core/requestLimits.js';
 import { securityHeaders } from './core/securityHeaders.js';
 import { loadSigner } from './core/signing.js';
@@ -19,6 +23,8 @@ import { loadSigner } from './core/signing.js';
 async function api(app, deps) {
   guardRoutes(app, deps);
   await limitRequests(app);
+  ignoreEmptyInput(app);
+  app.addHook('preValidation', async ({ body }) => refuseLongLists(body));
   for (const area of await readdir(import.meta.dirname, { withFileTypes: true })) {
     if (!area.isDirectory() || area.name === 'node_modules') continue;
     const dir = path.join(import.meta.dirname, area.name);
@@ -34,9 +40,18 @@ async function api(app, deps) {
  * and `ai` is null when no model is set.
  */
 export async function buildApp({ web, appOrigins, trustProxy, logger = { level: 'warn' }, ...parts }) {
-  const app = Fastify({ logger, trustProxy, frameworkErrors: handleError });
+  const app = Fastify({
+    logger,
+    trustProxy,
+    frameworkErrors: handleError,
+    // Fastify would wait for ever on a client that has stalled, or that sends a byte at a time.
+    connectionTimeout: 2 * MINUTE,
+    requestTimeout: 10 * MINUTE,
+    return503OnClosing: false,
+  });
   const deps = { ai: null, clock: () => new Date(), ...parts, sign: await loadSigner(parts.db), log: app.log };
 
+  drainOnClose(app);
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler((request, reply) => handleError(notFound('address'), request, reply));

@@ -7,7 +7,9 @@ const proxyList = z
   .string()
   .transform((list) => list.split(',').map((item) => item.trim()))
   .pipe(z.array(proxy));
-const proxies = z.union([z.stringbool(), proxyList], "must be true, false or the proxies' addresses");
+// Only the proxy that connects: whatever stands before its entry in X-Forwarded-For, the visitor may have written.
+const nearestProxy = z.stringbool().transform((isTrusted) => isTrusted && ((peer, hop) => hop === 0));
+const proxies = z.union([nearestProxy, proxyList], "must be true, false or the proxies' addresses");
 
 const settings = z
   .object({

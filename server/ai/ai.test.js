@@ -182,6 +182,15 @@ test("an account's daily limit holds under parallel calls, and is its own", asyn
   await eager.post('/ai/generate', BRIEF);
 });
 
+test('the 500th verification of a day is made, and the next is refused', async () => {
+  const deps = { db: server.db, ai: {}, clock: () => new Date(), sign: (...parts) => parts.join() };
+  const verify = () => consult(deps, { action: 'verify', userId: host.user.id }, () => 'made');
+  await verify();
+  await server.db.updateTable('allowances').set({ used: 499 }).where('key', 'like', `%${host.user.id}`).execute();
+  assert.equal(await verify(), 'made');
+  await assert.rejects(verify(), { statusCode: 429, message: /500 times a day/ });
+});
+
 test('a server that needs no key is sent none', async () => {
   model.willAnswer(says('Hello'));
   assert.equal(

@@ -1,3 +1,4 @@
+import { finished } from 'node:stream';
 import { briefProblems } from '@tallyho/rules/ai';
 import { QUESTION_DEFAULTS, questionContent, questionProblems } from '@tallyho/rules/questions';
 import { z } from 'zod';
@@ -17,14 +18,19 @@ const brief = z.object({
   difficulty: difficulty.default(QUESTION_DEFAULTS.difficulty),
 });
 
-/** A user who cancels stops the model too. */
-function callFor(action, { caller }, reply) {
-  const stop = new AbortController();
-  reply.raw.once('close', () => stop.abort());
-  return { action, userId: caller.userId, stop };
-}
-
 export default async function aiRoutes(app, deps) {
+  const underWay = new Set();
+  // A model may take a minute, which a server that is stopping does not have.
+  app.addHook('preClose', async () => underWay.forEach((stop) => stop.abort()));
+
+  /** A user who cancels stops the model too. */
+  function callFor(action, { caller }, reply) {
+    const stop = new AbortController();
+    underWay.add(stop);
+    finished(reply.raw, () => underWay.delete(stop) && stop.abort());
+    return { action, userId: caller.userId, stop };
+  }
+
   app.post(
     '/ai/generate',
     { config, schema: { summary: 'Draft questions on a topic, saving none', body: brief } },

@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { idParams, paging } from '../core/shapes.js';
 import { createQuestion, deleteQuestions, editQuestions } from './changeQuestions.js';
 import { getQuestion, listQuestions, questionFacets } from './findQuestions.js';
@@ -11,7 +10,7 @@ export default async function questionRoutes(app, deps) {
 
   app.get(
     '/questions',
-    { config, schema: { summary: 'Search the bank, newest first', querystring: z.object({ ...filters, ...paging }) } },
+    { config, schema: { summary: 'Search the bank, newest first', querystring: filters.extend(paging) } },
     ({ caller, query }) => listQuestions(deps, caller.userId, query),
   );
 

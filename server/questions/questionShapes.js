@@ -41,16 +41,15 @@ export const bulkEdit = selection.extend({
   removeTags: texts.max(LIMITS.pageSize).optional(),
 });
 
-/** A filter that is left empty, as in `?type=&status=`, is not applied. */
-const filter = (shape) => z.preprocess((value) => value || undefined, shape.optional());
-
-export const filters = {
-  search: filter(text.max(LIMITS.textLength)),
-  prompt: filter(text).describe('Only questions that repeat this prompt'),
-  category: filter(text),
-  type: filter(type),
-  difficulty: filter(z.coerce.number().pipe(difficulty)),
-  status: filter(status),
-  tag: filter(z.union([text, texts])).describe('Repeat it to ask for questions with all of several tags'),
-  unused: filter(z.stringbool()).describe('Only questions that were never asked and are in no coming event'),
-};
+export const filters = z
+  .object({
+    search: text.max(LIMITS.textLength),
+    prompt: text.describe('Only questions that repeat this prompt'),
+    category: text,
+    type,
+    difficulty: z.coerce.number().pipe(difficulty),
+    status,
+    tag: z.union([text, texts]).describe('Repeat it to ask for questions with all of several tags'),
+    unused: z.stringbool().describe('Only questions that were never asked and are in no coming event'),
+  })
+  .partial();
