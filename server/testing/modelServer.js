@@ -36,6 +36,7 @@ export async function startModelServer() {
       answers = next;
       requests.length = 0;
     },
+    hangUp: () => server.closeAllConnections(),
     close: () => server.close().closeAllConnections(),
   };
 }
