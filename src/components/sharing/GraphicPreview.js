@@ -4,6 +4,7 @@ import { GRAPHIC_SIZES } from '@tallyho/rules/sharing';
 import { headline } from '@tallyho/rules/story';
 import { useFonts } from 'expo-font';
 import { Image, StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout.js';
 import { colors, radii } from '../../theme.js';
 import { Button, Card, EmptyState, Loading, SegmentedTabs } from '../base/index.js';
 import { ResultsGraphic } from './ResultsGraphic.js';
@@ -19,12 +20,13 @@ export function GraphicPreview({ results: { event, rankings }, post: { format, s
   const isFocused = useIsFocused();
   const [iconsLoaded, iconsError] = useFonts(MaterialCommunityIcons.font);
   const canDraw = isFocused && Boolean(iconsLoaded || iconsError) && !capture.isError;
+  const { isPhone } = useLayout();
   const { width, height } = GRAPHIC_SIZES[format];
 
   return (
     <Card>
       <SegmentedTabs tabs={FORMATS} value={format} onChange={setFormat} />
-      <View style={styles.stage}>
+      <View style={[styles.stage, isPhone && format === 'story' && styles.tall]}>
         {graphic && (
           <Image
             source={{ uri: graphic.uri }}
@@ -56,5 +58,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.surfaceMuted,
   },
+  tall: { aspectRatio: 0.68 },
   image: { position: 'absolute', height: '100%' },
 });
