@@ -92,4 +92,3 @@ create table question_results (
   primary key (event_id, question_id),
   foreign key (event_id, question_id) references event_questions on delete cascade
 );
-create index on question_results (question_id);
