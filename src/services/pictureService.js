@@ -54,8 +54,9 @@ export const pictureService = (api) => ({
   },
 });
 
-/** The next person to sign in must find none of the last one's pictures. */
+/** The next person to sign in must find none of the last one's pictures, even if the app closed while signing out. */
 export const forgetPicturesAtSignOut = (session) =>
-  session.store.subscribe((now, before) => {
-    if (before.user && now.user?.id !== before.user.id) removeFiles(() => true);
+  session.store.subscribe(({ restored, user }) => {
+    // A failure is tried again at the next start.
+    if (restored && !user) removeFiles(() => true).catch(() => {});
   });
