@@ -1,6 +1,7 @@
 import { MINUTE } from '@tallyho/rules/time';
 import { z } from 'zod';
 import { idParams } from '../core/shapes.js';
+import { inUploadTurn } from '../core/uploadTurns.js';
 import { sendCsv } from '../sharing/csv.js';
 import { bankRows } from './exportBank.js';
 import { previewImport, runImport } from './imports.js';
@@ -25,8 +26,10 @@ export default async function importRoutes(app, deps) {
     route('Import the multipart `file` or pasted `rows`, with any `columns`, `answerFormat`, `importId` and `event`', {
       querystring: z.object({ preview: z.stringbool().optional() }),
     }),
-    async (request) =>
-      (request.query.preview ? previewImport : runImport)(deps, request.caller.userId, await readUpload(request)),
+    (request) => {
+      const work = request.query.preview ? previewImport : runImport;
+      return inUploadTurn(request, async () => work(deps, request.caller.userId, await readUpload(request)));
+    },
   );
 
   app.get('/questions/export', route('Export the bank as CSV'), ({ caller }, reply) =>

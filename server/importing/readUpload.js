@@ -2,6 +2,7 @@ import { ANSWER_FORMAT_LABELS, ROLE_LABELS } from '@tallyho/rules/importing';
 import { LIMITS } from '@tallyho/rules/limits';
 import { z } from 'zod';
 import { badRequest, tooLarge } from '../core/errors.js';
+import { refuseLongLists } from '../core/longLists.js';
 import { id, text, time } from '../core/shapes.js';
 
 const PART_LIMITS = { fileSize: LIMITS.importBytes, fieldSize: LIMITS.importBytes, files: 1, fields: 5 };
@@ -37,6 +38,7 @@ export async function readUpload(request) {
     throw badRequest('Send a multipart form with the "file", and any "columns" or "event" as JSON');
   });
   if (!bytes) throw badRequest('Choose a file to import');
+  refuseLongLists(fields);
   const { data, error } = choices.safeParse(fields);
   if (error) throw badRequest(`The field "${error.issues[0].path.join('.')}" ${error.issues[0].message}`);
   return { bytes, ...data };
