@@ -10,15 +10,16 @@ import { changeStatus } from './status.js';
 
 const config = { access: 'account' };
 const status = z.enum(EVENT_STATUSES);
+const oneOrMoreStatuses = z.preprocess((value) => [value].flat(), z.array(status));
 const filters = z.object({
-  status: z.preprocess((value) => [value].flat(), z.array(status)).optional(),
+  status: oneOrMoreStatuses.optional(),
   leagueId: id.optional(),
   search: text.trim().optional(),
   ...paging,
 });
 const step = z.object({
   status,
-  from: status.optional(),
+  from: oneOrMoreStatuses.optional(),
   noShowTeamIds: z.array(id).max(LIMITS.teamsPerEvent).default([]),
 });
 

@@ -58,7 +58,7 @@ async function moveEvent(deps, event, { status, noShowTeamIds }) {
 /** Does nothing if the event has that status already, or is not in `from`. Gives the event. */
 export async function changeStatus(deps, eventId, { from, ...step }) {
   const changed = await changeEvent(deps, eventId, async (inTransaction, event) => {
-    if (event.status === step.status || (from && event.status !== from)) return event;
+    if (event.status === step.status || (from && !from.includes(event.status))) return event;
     await moveEvent(inTransaction, event, step);
     return loadEvent(inTransaction, eventId);
   });

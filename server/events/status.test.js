@@ -59,6 +59,7 @@ test('a step queued for a status that has passed reopens nothing', async () => {
   const event = await planNight(host, { status: 'completed' });
   const { status, body } = await move(event, 'live', { from: 'scheduled' });
   assert.deepEqual([status, body.status], [200, 'completed']);
+  assert.equal((await move(event, 'live', { from: ['scoringClosed', 'completed'] })).body.status, 'live');
 });
 
 test('marks sent before the start count once the event is live', async () => {
