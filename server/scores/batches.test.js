@@ -99,6 +99,16 @@ test('a device gets only what changed since its revision, or everything once an 
   assert.deepEqual([all.whole, all.items.map((entry) => entry.points).sort()], [true, [1, 2]]);
 });
 
+test('a cleared entry is listed only for a device that follows revisions', async () => {
+  const event = await planNight(host);
+  await sendEdits(host, event, [totalEdit(event, 'Alpha', 0, null), totalEdit(event, 'Bravo', 0, 0)]);
+  assert.deepEqual(
+    (await read(event, 'scores')).items.map((entry) => [entry.eventId, entry.points]),
+    [[event.id, 0]],
+  );
+  assert.equal((await read(event, 'scores?since=0')).total, 2);
+});
+
 test('a team’s history names each scorer, and keeps the marks of one whose account is gone', async () => {
   const event = await planNight(host);
   const coHost = await addCoHost(host, await server.signIn(), event.id);

@@ -1,4 +1,5 @@
 import compress from '@fastify/compress';
+import { isCleared } from '@tallyho/rules/entries';
 import { LIMITS } from '@tallyho/rules/limits';
 import { rankEvent } from '@tallyho/rules/rankings';
 import { z } from 'zod';
@@ -16,6 +17,10 @@ const config = { access: 'eventStaff' };
 const batchOf = (edit) =>
   z.object({ edits: z.array(edit).max(LIMITS.editsPerRequest), deviceId: text.max(LIMITS.nameLength).optional() });
 const scorerOf = ({ caller, body }) => ({ updatedBy: caller.userId, deviceId: body.deviceId ?? null });
+
+/** Only a device that follows revisions needs the cleared entries, for their stamps. */
+const currentEntries = (entries, eventId) =>
+  entries.filter((entry) => !isCleared(entry)).map((entry) => ({ eventId, points: null, ...entry }));
 
 export default async function scoreRoutes(app, deps) {
   const { db, clock } = deps;
@@ -47,12 +52,13 @@ export default async function scoreRoutes(app, deps) {
       schema: {
         summary: 'List the score entries, or those changed since a revision',
         params: idParams,
-        querystring: z.object({ since: z.coerce.number().pipe(revision).default(0) }),
+        querystring: z.object({ since: z.coerce.number().pipe(revision).optional() }),
       },
     },
     async ({ params, query }) => {
-      const { entries, ...changes } = await loadChanges(db, params.id, query.since);
-      return { items: entries, total: entries.length, ...changes, serverTime: clock() };
+      const { entries, ...changes } = await loadChanges(db, params.id, query.since ?? 0);
+      const items = query.since === undefined ? currentEntries(entries, params.id) : entries;
+      return { items, total: items.length, ...changes, serverTime: clock() };
     },
   );
 
