@@ -1,5 +1,6 @@
 import { createContext, use, useCallback, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
+import { awaitModalTurn, modalsTakeTurns } from '../services/device/modalTurns.js';
 
 export const OverlayContext = createContext(null);
 
@@ -46,4 +47,11 @@ export function useModalLayer() {
   const isNewest = useStore(store, ({ layers }) => layer === Math.max(...layers));
   const isCovered = useStore(store, ({ layers, questions }) => layer < Math.max(...layers) || questions.length > 0);
   return { isCovered, overlays: isNewest && <Overlays /> };
+}
+
+/** Whether a modal that has been mounted may show yet. */
+export function useModalTurn() {
+  const [hasTurn, setHasTurn] = useState(!modalsTakeTurns);
+  useEffect(() => (modalsTakeTurns ? awaitModalTurn(() => setHasTurn(true)) : undefined), []);
+  return hasTurn;
 }

@@ -11,7 +11,7 @@ export function AskModal({ title, message, body, icon, danger, confirm = 'OK', c
   const answers = choices ?? [{ label: confirm, value: true, variant: danger ? 'danger' : 'primary' }];
   return (
     <ModalSurface label={title} onClose={() => onAnswer(false)}>
-      <ScrollView contentContainerStyle={styles.body}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
         <Stack style={styles.words}>
           <IconDisc
             size={60}

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { afterModalCloses } from '../../services/device/modalTurns.js';
 import { colors } from '../../theme.js';
 import { AppText } from './AppText.js';
 import { Icon, IconDisc } from './Icon.js';
@@ -25,7 +26,7 @@ export function MenuRow({ icon, label, hint, danger, selected, ...props }) {
 export function MenuModal({ title, items, onClose }) {
   function choose(item) {
     onClose();
-    item.onPress();
+    afterModalCloses(item.onPress);
   }
 
   return (

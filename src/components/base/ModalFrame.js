@@ -1,7 +1,7 @@
 import { BlurView } from 'expo-blur';
 import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useModalLayer } from '../../hooks/useOverlays.js';
+import { useModalLayer, useModalTurn } from '../../hooks/useOverlays.js';
 import { colors, radii, widths } from '../../theme.js';
 import { AppText } from './AppText.js';
 import { IconButton } from './Button.js';
@@ -10,16 +10,18 @@ import { Row } from './Layout.js';
 /** The dimmed screen and the white box on it. Tapping outside, Escape and Android's Back all call `onClose`. */
 export function ModalSurface({ label, onClose, wide, sheet, tall, isCovered, overlays, children }) {
   const insets = useSafeAreaInsets();
+  const hasTurn = useModalTurn();
   const clearOfBars = { paddingTop: insets.top + 12, paddingBottom: sheet ? 0 : insets.bottom + 12 };
   const box = [styles.box, (wide || sheet) && styles.wide, tall && styles.fill];
   return (
     <Modal
+      visible={hasTurn}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
-      aria-hidden={isCovered}
+      aria-hidden={Platform.OS === 'web' && isCovered}
       onRequestClose={onClose}
     >
       {Platform.OS === 'ios' && <BlurView intensity={20} tint="dark" style={styles.outside} />}

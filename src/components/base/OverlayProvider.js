@@ -1,6 +1,7 @@
 import { use, useState } from 'react';
 import { createStore, useStore } from 'zustand';
 import { OverlayContext } from '../../hooks/useOverlays.js';
+import { afterModalCloses } from '../../services/device/modalTurns.js';
 import { AskModal } from './AskModal.js';
 import { Toast } from './Toast.js';
 
@@ -25,7 +26,7 @@ function createOverlays() {
       const number = nextNumber();
       function onAnswer(answer) {
         store.setState(({ questions }) => ({ questions: questions.filter((other) => other.number !== number) }));
-        resolve(answer);
+        afterModalCloses(() => resolve(answer));
       }
       store.setState(({ questions }) => ({ questions: [...questions, { ...question, number, onAnswer }] }));
     });

@@ -13,6 +13,8 @@ export function Tappable({ role = 'button', label, disabled, style, pressedStyle
     <Pressable
       role={role}
       aria-label={label}
+      // Phones have no pressed state for a screen reader to tell.
+      aria-selected={Platform.OS === 'web' ? undefined : props['aria-pressed']}
       disabled={disabled}
       onKeyDown={Platform.OS === 'web' && role !== 'button' ? pressOnSpace : undefined}
       style={({ pressed }) => [style, pressed && pressedStyle, disabled && styles.disabled]}

@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { useGoBack } from '../../hooks/useGoBack.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { colors, radii } from '../../theme.js';
 import { AppText } from './AppText.js';
@@ -9,9 +9,8 @@ import { Stack } from './Layout.js';
 
 /** `actions` are `{icon, label, onPress}`; falsy ones are skipped. */
 export function TopBar({ title, badge, badgeTone, actions = [], back = true }) {
-  const navigation = useNavigation();
   const { isPhone } = useLayout();
-  const goBack = () => (navigation.canGoBack() ? navigation.goBack() : navigation.replace('Home'));
+  const goBack = useGoBack();
   return (
     <View role="banner" style={[styles.bar, !isPhone && styles.barWide]}>
       <Stack fill gap={2}>

@@ -2,6 +2,7 @@ import { similarTeams } from '@tallyho/rules/similarNames';
 import { searchKey } from '@tallyho/rules/text';
 import { useState } from 'react';
 import { useStoredTeams } from '../../hooks/useStored.js';
+import { afterModalCloses } from '../../services/device/modalTurns.js';
 import { AppText, CardList, EmptyState, ModalFrame, SearchField } from '../base/index.js';
 import { MergePreviewModal } from './MergePreviewModal.js';
 import { TeamRow } from './TeamRow.js';
@@ -17,6 +18,12 @@ export function MergeTeamModal({ duplicate, onClose }) {
   const [search, setSearch] = useState('');
   const [survivor, setSurvivor] = useState(null);
   const data = teams.data && { items: candidatesFor(duplicate, teams.data.items, search) };
+
+  function closeBoth() {
+    setSurvivor(null);
+    afterModalCloses(onClose);
+  }
+
   return (
     <ModalFrame title="Which team stays?" scroll={false} onClose={onClose}>
       <AppText>It gets the results of {duplicate.name}. You will see what moves first.</AppText>
@@ -31,7 +38,7 @@ export function MergeTeamModal({ duplicate, onClose }) {
         <MergePreviewModal
           duplicate={duplicate}
           survivor={survivor}
-          onMerged={onClose}
+          onMerged={closeBoth}
           onClose={() => setSurvivor(null)}
         />
       )}
