@@ -9,15 +9,18 @@ import { CrashBoundary } from './src/components/base/CrashBoundary.js';
 import { OverlayProvider } from './src/components/base/OverlayProvider.js';
 import { ServicesProvider } from './src/hooks/useServices.js';
 import { Navigation } from './src/navigation.js';
+import NoServerScreen from './src/screens/NoServerScreen.js';
 
 export default function App({ services }) {
   const [fontsLoaded, fontError] = useFonts({ Montserrat_500Medium, Montserrat_700Bold, Montserrat_900Black });
+  const canDraw = Boolean(fontsLoaded || fontError);
+  if (!services) return canDraw && <NoServerScreen />;
   return (
     <SafeAreaProvider>
       <StatusBar style="light" />
       <NavigationBar style="light" />
       <ServicesProvider services={services}>
-        {Boolean(fontsLoaded || fontError) && (
+        {canDraw && (
           <CrashBoundary>
             <OverlayProvider>
               <Navigation />

@@ -7,7 +7,8 @@ export const tokenStorage =
   Platform.OS === 'web'
     ? AsyncStorage
     : {
-        getItem: (key) => SecureStore.getItemAsync(key),
+        // Android can lose the key that a token was sealed with. That must lead to signing in, not to a blank screen.
+        getItem: (key) => SecureStore.getItemAsync(key).catch(() => null),
         setItem: (key, value) => SecureStore.setItemAsync(key, value),
         removeItem: (key) => SecureStore.deleteItemAsync(key),
       };

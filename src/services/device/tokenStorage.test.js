@@ -22,3 +22,10 @@ test('a phone keeps its tokens in the keychain, and signing out removes them', a
   await session.end();
   expect(SecureStore.deleteItemAsync.mock.calls).toEqual([['tallyho.token'], ['tallyho.token.event-1']]);
 });
+
+test('a token that cannot be read back counts as signed out', async () => {
+  SecureStore.getItemAsync.mockRejectedValue(new Error('Could not decrypt the value'));
+  const session = createSession({ storage: AsyncStorage, tokenStorage, newId: () => 'device' });
+  await session.restore();
+  expect(session.store.getState()).toMatchObject({ restored: true, user: null });
+});
