@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { roundToMark } from '@tallyho/rules/markingOrder';
 import { SECOND } from '@tallyho/rules/time';
 import { focusManager, useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
@@ -56,13 +57,14 @@ export function useHome() {
   };
 }
 
-/** A query of the teams in the first three places of an event. */
-export function usePodium(eventId) {
+function useRankings(eventId, select) {
   const { list } = useService(rankingService);
-  return useQuery({
-    queryKey: ['podium', eventId],
-    queryFn: () => list(eventId),
-    select: ({ items }) => items.filter(({ rank }) => rank <= 3),
-    enabled: useIsFocused(),
-  });
+  return useQuery({ queryKey: ['rankings', eventId], queryFn: () => list(eventId), select, enabled: useIsFocused() });
 }
+
+/** A query of the teams in the first three places of an event. */
+export const usePodium = (eventId) => useRankings(eventId, ({ items }) => items.filter(({ rank }) => rank <= 3));
+
+/** The number of the round that a live night's marking has reached, once the server has told. */
+export const useRoundInPlay = ({ id, status }) =>
+  useRankings(id, ({ items }) => status === 'live' && items.length > 0 && roundToMark(items) + 1).data;

@@ -9,7 +9,7 @@ test('Home shows tonight, what is coming, the league and the last results', asyn
   const live = await planNight(host);
 
   const page = await open('/app/', { as: host, on: LAPTOP });
-  await expect(shown(page, 'The Anchor · 2 teams · 1 round')).toBeVisible();
+  await expect(shown(page, 'The Anchor · 2 teams · round 1 of 1')).toBeVisible();
   await expect(shown(page, 'Film Special')).toBeVisible();
   await expect(shown(page, /Corner Table leads? on 41.5/)).toBeVisible();
   await expect(shown(page, 'Window Seat')).toBeVisible();

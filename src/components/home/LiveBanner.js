@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { countOf } from '@tallyho/rules/text';
+import { useRoundInPlay } from '../../hooks/useHome.js';
 import { colors } from '../../theme.js';
 import { AppText, Button, Icon, Row, Stack, Tappable } from '../base/index.js';
 import { EventStatusBadge } from '../events/EventStatusBadge.js';
@@ -9,6 +10,8 @@ import { NightButtons } from './NightButtons.js';
 /** A night of the user's own that is under way. */
 export function LiveBanner({ event }) {
   const { navigate } = useNavigation();
+  const round = useRoundInPlay(event);
+  const rounds = round ? `round ${round} of ${event.roundCount}` : countOf(event.roundCount, 'round');
   const open = (screen) => navigate(screen, { eventId: event.id });
   const actions = (
     <Stack>
@@ -28,7 +31,7 @@ export function LiveBanner({ event }) {
               {event.title}
             </AppText>
             <AppText variant="caption">
-              {event.venueName} · {countOf(event.teamCount, 'team')} · {countOf(event.roundCount, 'round')}
+              {event.venueName} · {countOf(event.teamCount, 'team')} · {rounds}
             </AppText>
           </Stack>
           <Icon name="chevron-right" color={colors.textSecondary} />
