@@ -2,13 +2,13 @@
 // it is named here, so opening one to co-hosts or to anyone takes a line in this file too.
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { test } from 'node:test';
 import Fastify from 'fastify';
 import { guardRoutes } from '../core/access.js';
 import { everyRow } from '../testing/everyRow.js';
 import { fillAccount } from '../testing/fullAccount.js';
 import { planNight, teamIdOf } from '../testing/nights.js';
+import { withRoutes } from '../testing/routes.js';
 import { startTestServer } from '../testing/server.js';
 
 const FOR_ANYONE = [
@@ -38,18 +38,7 @@ const FOR_CO_HOSTS = [
   'POST /events/:id/scores',
 ];
 
-const routes = [];
-
-function recordRoutes({ fastify }) {
-  fastify.addHook('onRoute', ({ method, url, config }) => {
-    if (method !== 'HEAD') routes.push({ name: `${method} ${url}`, method, url, access: config?.access });
-  });
-}
-
-subscribe('fastify.initialization', recordRoutes);
-const server = await startTestServer();
-unsubscribe('fastify.initialization', recordRoutes);
-
+const { server, routes } = await withRoutes(startTestServer);
 const [friend, stranger] = [await server.signIn(), await server.signIn()];
 const { host, event, league, question, coHost } = await fillAccount(server, friend);
 const otherEvent = await planNight(host);
