@@ -65,7 +65,8 @@ async function plan({ host }) {
   for (const question of QUESTIONS) questionIds.push((await host.post('/questions', question)).id);
   const spare = await host.post(`${path}/rounds`, { title: 'Spare', questionIds: [] });
   await host.post(`${path}/rounds`, { title: 'Music', questionIds: [] });
-  const round = await host.post(`${path}/rounds`, { title: 'Science', questionIds });
+  const round = await host.post(`${path}/rounds`, { title: 'Science', questionIds: [questionIds[0]] });
+  await host.post(`${path}/rounds/${round.id}/questions`, { questionIds });
   await host.patch(`${path}/rounds/${round.id}`, { index: 0, breakAfter: true });
   await host.delete(`${path}/rounds/${spare.id}`);
   await host.patch(`${path}/questions/${questionIds[1]}`, { roundId: round.id, position: 0 });

@@ -41,6 +41,13 @@ export const roundRoutes = {
     account.round.delete(round.id);
   },
 
+  'POST /events/:event/rounds/:round/questions'({ account, event, round, body }) {
+    refuseIfRoundsFixed(event);
+    const questionIds = [...new Set([...round.questionIds, ...body.questionIds])];
+    Object.assign(round, checked(account, { ...round, questionIds }));
+    return roundOr404(wholeEvent(account, event), round.id);
+  },
+
   'PATCH /events/:event/questions/:question'({ account, event, question, body }) {
     reorder(account, event, (rounds) => withQuestionMoved(rounds, { ...body, questionId: question.id }));
     const { roundId } = body;

@@ -1,0 +1,23 @@
+// Notes when each modal comes and goes, since iOS can do only one of those at a time.
+import { Modal } from 'react-native';
+
+const changes = [];
+const note = (what, { props }) => changes.push({ at: Date.now(), what: `${props['aria-label']} ${what}` });
+
+Object.assign(Modal.prototype, {
+  componentDidMount() {
+    this.componentDidUpdate({ visible: false });
+  },
+  componentDidUpdate(before) {
+    if (before.visible === false && this.props.visible !== false) note('opens', this);
+  },
+  componentWillUnmount() {
+    if (this.props.visible !== false) note('closes', this);
+  },
+});
+
+/** The changes that fell in one instant, since this was last asked. */
+export const takeModalCollisions = () =>
+  changes
+    .splice(0)
+    .flatMap(({ at, what }, place, all) => (at === all[place - 1]?.at ? `${all[place - 1].what} as ${what}` : []));
