@@ -1,6 +1,7 @@
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import autoload from '@fastify/autoload';
+import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
@@ -19,12 +20,16 @@ import { limitRequests } from './core/requestLimits.js';
 import { securityHeaders } from './core/securityHeaders.js';
 import { loadSigner } from './core/signing.js';
 
+// Answers are mostly the same ids and names over and over, so the quickest level does nearly all the good.
+const COMPRESSION = { encodings: ['gzip'], zlibOptions: { level: 1 }, threshold: 8192, globalDecompression: false };
+
 /** Every file named `…Routes.js` in an area's folder is a plugin, and gets the deps as its options. */
 async function api(app, deps) {
   guardRoutes(app, deps);
   await limitRequests(app);
   ignoreEmptyInput(app);
   app.addHook('preValidation', async ({ body }) => refuseLongLists(body));
+  await app.register(compress, COMPRESSION);
   for (const area of await readdir(import.meta.dirname, { withFileTypes: true })) {
     if (!area.isDirectory() || area.name === 'node_modules') continue;
     const dir = path.join(import.meta.dirname, area.name);

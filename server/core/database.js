@@ -60,6 +60,9 @@ export function openDatabase(url) {
   return Object.assign(db, { pool, hangUp: () => sockets.forEach((socket) => socket.destroy()) });
 }
 
+/** The name that the code knows a table or a column by. */
+export const camelCase = (name) => name.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
+
 async function getMigrations() {
   const files = (await readdir(MIGRATIONS)).filter((file) => file.endsWith('.sql'));
   const runFile = (file) => async (db) => sql.raw(await readFile(new URL(file, MIGRATIONS), 'utf8')).execute(db);

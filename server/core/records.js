@@ -16,3 +16,6 @@ export async function pageOf(query, { limit, offset }) {
   ]);
   return { items, total };
 }
+
+/** `{items, total}` for a list that is short enough to send whole. */
+export const asList = (items) => ({ items, total: items.length });

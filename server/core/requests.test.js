@@ -1,7 +1,9 @@
 // What holds for every request, whatever its route.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { gunzipSync } from 'node:zlib';
 import { readConfig } from '../config.js';
+import { importForm, manyRows } from '../testing/questionFiles.js';
 import { startTestServer } from '../testing/server.js';
 
 const { trustProxy } = readConfig({
@@ -79,6 +81,18 @@ test('a huge list, a huge body and broken JSON are each refused with the cause',
   assert.equal(await refusalOf('{"question":'), '400 The request could not be read');
   assert.equal(await refusalOf('{"__proto__":{}}'), '400 The request could not be read');
   assert.equal(await refusalOf(`${'{"a":'.repeat(100_000)}0${'}'.repeat(100_000)}`), '400 The question is missing');
+});
+
+test('a large answer travels compressed to a client that asks for that', async () => {
+  const writer = await server.signIn();
+  await writer.post('/questions/import', importForm(manyRows(200)));
+  for (const url of ['/questions', '/questions/export']) {
+    const plain = await call('GET', url, bearing(writer));
+    const { headers, rawPayload } = await call('GET', url, { ...bearing(writer), 'accept-encoding': 'gzip, br' });
+    assert.equal(headers['content-encoding'], 'gzip');
+    assert.ok(rawPayload.length < plain.rawPayload.length / 4);
+    assert.deepEqual(gunzipSync(rawPayload), plain.rawPayload);
+  }
 });
 
 test('every answer tells browsers to keep to TLS and its content type, and none is open to another origin', async () => {

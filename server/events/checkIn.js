@@ -4,7 +4,7 @@ import { unmarkedTeams } from '@tallyho/rules/marking';
 import { rankEvent } from '@tallyho/rules/rankings';
 import { tidy } from '@tallyho/rules/text';
 import { conflict, notFound, refuseProblems } from '../core/errors.js';
-import { loadEntries } from '../scores/loadEntries.js';
+import { loadScoredNight } from '../scores/scoredNights.js';
 import { resolveTeam } from '../teams/teams.js';
 import { changeEvent, lockTeams } from './changeEvent.js';
 import { selectEventTeams } from './loadEvent.js';
@@ -60,7 +60,7 @@ export async function withdrawTeams(db, event, teamIds) {
   const leaving = event.teams.filter((team) => teamIds.includes(team.teamId));
   if (leaving.length === 0) return;
   refuseIfOver(event);
-  const unmarked = unmarkedTeams(rankEvent(event, await loadEntries(db, event.id)));
+  const unmarked = unmarkedTeams(rankEvent(event, (await loadScoredNight(db, event.id)).entries));
   const played = leaving.find((team) => !findTeam(unmarked, team.teamId));
   if (played) throw conflict('team_has_marks', `${played.name} has marks in this event, so it can't be taken off`);
   await db.deleteFrom('eventTeams').where('eventId', '=', event.id).where('teamId', 'in', teamIds).execute();

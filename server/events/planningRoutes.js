@@ -2,6 +2,7 @@
 import { LIMITS } from '@tallyho/rules/limits';
 import { DIFFICULTIES } from '@tallyho/rules/questions';
 import { z } from 'zod';
+import { asList } from '../core/records.js';
 import { id, text } from '../core/shapes.js';
 import { copyEvent } from './copyEvent.js';
 import { eventFields, forOwner } from './eventShapes.js';
@@ -25,8 +26,6 @@ const draw = z.object({
 });
 const eachRoundOnce = (draws) => new Set(draws.map(({ roundId }) => roundId)).size === draws.length;
 const filling = z.object({ draws: z.array(draw).refine(eachRoundOnce, 'must name each round only once') });
-
-const asList = (items) => ({ items, total: items.length });
 
 export default async function planningRoutes(app, deps) {
   app.post(

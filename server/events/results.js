@@ -1,23 +1,30 @@
+// A completed event's stored results: each team's and each question's. They change in the transaction that changes
+// its status or its scores.
+import { questionResults } from '@tallyho/rules/questionResults';
 import { rankEvent } from '@tallyho/rules/rankings';
-import { loadEntries } from '../scores/loadEntries.js';
-import { storeQuestionResults } from '../sharing/questionStats.js';
-import { loadEvent } from './loadEvent.js';
+import { sql } from 'kysely';
+import { scoredNights } from '../scores/scoredNights.js';
 
-/**
- * Makes the stored results agree with the event: each team's and each question's if it is completed, and none
- * otherwise. Call it in the transaction that changes the event's status or a completed event's scores.
- */
-export async function syncResults(deps, eventId) {
-  const { db } = deps;
-  await db.deleteFrom('eventResults').where('eventId', '=', eventId).execute();
-  const event = await loadEvent(deps, eventId);
-  const isCompleted = event.status === 'completed';
-  const entries = isCompleted ? await loadEntries(db, eventId) : [];
-  await storeQuestionResults(db, event, entries);
-  if (!isCompleted || event.teams.length === 0) return;
-  const rankings = rankEvent(event, entries);
-  await db
-    .insertInto('eventResults')
-    .values(rankings.map(({ teamId, rank, total }) => ({ eventId, teamId, rank, total })))
-    .execute();
+export async function clearResults(db, eventIds) {
+  await sql`delete from event_results where event_id = any(${eventIds}::uuid[])`.execute(db);
+  await sql`delete from question_results where event_id = any(${eventIds}::uuid[])`.execute(db);
+}
+
+/** Works the results out anew from the scores. */
+export async function storeResults(db, eventIds) {
+  const [ofTeams, ofQuestions] = [[], []];
+  for await (const { event, entries } of scoredNights(db, eventIds)) {
+    const eventId = event.id;
+    for (const { teamId, rank, total } of rankEvent(event, entries)) ofTeams.push({ eventId, teamId, rank, total });
+    for (const result of questionResults(event, entries)) ofQuestions.push({ eventId, ...result });
+  }
+  await clearResults(db, eventIds);
+  await sql`
+    insert into event_results (event_id, team_id, rank, total)
+    select * from json_to_recordset(${JSON.stringify(ofTeams)})
+      as ("eventId" uuid, "teamId" uuid, rank integer, total numeric)`.execute(db);
+  await sql`
+    insert into question_results (event_id, question_id, "right", teams)
+    select * from json_to_recordset(${JSON.stringify(ofQuestions)})
+      as ("eventId" uuid, "questionId" uuid, "right" integer, teams integer)`.execute(db);
 }

@@ -6,7 +6,7 @@ import { applyEditsHeldUntilLive } from '../scores/heldEdits.js';
 import { changeEvent } from './changeEvent.js';
 import { withdrawTeams } from './checkIn.js';
 import { COPIED_FIELDS, loadEvent } from './loadEvent.js';
-import { syncResults } from './results.js';
+import { clearResults, storeResults } from './results.js';
 
 function refuseMove(event, status) {
   if (!canMove(event.status, status)) {
@@ -52,7 +52,8 @@ async function moveEvent(deps, event, { status, noShowTeamIds }) {
   await deps.db.updateTable('events').set({ status }).where('id', '=', event.id).execute();
   if (status === 'live' && !event.lockedAt) await keepOwnCopy(deps, event);
   if (status === 'live') await applyEditsHeldUntilLive(deps, event.id);
-  if (status === 'completed' || event.status === 'completed') await syncResults(deps, event.id);
+  if (status === 'completed') await storeResults(deps.db, [event.id]);
+  if (event.status === 'completed') await clearResults(deps.db, [event.id]);
 }
 
 /** Does nothing if the event has that status already, or is not in `from`. Gives the event. */

@@ -25,6 +25,10 @@ create table score_entries (
   foreign key (event_id, round_id) references rounds (event_id, id) on delete cascade,
   foreign key (event_id, question_id) references event_questions on delete cascade
 );
+-- For merges and cascades, which would read a whole night for each team and question, and every night for a scorer.
+create index on score_entries (team_id, event_id);
+create index on score_entries (question_id, event_id);
+create index on score_entries (updated_by);
 
 -- Every edit and its outcome, only ever added to. A held edit gets another row when it is applied or discarded.
 create table score_edits (
@@ -40,6 +44,7 @@ create table score_edits (
   received_at timestamptz not null,
   primary key (event_id, op_id, revision)
 );
+create index on score_edits (updated_by);
 
 -- Edits that change nothing until the event goes live or its owner decides.
 create table held_edits (

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { badRequest, conflict } from '../core/errors.js';
 import { changeEvent, lockEvents, lockTeams } from '../events/changeEvent.js';
 import { loadEvent } from '../events/loadEvent.js';
-import { syncResults } from '../events/results.js';
+import { storeResults } from '../events/results.js';
 import { loadRevision, nextRevision } from './changes.js';
 import { parseEdit } from './editShape.js';
 import { settleEdits } from './settleEdits.js';
@@ -70,7 +70,7 @@ export async function correctScores(deps, eventId, values, scorer) {
     const settled = await settleEdits(locked, { ...event, status: 'live' }, edits, { revision });
     const refused = settled.history.find((row) => row.message);
     if (refused) throw badRequest(refused.message);
-    await syncResults(locked, eventId);
+    await storeResults(locked.db, [eventId]);
     return settled;
   }
 

@@ -4,6 +4,7 @@
  */
 import { KEPT_CLASHES } from '@tallyho/rules/clashes';
 import { sql } from 'kysely';
+import { inSnapshot } from '../core/transactions.js';
 import { loadEntries, loadEntriesSince } from './loadEntries.js';
 
 export async function loadRevision(db, eventId) {
@@ -64,8 +65,4 @@ async function readChanges(db, eventId, since) {
 }
 
 /** Read from one snapshot, so that the revision fits the entries while marks keep arriving. */
-export const loadChanges = (db, eventId, since) =>
-  db
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .execute((snapshot) => readChanges(snapshot, eventId, since));
+export const loadChanges = (deps, eventId, since) => inSnapshot(deps, ({ db }) => readChanges(db, eventId, since));

@@ -5,6 +5,7 @@
 import { beats } from '@tallyho/rules/entries';
 import { HOLD_MESSAGES } from '@tallyho/rules/outcomes';
 import { conflict } from '../core/errors.js';
+import { asList } from '../core/records.js';
 import { changeEvent } from '../events/changeEvent.js';
 import { loadEvent } from '../events/loadEvent.js';
 import { nextRevision } from './changes.js';
@@ -21,7 +22,7 @@ export async function listHeldEdits(db, eventId) {
     .orderBy('revision')
     .execute();
   const items = rows.map(({ entry, ...row }) => ({ ...entry, ...row, message: HOLD_MESSAGES[row.heldFor] }));
-  return { items, total: items.length };
+  return asList(items);
 }
 
 /** The owner's events whose held edits need a decision, each with the `count` of entries that they are for. */
@@ -35,7 +36,7 @@ export async function listEventsWithHeldEdits(db, ownerId) {
     .groupBy('events.id')
     .orderBy('startsAt', 'desc')
     .execute();
-  return { items, total: items.length };
+  return asList(items);
 }
 
 function takeHeld(db, eventId, { upTo, ...alike }) {

@@ -10,8 +10,21 @@ function asEntry(row) {
   return entry;
 }
 
-const selectEntries = (db, eventId) => db.selectFrom('scoreEntries').selectAll().where('eventId', '=', eventId);
-const read = async (query) => (await query.execute()).map(asEntry);
+/** Rows of `score_entries` as one text for `readEntries`, which takes a fraction of the time that reading each does. */
+export const entriesAsText = sql`coalesce(json_agg((
+  select entry from (
+    select id, kind, team_id as "teamId", round_id as "roundId", question_id as "questionId",
+      adjustment_id as "adjustmentId", correct, wager, clue_index as "clueIndex", points, reason, voided, guess,
+      op_id as "opId", updated_by as "updatedBy", device_id as "deviceId",
+      to_char(updated_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "updatedAt"
+  ) entry
+))::text, '[]')`;
+
+export const readEntries = (text) => JSON.parse(text).map(asEntry);
+
+const selectEntries = (db, eventId) =>
+  db.selectFrom('scoreEntries').select(entriesAsText.as('text')).where('eventId', '=', eventId);
+const read = async (query) => readEntries((await query.executeTakeFirst()).text);
 
 /** Every entry of an event, or of one kind, cleared ones included. */
 export const loadEntries = (db, eventId, { kind } = {}) =>

@@ -1,15 +1,14 @@
-import compress from '@fastify/compress';
 import { isCleared } from '@tallyho/rules/entries';
 import { LIMITS } from '@tallyho/rules/limits';
 import { rankEvent } from '@tallyho/rules/rankings';
 import { z } from 'zod';
+import { asList } from '../core/records.js';
 import { id, idParams, paging, text } from '../core/shapes.js';
-import { loadEvent } from '../events/loadEvent.js';
 import { correctScores, receiveBatch } from './batches.js';
 import { loadChanges } from './changes.js';
 import { editValues, revision } from './editShape.js';
 import { listHistory } from './history.js';
-import { loadEntries } from './loadEntries.js';
+import { loadScoredNight } from './scoredNights.js';
 
 // A full batch of adjustments, each with the longest reason, is over the usual megabyte.
 const bodyLimit = 2 * 1024 * 1024;
@@ -24,13 +23,6 @@ const currentEntries = (entries, eventId) =>
 
 export default async function scoreRoutes(app, deps) {
   const { db, clock } = deps;
-  // A night's entries are mostly the same ids over and over, and travel by pub Wi-Fi.
-  await app.register(compress, {
-    encodings: ['gzip'],
-    zlibOptions: { level: 1 },
-    threshold: 8192,
-    globalDecompression: false,
-  });
 
   app.post(
     '/events/:id/scores',
@@ -56,9 +48,9 @@ export default async function scoreRoutes(app, deps) {
       },
     },
     async ({ params, query }) => {
-      const { entries, ...changes } = await loadChanges(db, params.id, query.since ?? 0);
+      const { entries, ...changes } = await loadChanges(deps, params.id, query.since ?? 0);
       const items = query.since === undefined ? currentEntries(entries, params.id) : entries;
-      return { items, total: items.length, ...changes, serverTime: clock() };
+      return { ...asList(items), ...changes, serverTime: clock() };
     },
   );
 
@@ -66,8 +58,8 @@ export default async function scoreRoutes(app, deps) {
     '/events/:id/rankings',
     { config, schema: { summary: 'Rank every registered team', params: idParams } },
     async ({ params }) => {
-      const items = rankEvent(await loadEvent(deps, params.id), await loadEntries(db, params.id));
-      return { items, total: items.length };
+      const { event, entries } = await loadScoredNight(db, params.id);
+      return asList(rankEvent(event, entries));
     },
   );
 

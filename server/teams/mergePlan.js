@@ -1,8 +1,17 @@
+import { setImmediate as serveOthers } from 'node:timers/promises';
 import { isCleared } from '@tallyho/rules/entries';
 import { planMerge } from '@tallyho/rules/merge';
 import { sql } from 'kysely';
 import { badRequest } from '../core/errors.js';
+import { entriesAsText, readEntries } from '../scores/loadEntries.js';
 import { getTeam, refuseIfMerged } from './teams.js';
+
+/** Gives a function from an event's id to its rows. */
+function byEvent(rows) {
+  const groups = new Map(rows.map((row) => [row.eventId, []]));
+  for (const row of rows) groups.get(row.eventId).push(row);
+  return (eventId) => groups.get(eventId) ?? [];
+}
 
 /** Each event that the duplicate is in, with a `plan` from `planMerge` where the survivor is in it too. */
 export async function loadMergePlans(db, ownerId, { duplicateId, survivorId, duplicateRoundIds }) {
@@ -10,11 +19,7 @@ export async function loadMergePlans(db, ownerId, { duplicateId, survivorId, dup
   if (duplicateId === survivorId) throw badRequest('Choose another team to merge into');
 
   const eventsOf = (teamId) => db.selectFrom('eventTeams').select('eventId').where('teamId', '=', teamId);
-  const inSharedEvents = (table) =>
-    db
-      .selectFrom(table)
-      .selectAll()
-      .where('eventId', 'in', eventsOf(duplicateId).intersect(eventsOf(survivorId)));
+  const sharedEvents = eventsOf(duplicateId).intersect(eventsOf(survivorId));
 
   const events = await db
     .selectFrom('events')
@@ -22,14 +27,23 @@ export async function loadMergePlans(db, ownerId, { duplicateId, survivorId, dup
     .where('id', 'in', eventsOf(duplicateId))
     .orderBy('startsAt', 'desc')
     .execute();
-  const rounds = await inSharedEvents('rounds').orderBy('index').execute();
-  const entries = await inSharedEvents('scoreEntries').where('teamId', 'in', [duplicateId, survivorId]).execute();
+  const shared = (table) => db.selectFrom(table).where('eventId', 'in', sharedEvents);
+  const roundsOf = byEvent(await shared('rounds').select(['eventId', 'id', 'title']).orderBy('index').execute());
+  // As text, which is read one night at a time so that live rooms are served in between.
+  const entriesOf = byEvent(
+    await shared('scoreEntries')
+      .select(['eventId', entriesAsText.as('text')])
+      .where('teamId', 'in', [duplicateId, survivorId])
+      .groupBy('eventId')
+      .execute(),
+  );
 
-  return events.map((event) => {
-    const own = (rows) => rows.filter((row) => row.eventId === event.id);
-    const sides = { duplicateId, survivorId, duplicateRoundIds };
-    return { ...event, plan: event.shared && planMerge({ rounds: own(rounds), entries: own(entries), ...sides }) };
-  });
+  for (const event of events.filter((played) => played.shared)) {
+    const entries = entriesOf(event.id).flatMap(({ text }) => readEntries(text));
+    event.plan = planMerge({ rounds: roundsOf(event.id), entries, duplicateId, survivorId, duplicateRoundIds });
+    await serveOthers();
+  }
+  return events;
 }
 
 /**

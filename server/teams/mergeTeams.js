@@ -1,5 +1,7 @@
+import { MINUTE } from '@tallyho/rules/time';
 import { sql } from 'kysely';
-import { syncResults } from '../events/results.js';
+import { allowPauses } from '../core/transactions.js';
+import { storeResults } from '../events/results.js';
 import { changeTeams } from './changeTeams.js';
 import { loadMergePlans } from './mergePlan.js';
 import { getTeam } from './teams.js';
@@ -17,15 +19,11 @@ async function takeOverPlaces(db, { duplicateId, survivorId }, eventIds) {
 }
 
 async function moveEntries(db, { duplicateId, survivorId }, events, soloEventIds) {
-  const eventIds = events.map((event) => event.id);
   const entryIds = (fate) => events.flatMap(({ plan }) => (plan ? plan[fate].map((entry) => entry.id) : []));
-  await sql`delete from score_entries where event_id = any(${eventIds}) and id = any(${entryIds('removed')})`.execute(
-    db,
-  );
+  await sql`delete from score_entries where team_id = ${survivorId} and id = any(${entryIds('removed')})`.execute(db);
   await sql`
     update score_entries set team_id = ${survivorId}, key = replace(key, ${duplicateId}, ${survivorId})
-    where event_id = any(${eventIds}) and team_id = ${duplicateId}
-      and (event_id = any(${soloEventIds}) or id = any(${entryIds('moved')}))`.execute(db);
+    where team_id = ${duplicateId} and (event_id = any(${soloEventIds}) or id = any(${entryIds('moved')}))`.execute(db);
 }
 
 /** Sends the duplicate's late edits, and those of teams merged into it before, to the survivor or to be held. */
@@ -45,6 +43,8 @@ async function forwardLateEdits(db, { duplicateId, survivorId }, events) {
 /** Moves a duplicate's results to the survivor in one transaction, and gives the survivor. */
 export function mergeTeams(deps, ownerId, sides) {
   async function merge(db) {
+    // Years of shared nights are ranked again between two statements.
+    await allowPauses(db, MINUTE);
     const events = await loadMergePlans(db, ownerId, sides);
     const soloEventIds = events.filter((event) => !event.shared).map((event) => event.id);
     await takeOverPlaces(db, sides, soloEventIds);
@@ -52,9 +52,8 @@ export function mergeTeams(deps, ownerId, sides) {
     // Whatever of the duplicate's did not move goes with its places.
     await db.deleteFrom('eventTeams').where('teamId', '=', sides.duplicateId).execute();
     await forwardLateEdits(db, sides, events);
-    for (const { id, shared, status } of events) {
-      if (shared && status === 'completed') await syncResults({ ...deps, db }, id);
-    }
+    const rerankedIds = events.filter(({ shared, status }) => shared && status === 'completed').map(({ id }) => id);
+    await storeResults(db, rerankedIds);
     return getTeam(db, ownerId, sides.survivorId);
   }
   return changeTeams(deps, ownerId, [sides.duplicateId, sides.survivorId], merge, {

@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
-
-const camelCase = (name) => name.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
+import { camelCase } from '../core/database.js';
 
 /** The whole database as `{[table]: rows}`, each row as JSON text. It finds the tables by itself, new ones too. */
 export async function everyRow(db) {
