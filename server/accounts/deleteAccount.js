@@ -37,6 +37,8 @@ async function removeRows(db, userId) {
     .returning(['eventId', 'acceptedBy'])
     .execute();
   await db.deleteFrom('signInCodes').where('email', '=', email).execute();
+  // Ahead of the cascade, which would take the scorer's name off each of their marks before deleting it.
+  await db.deleteFrom('events').where('ownerId', '=', userId).execute();
   await db.deleteFrom('users').where('id', '=', userId).execute();
   return { events, accepted: invitations.filter(({ acceptedBy }) => acceptedBy) };
 }

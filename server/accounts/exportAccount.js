@@ -3,7 +3,9 @@
 import { Readable, addAbortSignal } from 'node:stream';
 import { HOUR } from '@tallyho/rules/time';
 import { sql } from 'kysely';
+import { camelCase } from '../core/database.js';
 import { tooOften } from '../core/errors.js';
+import { allowPauses, inSnapshot } from '../core/transactions.js';
 import { EXPORTED_TABLES } from './exportedTables.js';
 
 const ROWS_A_FETCH = 1000;
@@ -12,13 +14,20 @@ const DOWNLOADS_AT_ONCE = 3;
 
 const downloading = new Set();
 
-async function* tableAsJson(run, rows, omit = []) {
-  const blanks = Object.fromEntries(omit.map((column) => [column, undefined]));
+/** PostgreSQL writes the JSON, which spares this process reading each row only to write it out again. */
+function rowsAsJson(table, columns, { whose, omit = [] }, userId) {
+  const fields = columns
+    .filter((column) => camelCase(column.table) === table && !omit.includes(camelCase(column.name)))
+    .map(({ name }) => sql.raw(`"${name}" as "${camelCase(name)}"`));
+  return sql`select to_json(own)::text as json from (select ${sql.join(fields)} from ${sql.table(table)} where ${whose(userId)}) own`;
+}
+
+async function* tableAsJson(run, rows) {
   const nextBatch = () => run(sql`fetch ${sql.lit(ROWS_A_FETCH)} from exported`);
   await run(sql`declare exported no scroll cursor for ${rows}`);
   yield '[';
   for (let batch = await nextBatch(), comma = ''; batch.length > 0; batch = await nextBatch(), comma = ',') {
-    yield comma + batch.map((row) => `\n${JSON.stringify({ ...row, ...blanks })}`).join(',');
+    yield comma + batch.map((row) => `\n${row.json}`).join(',');
   }
   await run(sql`close exported`);
   yield '\n]\n';
@@ -46,10 +55,13 @@ async function zipSnapshot(db, userId, send) {
     );
 
   // It rests whenever the other end is slow. It holds no row's lock, and a download that stalls is dropped.
-  await run(sql`set local idle_in_transaction_session_timeout = '1h'`);
+  await allowPauses(db, HOUR);
   const images = await db.selectFrom('media').select(['key', 'contentType']).where('ownerId', '=', userId).execute();
-  for (const [table, { whose, omit }] of Object.entries(EXPORTED_TABLES)) {
-    add(`${table}.json`, tableAsJson(run, db.selectFrom(table).selectAll().where(whose(userId)), omit));
+  const columns = await run(sql`
+    select table_name as "table", column_name as name from information_schema.columns
+    where table_schema = current_schema() order by ordinal_position`);
+  for (const [table, choice] of Object.entries(EXPORTED_TABLES)) {
+    add(`${table}.json`, tableAsJson(run, rowsAsJson(table, columns, choice, userId)), { compressionLevel: 1 });
   }
   for (const { key, contentType } of images) {
     add(`images/${key}.${contentType.split('/')[1]}`, imageBytes(run, key), { compress: false });
@@ -63,15 +75,11 @@ async function zipSnapshot(db, userId, send) {
 }
 
 /** `send(stream)` must resolve once the stream has been sent or dropped. */
-export async function exportAccount({ db }, userId, send) {
+export async function exportAccount(deps, userId, send) {
   if (downloading.has(userId)) throw tooOften('Your data is being downloaded already. Wait for that to finish.');
   if (downloading.size >= DOWNLOADS_AT_ONCE) {
     throw tooOften(`The server sends ${DOWNLOADS_AT_ONCE} downloads at a time. Try again in a minute.`);
   }
   downloading.add(userId);
-  await db
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .execute((snapshot) => zipSnapshot(snapshot, userId, send))
-    .finally(() => downloading.delete(userId));
+  await inSnapshot(deps, ({ db }) => zipSnapshot(db, userId, send)).finally(() => downloading.delete(userId));
 }
