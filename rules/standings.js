@@ -17,34 +17,37 @@ function nightPoints({ rankingRule, placePoints }, { rank, total }, teamCount) {
   return placePoints ? (placePoints[rank - 1] ?? 0) : teamCount - rank + 1;
 }
 
-/** The season's teams, each result with the `teamCount` of its night and the league `points` that it is worth. */
-function valueResults({ league, nights, teams }) {
-  const teamCounts = nights.map(() => 0);
-  for (const team of teams) for (const { night } of team.results) teamCounts[night] += 1;
-  return teams.map((team) => ({
-    ...team,
-    results: team.results.map((result) => {
-      const { night, rank, total } = result;
-      const teamCount = teamCounts[night];
-      return { night, rank, total, teamCount, points: nightPoints(league, result, teamCount) };
-    }),
-  }));
+/** How many teams played each night. */
+function teamCountsOf({ nights, teams }) {
+  const counts = nights.map(() => 0);
+  for (const { results } of teams) for (const { night } of results) counts[night] += 1;
+  return counts;
 }
 
-const countedResults = ({ bestOf }, results) =>
-  bestOf ? [...results].sort((a, b) => b.points - a.points || a.night - b.night).slice(0, bestOf) : results;
+/** Gives `tally(results, nightCount)`: a team's `{eventsPlayed, wins, points}` after the season's first nights. */
+function tallyFor(season) {
+  const { league } = season;
+  const teamCounts = teamCountsOf(season);
+  // A typed array sorts several times as fast as one that needs a comparison.
+  const earned = new Float64Array(season.nights.length);
+  return (results, nightCount) => {
+    let eventsPlayed = 0;
+    let wins = 0;
+    for (const result of results) {
+      if (result.night >= nightCount) continue;
+      earned[eventsPlayed] = nightPoints(league, result, teamCounts[result.night]);
+      eventsPlayed += 1;
+      if (result.rank === 1) wins += 1;
+    }
+    const played = earned.subarray(0, eventsPlayed);
+    const counted = league.bestOf ? played.sort().subarray(-league.bestOf) : played;
+    const points = counted.reduce((sum, value) => sum + value, league.attendancePoints * eventsPlayed);
+    return { eventsPlayed, wins, points };
+  };
+}
 
-const leaguePoints = (league, results) =>
-  countedResults(league, results).reduce((sum, { points }) => sum + points, league.attendancePoints * results.length);
-
-const firstNights = (results, nightCount) => results.filter(({ night }) => night < nightCount);
-
-function tableAfter(league, teams, nightCount) {
-  const rows = teams.map(({ results, ...team }) => {
-    const played = firstNights(results, nightCount);
-    const wins = played.filter(({ rank }) => rank === 1).length;
-    return { ...team, eventsPlayed: played.length, wins, points: leaguePoints(league, played) };
-  });
+function tableAfter(teams, tally, nightCount) {
+  const rows = teams.map(({ results, ...team }) => ({ ...team, ...tally(results, nightCount) }));
   return withRanks(
     rows.filter((row) => row.eventsPlayed > 0),
     (a, b) => b.points - a.points,
@@ -53,48 +56,53 @@ function tableAfter(league, teams, nightCount) {
 
 /** The teams that have played in a season, in order. */
 export function rankLeague(season) {
-  const { league, nights } = season;
-  const teams = valueResults(season);
-  const earlierRanks = new Map(tableAfter(league, teams, nights.length - 1).map((row) => [row.teamId, row.rank]));
-  return tableAfter(league, teams, nights.length).map((row) => ({
+  const { nights, teams } = season;
+  const tally = tallyFor(season);
+  const earlierRanks = new Map(tableAfter(teams, tally, nights.length - 1).map((row) => [row.teamId, row.rank]));
+  return tableAfter(teams, tally, nights.length).map((row) => ({
     ...row,
     movement: (earlierRanks.get(row.teamId) ?? row.rank) - row.rank,
   }));
 }
 
-/** The nights that a team played, latest first: each night's fields with its result, and whether it is `counted`. */
+/**
+ * The nights that a team played, latest first: each night's fields with its result, its `teamCount`, the league
+ * `points` that it is worth and whether it is `counted`.
+ */
 export function nightsOfTeam(season, teamId) {
-  const teams = valueResults(season);
+  const { league, nights, teams } = season;
+  const teamCounts = teamCountsOf(season);
   const results = teams.find((team) => team.teamId === teamId)?.results ?? [];
-  const counted = new Set(countedResults(season.league, results));
   const ranks = new Map(results.map(({ night, rank }) => [night, rank]));
-  const rivalResults = teams.filter((team) => team.teamId !== teamId).flatMap((team) => team.results);
-  const sharedNights = new Set(
-    rivalResults.filter(({ night, rank }) => ranks.get(night) === rank).map(({ night }) => night),
-  );
+  const levelResults = teams
+    .filter((team) => team.teamId !== teamId)
+    .flatMap((rival) => rival.results.filter(({ night, rank }) => ranks.get(night) === rank));
+  const sharedNights = new Set(levelResults.map(({ night }) => night));
   return results
-    .sort((a, b) => b.night - a.night)
     .map((result) => ({
-      ...season.nights[result.night],
+      ...nights[result.night],
       ...result,
+      teamCount: teamCounts[result.night],
+      points: nightPoints(league, result, teamCounts[result.night]),
       shared: sharedNights.has(result.night),
-      counted: counted.has(result),
-    }));
+    }))
+    .sort((a, b) => b.points - a.points || a.night - b.night)
+    .map((night, place) => ({ ...night, counted: place < (league.bestOf ?? Infinity) }))
+    .sort((a, b) => b.night - a.night);
 }
 
 /** How the top teams' `points` grew: one figure for each of `nightCounts`, which skip evenly through a long season. */
 export function seasonRace(season) {
-  const { league, nights } = season;
-  const teams = valueResults(season);
+  const { nights, teams } = season;
+  const tally = tallyFor(season);
   const steps = Math.min(RACE_STEPS, nights.length);
   const nightCounts = Array.from({ length: steps }, (_, step) => Math.round(((step + 1) * nights.length) / steps));
-  const leaders = tableAfter(league, teams, nights.length).slice(0, RACE_TEAMS);
+  const leaders = tableAfter(teams, tally, nights.length).slice(0, RACE_TEAMS);
   return {
     nightCounts,
     teams: leaders.map(({ teamId, name, colour }) => {
       const { results } = teams.find((team) => team.teamId === teamId);
-      const points = nightCounts.map((count) => leaguePoints(league, firstNights(results, count)));
-      return { teamId, name, colour, points };
+      return { teamId, name, colour, points: nightCounts.map((count) => tally(results, count).points) };
     }),
   };
 }
@@ -114,3 +122,6 @@ export function formatLead({ names, points }) {
 /** "Up 2", "Down 1", or null for a team that has not moved. */
 export const formatMovement = (movement) =>
   movement === 0 ? null : `${movement > 0 ? 'Up' : 'Down'} ${Math.abs(movement)}`;
+
+/** "▲2", "▼1", or nothing for a team that has not moved. */
+export const movementArrow = (movement) => (movement === 0 ? '' : `${movement > 0 ? '▲' : '▼'}${Math.abs(movement)}`);

@@ -2,7 +2,8 @@ import { sql } from 'kysely';
 import { notFound } from '../core/errors.js';
 
 // One statement, so that a night completed or reopened meanwhile is wholly in or wholly out. Results travel as a few
-// arrays a team: a row apiece would take several times as long to read.
+// lists a team: a row apiece would take several times as long to read. "offset 0" makes PostgreSQL look each night up,
+// where it would otherwise scan and sort every account's results.
 const selectSeasons = (leagueIds) => sql`
   select leagues.*, season.*, season_stamp(leagues.id) as stamp
   from leagues, lateral (
@@ -13,8 +14,9 @@ const selectSeasons = (leagueIds) => sql`
       from events
       where league_id = leagues.id and status = 'completed'
     ), played as (
-      select team_id, array_agg(night) as nights, array_agg(rank) as ranks, array_agg(total) as totals
-      from nights join event_results on event_id = nights.id
+      select team_id,
+        string_agg(night::text, ',') as nights, string_agg(rank::text, ',') as ranks, string_agg(total::text, ',') as totals
+      from nights, lateral (select * from event_results where event_id = nights.id offset 0) results
       group by team_id
     )
     select
@@ -27,10 +29,11 @@ const selectSeasons = (leagueIds) => sql`
   ) season
   where leagues.id = any(${leagueIds}::uuid[])`;
 
-const asTeam = ({ nights, ranks, totals, ...team }) => ({
-  ...team,
-  results: nights.map((night, index) => ({ night, rank: ranks[index], total: totals[index] })),
-});
+function asTeam({ teamId, name, colour, ...lists }) {
+  const [nights, ranks, totals] = [lists.nights, lists.ranks, lists.totals].map((list) => JSON.parse(`[${list}]`));
+  const results = nights.map((night, index) => ({ night, rank: ranks[index], total: totals[index] }));
+  return { teamId, name, colour, results };
+}
 
 const asSeason = ({ nights, teams, stamp, ...league }) => ({
   league,

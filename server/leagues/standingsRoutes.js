@@ -1,33 +1,28 @@
-import { nightsOfTeam, rankLeague, seasonRace } from '@tallyho/rules/standings';
+import { nightsOfTeam, seasonRace } from '@tallyho/rules/standings';
 import { id, idParams } from '../core/shapes.js';
 import { sendCsv } from '../sharing/csv.js';
 import { leagueLink } from '../sharing/publicLinks.js';
 import { getTeam } from '../teams/teams.js';
 import { getLeague } from './leagues.js';
 import { loadSeason } from './seasons.js';
-import { leagueTables } from './standings.js';
+import { leagueStandings, leagueTables } from './standings.js';
 
 const route = (summary, params = idParams) => ({ config: { access: 'account' }, schema: { summary, params } });
 
 export default async function standingsRoutes(app, deps) {
   const { db } = deps;
-  const seasonOf = async ({ caller, params }) => loadSeason(db, (await getLeague(db, caller.userId, params.id)).id);
+  const leagueOf = ({ caller, params }) => getLeague(db, caller.userId, params.id);
+  const seasonOf = async (request) => loadSeason(db, (await leagueOf(request)).id);
 
-  app.get('/leagues/:id/standings', route("Read a league's table"), async ({ caller, params }) => {
-    const league = await getLeague(db, caller.userId, params.id);
+  app.get('/leagues/:id/standings', route("Read a league's table"), async (request) => {
+    const league = await leagueOf(request);
     const table = (await leagueTables(db, [league.id])).get(league.id);
     return { ...table, total: table.items.length, url: leagueLink(deps, league).url };
   });
 
   app.get('/leagues/:id/standings.csv', route("Export a league's table"), async (request, reply) => {
-    const standings = rankLeague(await seasonOf(request));
-    const rows = standings.map(({ rank, name, eventsPlayed, wins, points }) => [
-      rank,
-      name,
-      eventsPlayed,
-      wins,
-      points,
-    ]);
+    const standings = await leagueStandings(db, (await leagueOf(request)).id);
+    const rows = standings.map((row) => [row.rank, row.name, row.eventsPlayed, row.wins, row.points]);
     return sendCsv(reply, 'standings.csv', [[['Rank', 'Team', 'Played', 'Won', 'Points'], ...rows]]);
   });
 
