@@ -1,6 +1,9 @@
 // What a night's graphic and its public page have in common.
 import { colors } from './palette.js';
+import { formatPoints } from './points.js';
 import { problemsOf, tooLong } from './problems.js';
+import { formatRank } from './ranks.js';
+import { countOf } from './text.js';
 
 export const GRAPHIC_SIZES = { square: { width: 1080, height: 1080 }, story: { width: 1080, height: 1920 } };
 
@@ -9,6 +12,7 @@ export const MEDAL_COLOURS = { 1: colors.accent, 2: colors.silver, 3: colors.bro
 
 const DESCRIPTION_LENGTH = 2000;
 const NAMES_ON_A_STEP = 3;
+const TOP_TEAMS = 10;
 const LEFT_TO_RIGHT = [2, 1, 3];
 
 /**
@@ -22,6 +26,17 @@ export const podiumOf = (rankings) =>
       const [{ rank, shared, total }] = rows;
       return { rank, shared, total, teamCount: rows.length, teams: rows.length > NAMES_ON_A_STEP ? [] : rows };
     });
+
+/** The `top` rows of a graphic, and words for the `rest`, which own up to any team cut off only by its name. */
+export function topTenOf(rankings) {
+  const [top, others] = [rankings.slice(0, TOP_TEAMS), rankings.slice(TOP_TEAMS)];
+  const level = others.filter((row) => row.rank === top.at(-1).rank);
+  const alsoPlaced = level.length > 0 ? `, ${level.length} also ${formatRank(level[0])}` : '';
+  return { top, rest: others.length > 0 ? `and ${countOf(others.length, 'more team')}${alsoPlaced}` : null };
+}
+
+/** A total on a podium's step. */
+export const inPts = (points) => `${formatPoints(points)} ${Math.abs(points) === 1 ? 'pt' : 'pts'}`;
 
 export const shareAssetProblems = ({ description }) =>
   problemsOf({ description: tooLong(description, 'A description', DESCRIPTION_LENGTH) });

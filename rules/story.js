@@ -43,7 +43,9 @@ function comeback(event, rankings) {
     .filter(({ toGo, gap }) => gap > 0 && toGo > 0 && toGo <= played.length / 2)
     .sort((a, b) => b.gap - a.gap || a.toGo - b.toGo);
   return (
-    worst && !winner.shared && `They came from ${asGap(worst.gap)} behind with ${countOf(worst.toGo, 'round')} to go.`
+    worst &&
+    !winner.shared &&
+    `The winners came from ${asGap(worst.gap)} behind with ${countOf(worst.toGo, 'round')} to go.`
   );
 }
 
@@ -53,6 +55,8 @@ function thirdPlace(rankings) {
     third.length > 0 && !rankings[0].shared && `${named(third)} ${third.length > 1 ? 'shared' : 'took'} third place.`
   );
 }
+
+export const nextQuizSentence = (next, now) => sentence(`Next quiz: ${formatStart(next, now)} at ${next.venueName}`);
 
 /** `lead` is who tops the event's league, and `next` the next event; either may be missing. */
 export function nightStory({ event, rankings, lead, next, now }) {
@@ -64,7 +68,7 @@ export function nightStory({ event, rankings, lead, next, now }) {
       rankings.length > MOST_NAMES && `Thanks to all ${rankings.length} teams!`,
     ],
     [lead && `${event.leagueName}: ${formatLead(lead)}.`],
-    [next && sentence(`Next quiz: ${formatStart(next, now)} at ${next.venueName}`)],
+    [next && nextQuizSentence(next, now)],
   ];
   return paragraphs
     .map((sentences) => sentences.filter(Boolean).join(' '))

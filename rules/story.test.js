@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { rankEvent } from './rankings.js';
-import { podiumOf } from './sharing.js';
+import { podiumOf, topTenOf } from './sharing.js';
 import { nightStory } from './story.js';
 
 /** `scores` are each team's round totals, and `guesses` are at a tie-break whose answer is 100. */
@@ -39,7 +39,7 @@ test('it says what settled a tie', () => {
 });
 
 test('a comeback counts from halfway, over the rounds that were played', () => {
-  assert.match(storyOf({ A: [1, 1, 9], B: [3, 3, 1] }), /They came from 4 points behind with 1 round to go\.$/);
+  assert.match(storyOf({ A: [1, 1, 9], B: [3, 3, 1] }), /The winners came from 4 points behind with 1 round to go\.$/);
   assert.doesNotMatch(storyOf({ A: [1, 9, 5, 5], B: [5, 1, 5, 5] }), /behind/);
 });
 
@@ -50,4 +50,13 @@ test('teams that share a place share its step of the podium, and a crowd is not 
     );
   assert.deepEqual(stepsOf({ A: [3], B: [2], C: [1], D: [1], E: [0] }), ['2: B', '1: A', '3: C,D']);
   assert.deepEqual(stepsOf({ A: [3], B: [1], C: [1], D: [1], E: [1] }), ['2: 4', '1: A']);
+});
+
+test('a top ten that ends inside a shared place says so', () => {
+  const restOf = (totals) =>
+    topTenOf(nightOf(Object.fromEntries(totals.map((total, team) => [`Team ${team}`, [total]]))).rankings).rest;
+  const firstNine = [19, 18, 17, 16, 15, 14, 13, 12, 11];
+  assert.equal(restOf([...firstNine, 5]), null);
+  assert.equal(restOf([...firstNine, 5, 4]), 'and 1 more team');
+  assert.equal(restOf([...firstNine, 5, 5, 5, 4]), 'and 3 more teams, 2 also =10');
 });

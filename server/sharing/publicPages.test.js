@@ -99,7 +99,7 @@ test('a page that has been served follows every later change', async () => {
     { leagueId: league.id, rounds, ...lateInHonolulu },
   );
   const night = await publish(host, 'events', event);
-  assert.match(await read(night), /Thu 2 Jan 2025.* =1 A Alpha 5 =1 B Bravo 5 3 C Charlie 1 /);
+  assert.match(await read(night), /Thu 2 Jan 2025.* Charlie 3 1 pt .* =1 A Alpha 5 =1 B Bravo 5 3 C Charlie 1 /);
   assert.doesNotMatch(await read(night), /Winter League|Music/);
   const table = await publish(host, 'leagues', league);
   assert.match(await read(night), /See the Winter League table/);

@@ -3,8 +3,8 @@ import { formatNight } from '@tallyho/rules/dates';
 import { colors, inkOn } from '@tallyho/rules/palette';
 import { formatPoints } from '@tallyho/rules/points';
 import { formatRank } from '@tallyho/rules/ranks';
-import { MEDAL_COLOURS } from '@tallyho/rules/sharing';
-import { formatMovement } from '@tallyho/rules/standings';
+import { MEDAL_COLOURS, inPts } from '@tallyho/rules/sharing';
+import { formatMovement, movementArrow } from '@tallyho/rules/standings';
 import { initialsOf } from '@tallyho/rules/teams';
 import { countOf } from '@tallyho/rules/text';
 import { Eta } from 'eta';
@@ -23,6 +23,8 @@ const HELPERS = {
   formatRank,
   initialsOf,
   inkOn,
+  inPts,
+  movementArrow,
 };
 
 /** A template of pages/ as HTML. Whatever it writes with `<%= %>` is escaped. */

@@ -1,4 +1,3 @@
-import { formatNight } from '@tallyho/rules/dates';
 import { shareAssetProblems } from '@tallyho/rules/sharing';
 import { SECOND } from '@tallyho/rules/time';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
@@ -7,6 +6,7 @@ import { useDebouncedCallback } from 'use-debounce';
 import { captureGraphic, graphicAsFormData, shareGraphic } from '../services/device/graphics.js';
 import { mediaService } from '../services/mediaService.js';
 import { sharingService } from '../services/sharingService.js';
+import { nightFileName } from '../utils/nightFileName.js';
 import { useService } from './useServices.js';
 
 /** Keeps a graphic and its description as a ShareAsset. Each format's picture is uploaded once. */
@@ -48,9 +48,7 @@ export function usePost(results) {
 
   const capture = useMutation({
     async mutationFn({ view, size, format: shape }) {
-      return {
-        [shape]: { uri: await captureGraphic(view, size), name: `${event.title} ${formatNight(event)} ${shape}.jpg` },
-      };
+      return { [shape]: { uri: await captureGraphic(view, size), name: nightFileName(event, `${shape}.jpg`) } };
     },
     onSuccess(made) {
       setGraphics((others) => ({ ...others, ...made }));

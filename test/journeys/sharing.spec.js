@@ -31,8 +31,9 @@ async function inspect(bytes) {
 }
 
 test('acceptance 11: sharing gives a podium image, a description and a public link', async ({ host, open }) => {
+  const title = 'Quiz / <b>Night</b> of the Very Long Winter Evenings by the Fire';
   const event = await planNight(host, {
-    title: 'Quiz / <b>Night</b>',
+    title,
     teams: ['<script>', '=1+1', '"; DROP', 'Ale 🍺'],
   });
   const rightAnswers = { '<script>': [0, 1, 2], '=1+1': [0, 1], '"; DROP': [0] };
@@ -53,7 +54,7 @@ test('acceptance 11: sharing gives a podium image, a description and a public li
   await field(page, 'Description').fill('What a night!');
   const square = await downloadFrom(page, button(page, 'Share'));
   await expect(shown(page, 'Results published. Description copied')).toBeVisible();
-  expect(square.name).toMatch(/^Quiz-b-Night-b-[\w-]+-square\.jpg$/);
+  expect(square.name).toMatch(/^Quiz-b-Night-b-[\w-]+-\d{4}-\d\d-\d\d-square\.jpg$/);
   expect(await inspect(square.bytes)).toEqual({ size: [1080, 1080], steps: ['gold', 'silver', 'bronze'] });
   const post = await clipboardOf(page);
   await button(page, 'Copy public link').click();
@@ -69,7 +70,7 @@ test('acceptance 11: sharing gives a podium image, a description and a public li
   await expect.poll(keptDescriptions).toEqual(['What a night!', 'What a night!']);
 
   const viewer = await open(link, { viewport: { width: 320, height: 640 } });
-  await expect(viewer.getByRole('heading', { level: 1 })).toHaveText('Quiz / <b>Night</b>');
+  await expect(viewer.getByRole('heading', { level: 1 })).toHaveText(title);
   await expect(viewer.getByRole('region', { name: 'Podium' }).getByRole('paragraph')).toHaveText(
     Object.keys(rightAnswers),
   );
@@ -99,6 +100,7 @@ test('after a correction the posted link unfurls with a new graphic, which goes 
   open,
 }) => {
   const event = await playNight(host, { Alpha: 2, Bravo: 1 });
+  await planNight(host, { status: 'draft', startsAt: '2099-01-08T20:00:00Z' });
   const { url } = await host.post(`/events/${event.id}/publish`);
   const page = await open(`/app/events/${event.id}/share`, { as: host, on: LAPTOP, ...CLIPBOARD });
   const viewer = await open(url);
@@ -121,6 +123,8 @@ test('after a correction the posted link unfurls with a new graphic, which goes 
   await expect(graphicOf(page, 'Bravo')).toBeAttached();
   expect(await unfurled()).not.toBe(before);
 
+  await expect(field(page, 'Description')).not.toHaveValue(/Next quiz/);
+  await page.getByRole('button', { name: "Add your draft's date" }).click();
   await page.evaluate(() => {
     navigator.canShare = () => true;
     navigator.share = async ({ text, files }) =>
@@ -129,5 +133,5 @@ test('after a correction the posted link unfurls with a new graphic, which goes 
   await button(page, 'Share').click();
   await expect
     .poll(() => page.evaluate(() => window.sheet))
-    .toEqual({ text: expect.stringContaining('Bravo won'), type: 'image/jpeg', width: 1080 });
+    .toEqual({ text: expect.stringMatching(/Bravo won.*Next quiz: Thu 8 Jan 2099/s), type: 'image/jpeg', width: 1080 });
 });

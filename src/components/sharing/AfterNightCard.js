@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatNight } from '@tallyho/rules/dates';
 import { formatLead } from '@tallyho/rules/standings';
 import { View } from 'react-native';
 import { useDownload } from '../../hooks/useDownload.js';
 import { useAttempt } from '../../hooks/useOverlays.js';
+import { nightFileName } from '../../utils/nightFileName.js';
 import { Card, MenuRow } from '../base/index.js';
 
 /** Where a host goes from a night's results. */
@@ -13,7 +13,7 @@ export function AfterNightCard({ results: { event, lead } }) {
   const download = useDownload();
   const scores = {
     path: `/events/${event.id}/scores.csv`,
-    name: `${event.title} ${formatNight(event)}.csv`,
+    name: nightFileName(event, 'scores.csv'),
     mimeType: 'text/csv',
   };
   return (

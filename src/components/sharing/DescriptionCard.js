@@ -1,7 +1,7 @@
 import { useLayout } from '../../hooks/useLayout.js';
-import { Button, Card, Notice, TextField } from '../base/index.js';
+import { Button, Card, MenuRow, Notice, TextField } from '../base/index.js';
 
-export function DescriptionCard({ post }) {
+export function DescriptionCard({ post, draftDate }) {
   const { isPhone } = useLayout();
   return (
     <Card>
@@ -14,6 +14,14 @@ export function DescriptionCard({ post }) {
         onChange={post.setDescription}
         inputStyle={{ minHeight: isPhone ? 310 : 220, lineHeight: 22 }}
       />
+      {draftDate && !post.description.includes(draftDate) && (
+        <MenuRow
+          icon="calendar-plus"
+          label="Add your draft's date"
+          hint={draftDate}
+          onPress={() => post.setDescription(`${post.description.trimEnd()}\n\n${draftDate}`)}
+        />
+      )}
       {post.edited && (
         <Button
           variant="link"

@@ -1,6 +1,5 @@
-import { formatPoints } from '@tallyho/rules/points';
 import { formatRank } from '@tallyho/rules/ranks';
-import { MEDAL_COLOURS } from '@tallyho/rules/sharing';
+import { MEDAL_COLOURS, inPts } from '@tallyho/rules/sharing';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../theme.js';
 import { Icon, TeamShield } from '../base/index.js';
@@ -38,7 +37,7 @@ function Step({ step, scale }) {
           {formatRank(step)}
         </GraphicText>
         <GraphicText size={26 * scale} color={colors.black} style={styles.points}>
-          {formatPoints(total)} {total === 1 ? 'pt' : 'pts'}
+          {inPts(total)}
         </GraphicText>
       </View>
     </View>

@@ -1,7 +1,6 @@
 import { formatPoints } from '@tallyho/rules/points';
 import { formatRank } from '@tallyho/rules/ranks';
 import { MEDAL_COLOURS } from '@tallyho/rules/sharing';
-import { countOf } from '@tallyho/rules/text';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../theme.js';
 import { TeamShield } from '../base/index.js';
@@ -10,25 +9,30 @@ import { px } from './graphicUnits.js';
 
 const GAP = 10;
 
+const textSize = (rowHeight) => Math.min(36, 9 + rowHeight * 0.27);
+
 function TableRow({ row, height }) {
-  const size = Math.min(36, 9 + height * 0.27);
+  const size = textSize(height);
+  const medal = { minWidth: px(size * 1.8), backgroundColor: MEDAL_COLOURS[row.rank] };
   return (
-    <View style={[styles.row, { height: px(height), backgroundColor: MEDAL_COLOURS[row.rank] ?? colors.white }]}>
-      <GraphicText size={size} weight="black" color={colors.text} center style={{ minWidth: px(size * 1.8) }}>
-        {formatRank(row)}
-      </GraphicText>
+    <View style={[styles.row, { height: px(height) }]}>
+      <View style={[styles.rank, medal]}>
+        <GraphicText size={size} weight="black" color={colors.text} center>
+          {formatRank(row)}
+        </GraphicText>
+      </View>
       <TeamShield name={row.name} colour={row.colour} size={px(size * 1.6)} />
       <FittedText text={row.name} length={48} size={size * 0.9} color={colors.text} />
-      <GraphicText size={size} weight="black" color={MEDAL_COLOURS[row.rank] ? colors.text : colors.primary}>
+      <GraphicText size={size} weight="black" color={colors.primary}>
         {formatPoints(row.total)}
       </GraphicText>
     </View>
   );
 }
 
-/** `rows` down each column in turn, within `height`, and then how many `more` teams played. */
-export function GraphicTable({ rows, more, columns, height, rowHeight }) {
-  const cells = more > 0 ? [...rows, null] : rows;
+/** `rows` down each column in turn, within `height`, and then a line about the `rest`. */
+export function GraphicTable({ rows, rest, columns, height, rowHeight }) {
+  const cells = rest ? [...rows, null] : rows;
   const columnCount = cells.length > 3 ? columns : 1;
   const perColumn = Math.ceil(cells.length / columnCount);
   const cellHeight = Math.min(rowHeight, (height + GAP) / perColumn - GAP);
@@ -40,8 +44,8 @@ export function GraphicTable({ rows, more, columns, height, rowHeight }) {
             row ? (
               <TableRow key={row.teamId} row={row} height={cellHeight} />
             ) : (
-              <View key="more" style={[styles.row, styles.more, { height: px(cellHeight) }]}>
-                <GraphicText size={cellHeight * 0.38}>and {countOf(more, 'more team')}</GraphicText>
+              <View key="rest" style={[styles.row, styles.rest, { height: px(cellHeight) }]}>
+                <GraphicText size={textSize(cellHeight) * 0.9}>{rest}</GraphicText>
               </View>
             ),
           )}
@@ -62,6 +66,8 @@ const styles = StyleSheet.create({
     paddingRight: px(20),
     paddingVertical: px(4),
     borderRadius: px(18),
+    backgroundColor: colors.white,
   },
-  more: { justifyContent: 'center', backgroundColor: colors.glass },
+  rank: { paddingVertical: px(3), borderRadius: px(12) },
+  rest: { justifyContent: 'center', backgroundColor: colors.glass },
 });

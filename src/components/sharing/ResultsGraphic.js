@@ -1,6 +1,6 @@
 import { formatNight } from '@tallyho/rules/dates';
 import { SEPARATION_LABELS } from '@tallyho/rules/rankings';
-import { GRAPHIC_SIZES, podiumOf } from '@tallyho/rules/sharing';
+import { GRAPHIC_SIZES, podiumOf, topTenOf } from '@tallyho/rules/sharing';
 import { memo, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../theme.js';
@@ -9,8 +9,6 @@ import { GraphicPodium } from './GraphicPodium.js';
 import { GraphicTable } from './GraphicTable.js';
 import { FittedText, GraphicText } from './GraphicText.js';
 import { px } from './graphicUnits.js';
-
-const TOP_TEAMS = 10;
 
 // A story's wide margins keep it clear of what the apps draw over its top and bottom.
 const LAYOUTS = {
@@ -32,7 +30,7 @@ export const ResultsGraphic = memo(function ResultsGraphic({ event, rankings, fo
   const size = GRAPHIC_SIZES[format];
   const { margin, title, podium, table } = LAYOUTS[format];
   const steps = podiumOf(rankings);
-  const top = rankings.slice(0, TOP_TEAMS);
+  const { top, rest } = topTenOf(rankings);
   const deciders = Object.keys(SEPARATION_LABELS).filter((why) => top.some((row) => row.separatedBy === why));
   const rows = top.filter((row) => !steps.some((step) => step.teams.includes(row)));
 
@@ -64,7 +62,7 @@ export const ResultsGraphic = memo(function ResultsGraphic({ event, rankings, fo
           />
           <View style={styles.results}>
             <GraphicPodium steps={steps} scale={podium * podiumGrowth(rows.length)} />
-            {rows.length > 0 && <GraphicTable rows={rows} more={rankings.length - TOP_TEAMS} {...table} />}
+            {rows.length > 0 && <GraphicTable rows={rows} rest={rest} {...table} />}
           </View>
           {deciders.length > 0 && (
             <GraphicText size={21} weight="medium" center style={styles.footnote}>

@@ -55,7 +55,7 @@ export function SharePage({ title, query }) {
               <GraphicPreview results={results} post={post} />
             </Stack>
             <Stack fill={isWide}>
-              <DescriptionCard post={post} />
+              <DescriptionCard post={post} draftDate={results.draftDate} />
               {isWide && shareButton}
               <PublicPageCard page={page} shows="team names and scores" />
               <AfterNightCard results={results} />
