@@ -1,9 +1,11 @@
 import { colors } from '@tallyho/rules/palette';
-import { paperRounds, placeAndDate } from './paperRounds.js';
+import { PAGE_NUMBERS } from './page.js';
+import { paperNight, paperRounds } from './paperRounds.js';
 
-const css = `
+const css = `${PAGE_NUMBERS}
   .round { margin: 7mm 0 1mm; break-after: avoid; break-inside: avoid }
   .question { align-items: flex-start; padding: 2.4mm 0; border-bottom: 0.5pt solid ${colors.silver}; break-inside: avoid }
+  .question.long { break-inside: auto }
   .question, .prompt { font-size: 11.5pt }
   .prompt { white-space: pre-line }
   .question img { width: 28mm; height: 20mm; object-fit: contain }
@@ -15,7 +17,7 @@ const css = `
 
 const template = `
 <header class="row masthead">
-  <div class="fill"><h1><bdi>{{eventTitle}}</bdi></h1><p>{{placeAndDate}}</p></div>
+  <div class="fill"><h1><bdi>{{night.title}}</bdi></h1><p><bdi>{{night.venueName}}</bdi> · {{night.date}}</p></div>
   <span class="tag">Host's script</span>
 </header>
 {{#rounds}}
@@ -24,7 +26,7 @@ const template = `
     <span class="label">{{#questions.length}}{{worth}} each{{/questions.length}}{{^questions}}Scored by totals{{/questions}}</span>
   </div>
   {{#questions}}
-  <div class="row question">
+  <div class="row question {{#isLong}}long{{/isLong}}">
     <span class="number">{{number}}</span>
     <div class="fill">
       {{#typeLabel}}
@@ -52,8 +54,7 @@ const template = `
 export function hostScript(event, roundId, pictureUris) {
   const view = {
     rounds: paperRounds(event, roundId, pictureUris),
-    eventTitle: event.title,
-    placeAndDate: placeAndDate(event),
+    night: paperNight(event),
     tieBreak: !roundId && event.tieBreakPrompt && { prompt: event.tieBreakPrompt, answer: event.tieBreakAnswer },
   };
   return { title: `Host's script · ${event.title}`, css, template, view };

@@ -3,6 +3,7 @@ import { formatSeason, ruleSentence } from '@tallyho/rules/leagues';
 import { colors } from '@tallyho/rules/palette';
 import { formatPoints } from '@tallyho/rules/points';
 import { formatRank } from '@tallyho/rules/ranks';
+import { movementArrow } from '@tallyho/rules/standings';
 import QRCode from 'qrcode';
 
 /** The type is as large as lets the table stay on one page, in points. Past about 30 teams it runs on. */
@@ -19,6 +20,7 @@ const css = `
   .rule { margin: 3mm 0 }
   table { width: 100%; border-collapse: collapse; line-height: 1.2 }
   tr { break-inside: avoid }
+  tbody tr { height: min(22mm, var(--page) * 0.66 / var(--rows)) }
   th, td { padding: 0.26em 2.5mm; text-align: right; white-space: nowrap; border-bottom: 0.5pt solid ${colors.silver} }
   .team { width: 100%; text-align: left; white-space: normal; font-weight: 700 }
   td.rank, td.points { font-weight: 900 }
@@ -37,7 +39,7 @@ const template = `
   {{#qrCode}}<div class="follow label"><img alt="" src="{{.}}"><br>Follow online</div>{{/qrCode}}
 </header>
 <p class="rule">{{rule}}</p>
-<table style="font-size: {{size}}pt">
+<table style="font-size: {{size}}pt; --rows: {{rows.length}}">
   <thead><tr class="label"><th>Rank</th><th class="team">Team</th><th></th><th>Played</th><th>Won</th><th>Points</th></tr></thead>
   <tbody>
     {{#rows}}
@@ -67,7 +69,7 @@ export async function leagueTable(league, standings, link) {
       leads: row.rank === 1,
       rank: formatRank(row),
       points: formatPoints(row.points),
-      movement: row.movement === 0 ? '' : `${row.movement > 0 ? '▲' : '▼'} ${Math.abs(row.movement)}`,
+      movement: movementArrow(row.movement),
     })),
   };
   return { title: `League table · ${league.name}`, css, template, view };

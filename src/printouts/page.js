@@ -64,8 +64,18 @@ const SHEET_HEAD = `
     <span class="label">Score{{#maximum}} out of {{.}}{{/maximum}}</span><span class="box wide"></span>
   </div>`;
 
+/** The foot of such a sheet, for the view's `night`. */
+const SHEET_FOOT = `
+  <div class="row small foot">
+    <span class="fill"><bdi>{{night.title}}</bdi> · <bdi>{{night.venueName}}</bdi> · {{night.date}}</span><b>TALLYHO</b>
+  </div>`;
+
+/** For a printout that runs on, and could be dropped. Safari leaves page margins empty. */
+export const PAGE_NUMBERS = `
+  @page { @bottom-center { content: counter(page) ' of ' counter(pages); vertical-align: top; font: 500 8pt Montserrat } }`;
+
 /** The whole HTML document. `fonts` are `{weight, uri}`. */
 export function pageOf({ title, css, template, view }, fonts) {
-  const partials = { body: template, answerSpace: ANSWER_SPACE, sheetHead: SHEET_HEAD };
+  const partials = { body: template, answerSpace: ANSWER_SPACE, sheetHead: SHEET_HEAD, sheetFoot: SHEET_FOOT };
   return Mustache.render(PAGE, { title, fonts, view, css: BASE_CSS + css }, partials);
 }

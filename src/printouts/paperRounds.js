@@ -4,6 +4,9 @@ import { TYPE_LABELS, optionLetter } from '@tallyho/rules/questions';
 import { countOf } from '@tallyho/rules/text';
 import { withFewLines } from '../utils/withFewLines.js';
 
+/** A question with more characters may run over a page's end. Kept whole, it would leave a page nearly blank. */
+const LONG_QUESTION = 1200;
+
 function paperQuestion(question, index, base, pictureUris) {
   const { type, options, clues, alternatives } = question;
   return {
@@ -12,6 +15,7 @@ function paperQuestion(question, index, base, pictureUris) {
     prompt: withFewLines(question.prompt),
     picture: pictureUris[question.imageKey] ?? null,
     typeLabel: type === 'standard' ? null : TYPE_LABELS[type],
+    isLong: [question.prompt, ...options, ...clues].join('').length > LONG_QUESTION,
     isChoice: type === 'multipleChoice',
     isBet: type === 'bet',
     isCascading: type === 'cascading',
@@ -41,4 +45,5 @@ export const paperRounds = (event, roundId, pictureUris = {}) =>
     }))
     .filter((round) => !roundId || round.id === roundId);
 
-export const placeAndDate = (event) => `${event.venueName} · ${formatNight(event)}`;
+/** What says which night a printout is for. */
+export const paperNight = (event) => ({ title: event.title, venueName: event.venueName, date: formatNight(event) });

@@ -1,6 +1,6 @@
 import { colors } from '@tallyho/rules/palette';
 import { countOf } from '@tallyho/rules/text';
-import { paperRounds, placeAndDate } from './paperRounds.js';
+import { paperNight, paperRounds } from './paperRounds.js';
 
 /** The first that holds a round's pictures is used. A picture's `height` is a share of the page, which holds twelve. */
 const GRIDS = [
@@ -15,6 +15,7 @@ const GRIDS = [
 const css = `
   .pictures { display: grid; gap: 4mm 6mm; margin: 4mm 0 }
   figure { display: flex; flex-direction: column; break-inside: avoid; font-size: 9pt; line-height: 1.2 }
+  figure.long { break-inside: auto }
   img { width: 100%; object-fit: contain; border: 0.6pt solid ${colors.silver}; border-radius: 2mm }
   figcaption { flex: 1; margin: 1.2mm 0 }
   figure .row { flex-wrap: wrap; gap: 1.2mm }
@@ -27,14 +28,14 @@ const template = `
   {{> sheetHead}}
   <div class="pictures" style="grid-template-columns: repeat({{grid.columns}}, minmax(0, 1fr))">
     {{#questions}}
-    <figure>
+    <figure class="{{#isLong}}long{{/isLong}}">
       <img alt="" src="{{picture}}" style="height: calc(var(--page) * {{grid.height}})">
       <figcaption><b>{{number}}.</b> <bdi>{{prompt}}</bdi>{{#options}}<br><b>{{letter}}</b> <bdi>{{text}}</bdi>{{/options}}</figcaption>
       <div class="row">{{> answerSpace}}</div>
     </figure>
     {{/questions}}
   </div>
-  <div class="row small"><span class="fill"><bdi>{{eventTitle}}</bdi> · {{placeAndDate}}</span><b>TALLYHO</b></div>
+  {{> sheetFoot}}
 </section>
 {{/rounds}}`;
 
@@ -52,6 +53,6 @@ export function pictureHandout(event, roundId, pictureUris) {
   const missing = rounds.flatMap((round) => round.questions).filter((question) => !question.picture).length;
   if (missing > 0) throw new Error(`${countOf(missing, 'picture')} could not be fetched. Check your connection.`);
 
-  const view = { rounds, eventTitle: event.title, placeAndDate: placeAndDate(event) };
+  const view = { rounds, night: paperNight(event) };
   return { title: `Pictures · ${event.title}`, css, template, view };
 }

@@ -84,7 +84,7 @@ export default function LeagueScreen({ route }) {
             {modal === 'nextSeason' && (
               <LeagueFormModal title="Next season" initial={nextSeason(league)} onClose={close} />
             )}
-            {modal === 'print' && <LeaguePrintModal league={league} standings={standings.data.items} onClose={close} />}
+            {modal === 'print' && <LeaguePrintModal league={league} standings={standings.data} onClose={close} />}
           </>
         )}
       </QueryState>

@@ -46,7 +46,11 @@ test('each printout fills its pages on A4 and Letter, and markup in a name stays
     { title: MARKUP, pointsPerQuestion: 4, questions: [BET, CASCADING, ...sums(8)] },
     { title: 'Pictures', questions: sums(12).map(({ answer }) => ({ prompt: 'Name this peak', answer, imageKey })) },
   ];
-  const event = await playNight(host, { [MARKUP]: 7.5, Bravo: -2 }, { title: MARKUP, leagueId: league.id, rounds });
+  const event = await playNight(
+    host,
+    { [MARKUP]: 7.5, Bravo: -2 },
+    { title: MARKUP, leagueId: league.id, rounds, tieBreakPrompt: 'How high is Everest?', tieBreakAnswer: 8849 },
+  );
   const page = await open(`/app/events/${event.id}`, { as: host, serviceWorkers: 'block' });
   const choose = (name) => page.getByRole('radio', { name }).click();
   await button(page, 'More').click();
@@ -55,8 +59,8 @@ test('each printout fills its pages on A4 and Letter, and markup in a name stays
 
   const sheets = await print(page, 'answer-sheets');
   expect(sheets.pageWidths).toEqual([595, 595]);
-  await expect(sheets.body).toContainText(/Wager 0–10.*At clue1234/s);
-  await expect(sheets.body).not.toContainText(/longest bone|Femur/);
+  await expect(sheets.body).toContainText(/Wager 0–10.*At clue1234.*Round 2.*Tie-break/s);
+  await expect(sheets.body).not.toContainText(/longest bone|Femur|Everest|8849/);
 
   await choose('Letter');
   await choose('Picture handout');

@@ -14,7 +14,7 @@ function printoutsOf({ rounds }) {
       name: 'answerSheets',
       label: 'Answer sheets',
       icon: 'file-document-edit-outline',
-      hint: 'One for each round, with wager and clue boxes',
+      hint: 'With wager and clue boxes. Short rounds come two to a page.',
       rounds,
     },
     {
