@@ -1,4 +1,5 @@
 import { nightsOfTeam, seasonRace } from '@tallyho/rules/standings';
+import { asList } from '../core/records.js';
 import { id, idParams } from '../core/shapes.js';
 import { sendCsv } from '../sharing/csv.js';
 import { leagueLink } from '../sharing/publicLinks.js';
@@ -16,8 +17,8 @@ export default async function standingsRoutes(app, deps) {
 
   app.get('/leagues/:id/standings', route("Read a league's table"), async (request) => {
     const league = await leagueOf(request);
-    const table = (await leagueTables(db, [league.id])).get(league.id);
-    return { ...table, total: table.items.length, url: leagueLink(deps, league).url };
+    const { items, nightCount } = (await leagueTables(db, [league.id])).get(league.id);
+    return { ...asList(items), nightCount, url: leagueLink(deps, league).url };
   });
 
   app.get('/leagues/:id/standings.csv', route("Export a league's table"), async (request, reply) => {
@@ -35,8 +36,7 @@ export default async function standingsRoutes(app, deps) {
     route("List a team's nights in a league, and which of them count", idParams.extend({ teamId: id })),
     async (request) => {
       const team = await getTeam(db, request.caller.userId, request.params.teamId);
-      const items = nightsOfTeam(await seasonOf(request), team.id);
-      return { items, total: items.length };
+      return asList(nightsOfTeam(await seasonOf(request), team.id));
     },
   );
 }

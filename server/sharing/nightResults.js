@@ -2,9 +2,10 @@ import { rankEvent } from '@tallyho/rules/rankings';
 import { leadOf } from '@tallyho/rules/standings';
 import { nextQuizSentence, nightStory } from '@tallyho/rules/story';
 import { conflict } from '../core/errors.js';
+import { inSnapshot } from '../core/transactions.js';
 import { loadEvent } from '../events/loadEvent.js';
 import { leagueStandings } from '../leagues/standings.js';
-import { loadEntries } from '../scores/loadEntries.js';
+import { loadScoredNight } from '../scores/scoredNights.js';
 import { resultsLink } from './publicLinks.js';
 import { listShareAssets, resultsVersion } from './shareAssets.js';
 
@@ -13,16 +14,9 @@ export function requireCompleted(event) {
   return event;
 }
 
-/** Runs `read(deps)` on one snapshot, so that a correction that lands meanwhile is wholly in or wholly out. */
-export const inSnapshot = (deps, read) =>
-  deps.db
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .execute((db) => read({ ...deps, db }));
-
 export async function loadNight(deps, eventId) {
   const event = await loadEvent(deps, eventId);
-  const entries = await loadEntries(deps.db, eventId);
+  const { entries } = await loadScoredNight(deps.db, eventId);
   return { event, entries, rankings: rankEvent(event, entries) };
 }
 

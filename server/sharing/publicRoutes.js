@@ -1,9 +1,9 @@
 import { negotiate } from '@fastify/accept-negotiator';
 import { z } from 'zod';
+import { inSnapshot } from '../core/transactions.js';
 import { readImage } from '../media/images.js';
 import { FONTS, readFont } from './fonts.js';
 import { leaguePage } from './leaguePage.js';
-import { inSnapshot } from './nightResults.js';
 import { createPageCache } from './pageCache.js';
 import { renderPage } from './renderPage.js';
 import { findPublicGraphic, resultsPage } from './resultsPage.js';

@@ -1,12 +1,4 @@
-import { questionResults } from '@tallyho/rules/questionResults';
 import { sql } from 'kysely';
-
-/** Makes the stored counts agree with these entries of an event. One that is not completed passes none. */
-export async function storeQuestionResults(db, event, entries) {
-  await db.deleteFrom('questionResults').where('eventId', '=', event.id).execute();
-  const rows = questionResults(event, entries).map((result) => ({ eventId: event.id, ...result }));
-  if (rows.length > 0) await db.insertInto('questionResults').values(rows).execute();
-}
 
 async function loadStats(db, isWanted) {
   const rows = await db

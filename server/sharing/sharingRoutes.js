@@ -1,9 +1,11 @@
 import { GRAPHIC_SIZES } from '@tallyho/rules/sharing';
 import { z } from 'zod';
+import { asList } from '../core/records.js';
 import { id, idParams, text } from '../core/shapes.js';
+import { inSnapshot } from '../core/transactions.js';
 import { loadEvent } from '../events/loadEvent.js';
 import { sendCsv } from './csv.js';
-import { inSnapshot, loadNight, loadResults } from './nightResults.js';
+import { loadNight, loadResults } from './nightResults.js';
 import { publishEvent, publishLeague, unpublishEvent, unpublishLeague } from './publishing.js';
 import { nightQuestionStats } from './questionStats.js';
 import { scoreSheet } from './scoreSheet.js';
@@ -23,7 +25,6 @@ const route = (access) => (summary, schema) => ({
 });
 const ofEvent = route('eventOwner');
 const ofLeague = route('account');
-const asList = (items) => ({ items, total: items.length });
 
 export default async function sharingRoutes(app, deps) {
   app.get('/events/:id/results', ofEvent("Read a completed night's results, story and link"), ({ params }) =>
