@@ -103,13 +103,13 @@ test('a page that has been served follows every later change', async () => {
   assert.doesNotMatch(await read(night), /Winter League|Music/);
   const table = await publish(host, 'leagues', league);
   assert.match(await read(night), /See the Winter League table/);
-  assert.match(await read(table), /3 C Charlie 1 1 /);
+  assert.match(await read(table), /3 C Charlie Played 1 1 1 /);
 
   const correct = (...edits) => host.post(`/events/${event.id}/score-corrections`, { edits });
   await correct(totalEdit(event, 'Charlie', 0, 0), totalEdit(event, 'Charlie', 1, 1));
   assert.match(await read(night), /Charlie 0 1 1 /);
   await correct(totalEdit(event, 'Charlie', 0, 8));
-  assert.match(await read(table), /1 C Charlie 1 9 /);
+  assert.match(await read(table), /1 C Charlie Played 1 1 9 /);
   assert.match(await read(night), /1 C Charlie 9 /);
 
   await host.patch(`/teams/${teamIdOf(event, 'Charlie')}`, { name: 'Delta' });
@@ -119,7 +119,7 @@ test('a page that has been served follows every later change', async () => {
   await host.post(`/teams/${teamIdOf(event, 'Bravo')}/merge`, { intoId: teamIdOf(event, 'Alpha') });
   for (const path of [night, table]) assert.doesNotMatch(await read(path), /Bravo/);
   await host.patch(`/leagues/${league.id}`, { rankingRule: 'placementPoints' });
-  assert.match(await read(table), /Delta 1 2 /);
+  assert.match(await read(table), /Delta Played 1 1 2 /);
   await host.patch(`/events/${event.id}`, { leagueId: null });
   assert.match(await read(table), /No nights played yet/);
 });
@@ -140,7 +140,7 @@ test("a league's page has movement, only its published nights and only a schedul
   const path = await publish(host, 'leagues', league);
   const html = await visitor.get(path);
   assert.deepEqual(html.match(/\/r\/\w+/g), [night]);
-  assert.match(wordsOf(html), /Next quiz .* The Crown .* Bravo ▲1 2 10 .* Alpha ▼1 2 3 /);
+  assert.match(wordsOf(html), /Next quiz .* The Crown .* Bravo Played 2 ▲1 2 10 .* Alpha Played 2 ▼1 2 3 /);
   assert.doesNotMatch(html, /Undecided|Withdrawn/);
   server.passTime(3 * DAY);
   assert.doesNotMatch(await read(path), /Next quiz/);

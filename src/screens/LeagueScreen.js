@@ -20,9 +20,8 @@ const TABS = [
   { value: 'share', label: 'Share' },
 ];
 
-function LeagueParts({ league, standings, onNextSeason }) {
+function LeagueParts({ league, standings, tab, onTab, onNextSeason }) {
   const { isWide } = useLayout();
-  const [tab, setTab] = useState('table');
   const page = usePublicPage('leagues', league, standings.data?.url);
   const parts = {
     season: <SeasonCard league={league} onNextSeason={onNextSeason} />,
@@ -55,13 +54,15 @@ function LeagueParts({ league, standings, onNextSeason }) {
   return (
     <>
       {parts.season}
-      <SegmentedTabs tabs={TABS} value={tab} onChange={setTab} />
+      <SegmentedTabs tabs={TABS} value={tab} onChange={onTab} />
       {parts[tab]}
     </>
   );
 }
 
-export default function LeagueScreen({ route }) {
+/** On a phone its `tab` is kept in the address. */
+export default function LeagueScreen({ navigation, route }) {
+  const tab = TABS.find(({ value }) => value === route.params.tab) ?? TABS[0];
   const query = useLeague(route.params.leagueId);
   const standings = useStandings(route.params.leagueId);
   const [modal, setModal] = useState(null);
@@ -76,7 +77,13 @@ export default function LeagueScreen({ route }) {
       <QueryState query={query}>
         {(league) => (
           <>
-            <LeagueParts league={league} standings={standings} onNextSeason={() => setModal('nextSeason')} />
+            <LeagueParts
+              league={league}
+              standings={standings}
+              tab={tab.value}
+              onTab={(chosen) => navigation.setParams({ tab: chosen })}
+              onNextSeason={() => setModal('nextSeason')}
+            />
             {modal === 'menu' && (
               <LeagueMenu league={league} standings={standings.data} onOpen={setModal} onClose={close} />
             )}

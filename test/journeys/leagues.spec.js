@@ -44,6 +44,11 @@ test('acceptance 7: completing a night of five teams gives 5 placement points do
       '5. Delta, played 1, points 1',
     ]);
   await expectAccessible(page);
+
+  await page.getByRole('tab', { name: 'Share' }).click();
+  await expect(page).toHaveURL(/tab=share$/);
+  await page.reload();
+  await expect(shown(page, 'Not published')).toBeVisible();
 });
 
 test('a season gets its own rule, a public page and a successor', async ({ host, open }) => {

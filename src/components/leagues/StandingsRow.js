@@ -18,18 +18,16 @@ export function RankDisc({ row }) {
 export function StandingsHeader() {
   return (
     <Row aria-hidden gap={10} style={styles.header}>
-      <AppText variant="overline" style={styles.heading}>
-        Rank
-      </AppText>
-      <AppText variant="overline" style={[styles.heading, styles.name]}>
-        Team
-      </AppText>
-      <AppText variant="overline" style={styles.heading}>
-        Played
-      </AppText>
-      <AppText variant="overline" style={styles.heading}>
-        Points
-      </AppText>
+      {['Rank', 'Team', 'Played', 'Points'].map((heading) => (
+        <AppText
+          key={heading}
+          variant="overline"
+          maxFontSizeMultiplier={1.15}
+          style={[styles.heading, heading === 'Team' && styles.name]}
+        >
+          {heading}
+        </AppText>
+      ))}
     </Row>
   );
 }
