@@ -2,7 +2,7 @@
 import { nameKey } from '@tallyho/rules/text';
 import { meaningsOf } from './headings.js';
 
-const LETTER_PREFIX = /^\(?([a-f])\s?[).:–-]\s+/i;
+export const LETTER_PREFIX = /^\(?([a-f])\s?[).:–-]\s+/i;
 
 /** Options without the "A)", "B)" that some files write in front of each. Slides add their own. */
 export function withoutLetters(options) {
@@ -30,7 +30,10 @@ const READERS = {
     const whole = placeOfText(answer, options);
     return whole === undefined ? answer.split(/[,;|]/).map((part) => placeOfText(part, options)) : [whole];
   },
-  letter: (answer) => marksOf(answer).map((mark) => [...'abcdef'].indexOf(mark)),
+  letter(answer, options) {
+    const place = LETTER_PREFIX.test(answer) ? placeOfText(answer, options) : undefined;
+    return place === undefined ? marksOf(answer).map((mark) => [...'abcdef'].indexOf(mark)) : [place];
+  },
   numberFrom1: (answer) => numbersOf(answer).map((number) => number - 1),
   numberFrom0: numbersOf,
 };
@@ -40,6 +43,10 @@ export function rightOptions(format, { answer, options }) {
   const right = READERS[format](answer, options).map((place) => options[place]);
   return right.length > 0 && right.every(Boolean) ? right : null;
 }
+
+/** Whether an answer is a letter or number that would point at an option, had its row any. */
+export const isPointer = (format, answer) =>
+  Boolean(format) && format !== 'text' && rightOptions(format, { answer, options: [...'abcdef'] }) !== null;
 
 /** The formats that read the most of these `{answer, options}`, and the share that they read. */
 export function bestFormats(choices) {

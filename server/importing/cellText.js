@@ -9,6 +9,9 @@ export const readText = (cell) => (/^&#?\w+;$/.test(cell) ? cell : decodeHTMLStr
 
 export const writeText = (text) => text.replace(ENTITY, '&amp;');
 
+/** Ends the heading of an exported list. */
+export const LIST_HINT = '(a | b)';
+
 export const writeList = (items) => items.map((item) => item.replaceAll('|', '\\|')).join(' | ');
 
 /** Splits `['a', 'b']`, or else at bars, or else at the first of `separators` that the cell holds. */

@@ -34,4 +34,17 @@ export function mostCommon(values) {
   return [...counts].sort(([a, countA], [b, countB]) => countB - countA || a - b)[0]?.[0] ?? 0;
 }
 
+/** 1, 2, 3, perhaps starting again with each round. */
+export function countsUp(cells) {
+  const numbers = cells.map((cell) => parseInt(cell));
+  const follows = (number, at) => at === 0 || number === numbers[at - 1] + 1 || (number === 1 && numbers[at - 1] > 1);
+  return numbers.length > 1 && shareOf(numbers, follows) > 0.75;
+}
+
+export const hasOddQuotes = (cell) => cell.split('"').length % 2 === 0;
+
+export const filledCount = ({ cells }) => cells.filter(Boolean).length;
+
+export const holdsAskedQuestion = (row) => filledCount(row) > 1 && row.cells.some(asks);
+
 export const filledWidth = (cells) => cells.findLastIndex(Boolean) + 1;

@@ -1,7 +1,7 @@
 import { CLUE_COUNT, OPTION_COUNT, TYPE_LABELS, optionLetter } from '@tallyho/rules/questions';
 import { sql } from 'kysely';
 import { selectQuestions } from '../questions/questionRows.js';
-import { writeList, writeText } from './cellText.js';
+import { LIST_HINT, writeList, writeText } from './cellText.js';
 
 const BATCH_SIZE = 1000;
 
@@ -13,10 +13,10 @@ const COLUMNS = [
   ['Type', (question) => TYPE_LABELS[question.type]],
   ['Question', (question) => question.prompt],
   ['Answer (text)', (question) => question.answer],
-  ['Also accept (a | b)', (question) => writeList(question.alternatives)],
+  [`Also accept ${LIST_HINT}`, (question) => writeList(question.alternatives)],
   ['Category', (question) => question.category],
   ['Difficulty', (question) => String(question.difficulty)],
-  ['Tags (a | b)', (question) => writeList(question.tags)],
+  [`Tags ${LIST_HINT}`, (question) => writeList(question.tags)],
   ['Source note', (question) => question.sourceNote],
   ...spread(OPTION_COUNT, (place) => `Option ${optionLetter(place)}`, 'options'),
   ...spread(CLUE_COUNT, (place) => `Clue ${place + 1}`, 'clues'),

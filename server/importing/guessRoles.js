@@ -1,6 +1,6 @@
 // Gives each column a role, from its heading and from what its cells hold.
 import { bestFormats } from './answerFormats.js';
-import { questionLikeness, readDifficulty, readType, sampleOf, shareOf } from './cells.js';
+import { countsUp, questionLikeness, readDifficulty, readType, sampleOf, shareOf } from './cells.js';
 import { meaningsOf, roleOfHeading } from './headings.js';
 import { rowReader } from './rowReader.js';
 
@@ -8,12 +8,11 @@ const WHICH_PROMPT = 'Which column holds the questions?';
 const WHICH_ANSWER = 'Which column is the right answer?';
 
 const isNumber = (cell) => /^\d+\.?$/.test(cell);
+const isDigit = (cell) => /^\d$/.test(cell);
 const withRole = (columns, role) => columns.filter((column) => column.role === role);
 const assign = (columns, role) => columns.forEach((column) => (column.role = role));
 
-/** 1, 2, 3, perhaps starting again with each round. */
-const counts = (cells) =>
-  cells.length > 1 && shareOf(cells, (cell, at) => at === 0 || parseInt(cell) === parseInt(cells[at - 1]) + 1) > 0.75;
+const numbersRows = (cells) => cells.every(isNumber) && countsUp(cells);
 
 /** A few names over and over, unlike answers, unless those are true and false. */
 const groups = (cells) =>
@@ -21,7 +20,7 @@ const groups = (cells) =>
   shareOf(cells, (cell) => /^(.|[\d\W]+|true|false|yes|no)$/i.test(cell)) < 0.5;
 
 function roleOfCells(cells) {
-  if (cells.every(isNumber) && counts(cells)) return 'ignore';
+  if (numbersRows(cells)) return 'ignore';
   if (shareOf(cells, (cell) => !/\d/.test(cell) && readDifficulty(cell)) > 0.8) return 'difficulty';
   if (shareOf(cells, readType) > 0.8) return 'type';
   return shareOf(cells, (cell) => /\d$/.test(cell) && roleOfHeading(cell) === 'round') > 0.8 ? 'round' : null;
@@ -64,8 +63,21 @@ function findAnswer(table, columns) {
   assign(left, (pointers.length > 0 && 'option') || (left.length > 2 ? 'wrongOption' : 'ignore'));
   answer.role = 'answer';
   // Small numbers could as well be difficulties or points.
-  const isClear = left.length === 1 || (pointers.length === 1 && !pointers[0].formats[0].startsWith('number'));
-  return isClear ? null : WHICH_ANSWER;
+  const pointsClearly = pointers.length === 1 && !pointers[0].formats[0].startsWith('number');
+  const isBesidePoints = left.length === 2 && left[1].cells.every(isDigit) && shareOf(answer.cells, isNumber) < 0.5;
+  return left.length === 1 || pointsClearly || isBesidePoints ? null : WHICH_ANSWER;
+}
+
+/** Options under headings that say nothing, such as 1, 2 and 3, show by the answer pointing at them. */
+function findUnnamedOptions(table, columns, answer) {
+  const unnamed = withRole(columns, null);
+  const { share, formats } = fit(table, answer, unnamed);
+  if (unnamed.length < 2 || share <= 0.8) return null;
+  const holdsAnswer = (column) => fit(table, answer, [column]).share > 0;
+  const isText = formats[0] === 'text';
+  assign(unnamed, 'option');
+  const areNumbered = unnamed.every((column, at) => column.heading === String(at + 1));
+  return areNumbered || (isText && unnamed.every(holdsAnswer)) ? null : 'Which columns are the options?';
 }
 
 function chooseAnswer(table, columns) {
@@ -77,7 +89,7 @@ function chooseAnswer(table, columns) {
   const options = withRole(columns, 'option');
   const pointsAt = (column, targets) => fit(table, column, targets).share > 0.8;
 
-  const rivalsAreOptions = rivals.length > 1 && pointsAt(answer, rivals);
+  const rivalsAreOptions = (rivals.length > 1 || options.length === 0) && pointsAt(answer, rivals);
   assign(named, rivalsAreOptions ? 'option' : 'ignore');
   answer.role = 'answer';
   // Options that never hold the answer may be the wrong ones, or other ways to say it.
@@ -85,6 +97,7 @@ function chooseAnswer(table, columns) {
     assign(options, meaningsOf(options[0].heading).has('option') ? 'wrongOption' : 'alternatives');
     return 'The answers are not among the options. Are these columns right?';
   }
+  if (options.length + rivals.length === 0) return findUnnamedOptions(table, columns, answer);
   return rivalsAreOptions || rivals.every((rival) => pointsAt(rival, options)) ? null : WHICH_ANSWER;
 }
 

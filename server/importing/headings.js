@@ -7,6 +7,7 @@ import { HEADING_WORDS } from './vocabulary.js';
 export const HEADER_SEARCH_ROWS = 30;
 const MAX_WORDS = 5;
 const LONG_WORDS = [...HEADING_WORDS.keys()].filter((word) => word.length >= 6);
+const TRUE_OR_FALSE = /^t(rue)? ?(or|\/) ?f(alse)?\W*$/i;
 const PLAIN_ROLES = ['ignore', 'type', 'round', 'category', 'difficulty', 'tags', 'sourceNote'];
 
 const lettersOf = (word) => [...word].sort().join('');
@@ -40,6 +41,7 @@ export function placeOfHeading(heading) {
 export function roleOfHeading(heading) {
   const name = heading.slice(0, 200).split(/[([]|\s[-–]\s(?=\D{4})/)[0];
   if (wordsOf(name).length > MAX_WORDS || /^[\d\s.,-]*$/.test(name)) return null;
+  if (TRUE_OR_FALSE.test(name)) return 'answer';
   const meanings = meaningsOf(name);
   const has = (meaning) => meanings.has(meaning);
 

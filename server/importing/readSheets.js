@@ -7,20 +7,24 @@ import { chardet } from 'jschardet';
 import papaparse from 'papaparse';
 import { badRequest, tooLarge } from '../core/errors.js';
 import { HEADER_SEARCH_ROWS, namesQuestionAndAnswer } from './headings.js';
+import { readTypedList } from './typedList.js';
 
 const ENCODINGS = ['utf-8', 'utf-16-le', 'utf-16-be', 'windows-1252'];
 // The guess favours the earlier ones, and it is commas that also turn up inside questions.
 const SEPARATORS = ['\t', ';', '|', ','];
 const ANY_SEPARATOR = /[\t;|,]/;
 const NO_CELLS = [];
+const RULED_LINE = /^:?[-=_]{3,}:?$/;
 
 export const tooManyRows = () => tooLarge(`A file can have at most ${countOf(LIMITS.importRows, 'row')}`);
 
+const topLines = (text) => text.split(/[\r\n]+/, 2 * HEADER_SEARCH_ROWS).filter((line) => ANY_SEPARATOR.test(line));
+const isHeaderLine = (line) => namesQuestionAndAnswer(line.split(ANY_SEPARATOR, LIMITS.importColumns));
+
 /** Guessed from the table alone, without any titles above or inside it. */
 function separatorOf(text) {
-  const lines = text.split(/[\r\n]+/, 2 * HEADER_SEARCH_ROWS).filter((line) => ANY_SEPARATOR.test(line));
-  const header = lines.findIndex((line) => namesQuestionAndAnswer(line.split(ANY_SEPARATOR, LIMITS.importColumns)));
-  const table = lines.slice(Math.max(header, 0)).join('\n');
+  const lines = topLines(text);
+  const table = lines.slice(Math.max(lines.findIndex(isHeaderLine), 0)).join('\n');
   return papaparse.parse(table.slice(0, 50_000), { preview: 20, delimitersToGuess: SEPARATORS }).meta.delimiter;
 }
 
@@ -47,21 +51,26 @@ function readRecords(text) {
   }
 }
 
-async function readTables(bytes) {
+const cleanCell = (cell) => cell.replace(/\r\n?|\v/g, '\n').trim();
+const holdsText = (cell) => cell.trim() && !RULED_LINE.test(cell.trim());
+
+const rowsOf = (records) =>
+  records.flatMap((cells, index) => (cells.some(holdsText) ? { number: index + 1, cells: cells.map(cleanCell) } : []));
+
+function readTextRows(text) {
+  const typed = topLines(text).some(isHeaderLine) ? null : readTypedList(text);
+  return typed ?? rowsOf(readRecords(text));
+}
+
+/** The sheets of a file. A text file is one sheet with no name. */
+export async function readSheets(bytes) {
   const { encoding, mimeType } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: LIMITS.importBytes });
-  if (encoding) return [{ records: readRecords(iconv.decode(bytes, encoding)) }];
-  if (/zip|spreadsheet/.test(mimeType)) return (await import('./readWorkbook.js')).readWorkbook(bytes);
+  if (encoding) return [{ rows: readTextRows(iconv.decode(bytes, encoding)) }];
+  if (/zip|spreadsheet/.test(mimeType)) {
+    const { readWorkbook } = await import('./readWorkbook.js');
+    return readWorkbook(bytes).map(({ name, records }) => ({ name, rows: rowsOf(records) }));
+  }
   const kind =
     { 'application/pdf': 'a PDF' }[mimeType] ?? (mimeType?.startsWith('image/') ? 'a picture' : 'not a table');
   throw badRequest(`That file is ${kind}. Choose a CSV, TSV or Excel (.xlsx) file, or paste the rows.`);
-}
-
-const cleanCell = (cell) => cell.replace(/\r\n?|\v/g, '\n').trim();
-
-/** The sheets of a file that hold anything. A text file is one sheet with no name. */
-export async function readSheets(bytes) {
-  const asRow = (cells, index) =>
-    cells.some((cell) => cell.trim()) ? { number: index + 1, cells: cells.map(cleanCell) } : [];
-  const sheets = (await readTables(bytes)).map(({ name, records }) => ({ name, rows: records.flatMap(asRow) }));
-  return sheets.filter((sheet) => sheet.rows.length > 0);
 }

@@ -20,6 +20,13 @@ function shownText(cell) {
   return isShortened ? String(cell.v) : (cell.w ?? String(cell.v ?? ''));
 }
 
+/** All of one length, as a spreadsheet would save them in a CSV file. */
+function recordsOf(rows) {
+  const widest = rows.reduce((most, row) => Math.max(most, row.length), 0);
+  const length = Math.min(widest, LIMITS.importColumns + 1);
+  return rows.map((row) => Array.from({ length }, (_, column) => shownText(row[column])));
+}
+
 /** `{name, records}` for each visible sheet, a record being the texts of one row. */
 export function readWorkbook(bytes) {
   let workbook;
@@ -29,9 +36,8 @@ export function readWorkbook(bytes) {
     if (error instanceof Refusal) throw error;
     throw badRequest('That file is damaged, or is not an Excel workbook. Save it again as .xlsx or CSV.');
   }
-  const asRecord = (row) => Array.from(row.slice(0, LIMITS.importColumns + 1), shownText);
   return workbook.SheetNames.filter((name, index) => !workbook.Workbook?.Sheets?.[index]?.Hidden).map((name) => ({
     name,
-    records: workbook.Sheets[name]?.['!data']?.map(asRecord) ?? [],
+    records: recordsOf(workbook.Sheets[name]?.['!data'] ?? []),
   }));
 }

@@ -1,7 +1,11 @@
 import { ROLE_LABELS } from '@tallyho/rules/importing';
 import { withoutLetters } from './answerFormats.js';
-import { readList, readText } from './cellText.js';
+import { LIST_HINT, readList, readText } from './cellText.js';
 import { placeOfHeading } from './headings.js';
+
+const SEPARATORS = ['\n', ';', ', '];
+// One option alone makes no sense, so looser marks divide these too.
+const OPTION_SEPARATORS = [...SEPARATORS, ' / ', ',', '/'];
 
 /** Reads a row's cells by the roles of their columns. */
 export function rowReader(headings, roles) {
@@ -14,25 +18,25 @@ export function rowReader(headings, roles) {
 
   const texts = (cells, role) => columns[role].map((column) => readText(cells[column] ?? '').trim());
 
-  /** A heading with a bar in it, as an export has, says that nothing else separates its items. */
+  // An export's texts are exact, and nothing but bars divides its lists.
+  const isExport = headings.some((heading) => heading.endsWith(LIST_HINT));
+
   const list = (cells, role, separators) =>
-    texts(cells, role).flatMap((text, at) =>
-      readList(text, headings[columns[role][at]].includes('|') ? [] : separators),
-    );
+    texts(cells, role).flatMap((text) => readList(text, isExport ? [] : separators));
 
   /** One item a column, or a list in a single column. */
-  const items = (cells, role, separators = ['\n', ';', ', ']) =>
+  const items = (cells, role, separators = SEPARATORS) =>
     columns[role].length === 1 ? list(cells, role, separators) : texts(cells, role);
 
   const text = (cells, role) => texts(cells, role).find(Boolean) ?? '';
 
   /** Empty options keep their places, since a letter or number counts them. */
-  const choice = (cells) => ({ answer: text(cells, 'answer'), options: withoutLetters(items(cells, 'option')) });
+  const choice = (cells) => ({ answer: text(cells, 'answer'), options: withoutLetters(items(cells, 'option', OPTION_SEPARATORS)) });
 
   const choices = (rows) =>
     columns.option.length === 0
       ? []
       : rows.map(({ cells }) => choice(cells)).filter(({ answer, options }) => answer && options.some(Boolean));
 
-  return { text, texts, list, items, choice, choices };
+  return { isExport, text, texts, list, items, choice, choices };
 }

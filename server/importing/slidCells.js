@@ -1,11 +1,20 @@
 // A separator or quotation mark in the wrong place moves cells out of their columns, and would make a wrong answer.
-import { asks, filledWidth, mostCommon } from './cells.js';
+import { countOf } from '@tallyho/rules/text';
+import { asks, filledWidth, hasOddQuotes, mostCommon } from './cells.js';
 
 /** A quotation mark that was never closed, and swallowed the rest of its row and the next. */
 const RUNAWAY_QUOTE = /^"[^"\n]*[\t;|,][^"\n\t;|,]*\n/;
 const END_OF_A_QUESTION = /^\p{Ll}\S*( \S+){2,}\?$/u;
 
-const hasOddQuotes = (cell) => cell.split('"').length % 2 === 0;
+const SLID = 'Cells slid out of their columns. Look for a stray separator or quotation mark.';
+
+const isOption = (role) => role === 'option' || role === 'wrongOption';
+
+function runawayProblem(cells) {
+  const runaway = cells.find((cell) => RUNAWAY_QUOTE.test(cell));
+  const swallowed = runaway && countOf(runaway.split('\n').length - 1, 'more line');
+  return runaway && `Cells slid out of their columns. A quotation mark is not closed, and takes in ${swallowed}.`;
+}
 
 function looksSplit(cells, prompt) {
   const [first = '', second = ''] = cells.slice(prompt);
@@ -13,7 +22,7 @@ function looksSplit(cells, prompt) {
   return !/[?.:…]$/.test(first) && END_OF_A_QUESTION.test(second);
 }
 
-/** Gives a test of whether a row's cells have slid. */
+/** Gives a function that names the problem of a row whose cells have slid. */
 export function slideDetector({ headings, rows }, roles) {
   const width = headings.length;
   const [prompt, answer] = [roles.indexOf('prompt'), roles.indexOf('answer')];
@@ -23,10 +32,17 @@ export function slideDetector({ headings, rows }, roles) {
   // Where rows may stop early, a split one can have the usual length, and only its words give it away.
   const isRagged = rows.some(({ cells }) => cells[answer] && cells.length < width);
 
-  return (cells) =>
-    filledWidth(cells) > width ||
+  // Rows of one length come from a spreadsheet, where a cell past the last column is a remark in the margin.
+  const hasMargin = rows.every(({ cells }) => cells.length === usualLength) && !roles.some(isOption);
+  const overflows = (cells) => filledWidth(cells) > width && !(hasMargin && cells[prompt]?.endsWith('?'));
+  const splitsThousands = (cells) =>
+    !isOption(roles[answer + 1]) && /^\D?\d{1,3},\d{3}\b/.test(cells.slice(answer, answer + 2).join()) && !cells[answer].includes(',');
+
+  const hasSlid = (cells) =>
+    overflows(cells) ||
     (lastIsOptional && cells.length > usualLength) ||
     (cells.length < width && !asks(cells[prompt] ?? '') && cells.slice(0, prompt).some(asks)) ||
-    (isRagged && looksSplit(cells, prompt)) ||
-    cells.some((cell) => RUNAWAY_QUOTE.test(cell));
+    ((isRagged || filledWidth(cells) > width) && (looksSplit(cells, prompt) || splitsThousands(cells)));
+
+  return (cells) => runawayProblem(cells) ?? (hasSlid(cells) ? SLID : null);
 }

@@ -11,7 +11,8 @@ const byWord = (groups) =>
   );
 
 export const HEADING_WORDS = byWord({
-  prompt: `q question prompt frage pregunta pergunta questão enunciado domanda vraag fråga spørsmål spørgsmål kysymys
+  prompt: `q question prompt statement riddle anagram
+    frage pregunta pergunta questão enunciado domanda vraag fråga spørsmål spørgsmål kysymys
     pytanie otázka kérdés întrebare pitanje vprašanje soru pertanyaan soal intitulé énoncé вопрос питання въпрос ερώτηση
     问题 题目 問題 質問 질문 문제 سؤال السؤال שאלה प्रश्न`,
   text: 'text tekst texte texto testo текст',
