@@ -56,18 +56,23 @@ export function bestFormats(choices) {
   return { formats: formats.filter((format, index) => counts[index] === best), share: best / (choices.length || 1) };
 }
 
-/** `{format, doubt}`. Where two formats fit and would give different answers, only the headings can settle it. */
+/**
+ * `{format}`. Where several `formats` fit and the headings don't settle it, also a `doubt` and a `disputed` choice, to
+ * which they would give different answers.
+ */
 export function decideAnswerFormat(choices, { answerHeading, firstOptionHeading }) {
   const { formats } = bestFormats(choices);
-  const reading = (format) => choices.map((choice) => rightOptions(format, choice)?.[0]).join('\n');
-  if (formats.length === 1 || new Set(formats.map(reading)).size === 1) return { format: formats[0], doubt: null };
+  const [likeliest, rival] = formats;
+  const readingsOf = (choice) => new Set(formats.map((format) => rightOptions(format, choice)?.[0]));
+  const disputed = rival && choices.find((choice) => readingsOf(choice).size > 1);
+  if (!disputed) return { format: likeliest };
 
   const named = formats.find((format) => meaningsOf(answerHeading).has(format));
-  if (named) return { format: named, doubt: null };
-  if (formats[0] === 'text') {
-    const other = formats[1] === 'letter' ? 'letter' : 'number';
-    return { format: 'text', doubt: `Is each answer the right option itself, or its ${other}?` };
-  }
   const numbered = formats.find((format) => format === `numberFrom${/\d+/.exec(firstOptionHeading)}`);
-  return { format: numbered ?? formats[0], doubt: numbered ? null : 'Do the answer numbers start at 0 or at 1?' };
+  const settled = named ?? (likeliest !== 'text' && numbered);
+  if (settled) return { format: settled };
+
+  const textOrPointer = `Is each answer the right option itself, or its ${rival === 'letter' ? 'letter' : 'number'}?`;
+  const doubt = likeliest === 'text' ? textOrPointer : 'Do the answer numbers start at 0 or at 1?';
+  return { format: likeliest, doubt, formats, disputed };
 }

@@ -5,11 +5,12 @@ import { meaningsOf, roleOfHeading } from './headings.js';
 import { rowReader } from './rowReader.js';
 
 const WHICH_PROMPT = 'Which column holds the questions?';
-const WHICH_ANSWER = 'Which column is the right answer?';
+const WHICH_OF_EACH = 'Which column holds the questions, and which the right answers?';
+export const WHICH_ANSWER = 'Which column is the right answer?';
 
 const isNumber = (cell) => /^\d+\.?$/.test(cell);
 const isDigit = (cell) => /^\d$/.test(cell);
-const withRole = (columns, role) => columns.filter((column) => column.role === role);
+const having = (columns, role) => columns.filter((column) => column.role === role);
 const assign = (columns, role) => columns.forEach((column) => (column.role = role));
 
 const numbersRows = (cells) => cells.every(isNumber) && countsUp(cells);
@@ -27,9 +28,9 @@ function roleOfCells(cells) {
 }
 
 function choosePrompt(columns) {
-  const named = withRole(columns, 'prompt');
+  const named = having(columns, 'prompt');
   const likeness = (column) => questionLikeness(column.cells);
-  const pool = [named, withRole(columns, null), columns].find((candidates) => candidates.length > 0);
+  const pool = [named, having(columns, null), columns].find((candidates) => candidates.length > 0);
   const [best, next] = pool.toSorted((a, b) => likeness(b) - likeness(a));
   assign(named, 'ignore');
   best.role = 'prompt';
@@ -48,10 +49,10 @@ function fit({ headings, rows }, answer, options) {
 function findAnswer(table, columns) {
   const prompt = columns.findIndex((column) => column.role === 'prompt');
   const open = () => columns.filter((column) => column.role === null || column.role === 'option');
-  for (const column of withRole(columns, null).reverse()) {
+  for (const column of having(columns, null).reverse()) {
     const leads = column.index < prompt && open().some((other) => other.index > prompt);
     if (open().length === 1 || !(leads || groups(column.cells))) continue;
-    column.role = column.cells.every(isNumber) || withRole(columns, 'category').length > 0 ? 'ignore' : 'category';
+    column.role = column.cells.every(isNumber) || having(columns, 'category').length > 0 ? 'ignore' : 'category';
   }
 
   const left = open();
@@ -70,7 +71,7 @@ function findAnswer(table, columns) {
 
 /** Options under headings that say nothing, such as 1, 2 and 3, show by the answer pointing at them. */
 function findUnnamedOptions(table, columns, answer) {
-  const unnamed = withRole(columns, null);
+  const unnamed = having(columns, null);
   const { share, formats } = fit(table, answer, unnamed);
   if (unnamed.length < 2 || share <= 0.8) return null;
   const holdsAnswer = (column) => fit(table, answer, [column]).share > 0;
@@ -81,12 +82,12 @@ function findUnnamedOptions(table, columns, answer) {
 }
 
 function chooseAnswer(table, columns) {
-  const named = withRole(columns, 'answer');
+  const named = having(columns, 'answer');
   if (named.length === 0) return findAnswer(table, columns);
   const filled = named.filter((column) => column.cells.length > 0);
   const answer = filled.find((column) => meaningsOf(column.heading).has('correct')) ?? filled[0] ?? named[0];
   const rivals = filled.filter((column) => column !== answer);
-  const options = withRole(columns, 'option');
+  const options = having(columns, 'option');
   const pointsAt = (column, targets) => fit(table, column, targets).share > 0.8;
 
   const rivalsAreOptions = (rivals.length > 1 || options.length === 0) && pointsAt(answer, rivals);
@@ -112,5 +113,6 @@ export function guessRoles(table) {
     columns.push({ index, heading, cells, role });
   });
   const doubts = [choosePrompt(columns), chooseAnswer(table, columns)];
-  return { roles: columns.map((column) => column.role ?? 'ignore'), doubt: doubts.find(Boolean) ?? null };
+  const doubt = doubts.every(Boolean) ? WHICH_OF_EACH : (doubts.find(Boolean) ?? table.doubt ?? null);
+  return { roles: columns.map((column) => column.role ?? 'ignore'), doubt };
 }

@@ -1,9 +1,21 @@
 // Ways of laying out a sheet that are turned into one plain table.
-import { LIMITS } from '@tallyho/rules/limits';
+import { tidy } from '@tallyho/rules/text';
 import { filledCount, shareOf } from './cells.js';
 import { HEADER_SEARCH_ROWS, namesQuestionAndAnswer, roleOfHeading } from './headings.js';
+import { readTypedList } from './typedList.js';
 
-const RIGHT_MARK = /^[*✓✔] ?(?=[^*]+$)|(?<=^[^*]+?) ?(\*|✓|✔|\(correct\))$/i;
+const ROW_NUMBER = /^\d{1,3}[.)]?$/;
+const RIGHT_MARK = /^[*✓✔] ?| ?([*✓✔]|\(correct\))$/i;
+
+/** A sheet with one text a row, perhaps after its number, may be a typed list. */
+export function asTypedList(rows) {
+  const isLine = (row) =>
+    filledCount(row) === 1 || (filledCount(row) === 2 && ROW_NUMBER.test(row.cells.find(Boolean)));
+  if (!rows.every(isLine)) return null;
+  const lines = [];
+  for (const { number, cells } of rows) lines[number - 1] = cells.filter(Boolean).map(tidy).join('\t');
+  return readTypedList(lines.join('\n'));
+}
 
 /** Rounds that stand side by side, each under the same headings, are put one below another. */
 export function stacked(rows) {
@@ -18,7 +30,8 @@ export function stacked(rows) {
     .filter(filledCount);
 }
 
-const isMarked = (cell) => cell.length <= LIMITS.textLength && /[*✓✔)]/.test(cell) && RIGHT_MARK.test(cell);
+/** Stars on both sides are only emphasis. */
+const isMarked = (cell) => RIGHT_MARK.test(cell) && cell.indexOf('*') === cell.lastIndexOf('*');
 const unmarked = (cell) => (isMarked(cell) ? cell.replace(RIGHT_MARK, '') : cell);
 
 /** Where the right option is starred or ticked, a first column is added that holds it. */

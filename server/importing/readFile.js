@@ -6,13 +6,15 @@ import { findTable } from './findTable.js';
 import { guessRoles } from './guessRoles.js';
 import { readQuestions } from './readQuestions.js';
 import { readSheets } from './readSheets.js';
+import { repliesOnColumns, repliesOnFormat } from './replies.js';
 import { rowReader } from './rowReader.js';
 
 function chosenRoles(roles, { headings }) {
-  if (roles.length !== headings.length)
+  if (roles.length !== headings.length) {
     throw badRequest(`Give one role for each of the file's ${headings.length} columns`);
-  if (roles.filter((role) => role === 'prompt').length !== 1)
-    return { roles, doubt: 'Choose one column as the question' };
+  }
+  const hasOnePrompt = roles.filter((role) => role === 'prompt').length === 1;
+  if (!hasOnePrompt) return { roles, doubt: 'Choose one column as the question' };
   return { roles, doubt: roles.includes('answer') ? null : 'Choose a column as the right answer' };
 }
 
@@ -24,17 +26,30 @@ function findAnswerFormat({ headings, rows }, roles, chosen) {
   return decideAnswerFormat(choices, { answerHeading, firstOptionHeading });
 }
 
+const samplesOf = (rows, column) =>
+  [...new Set(sampleOf(rows, column))].slice(0, 3).map((cell) => readText(cell).slice(0, 80));
+
 /** Every question and problem in a file. `columns` and `answerFormat` are the user's, where they have chosen. */
-export async function readFile({ bytes, columns, answerFormat }) {
+export async function readFile({ bytes, columns: chosen, answerFormat }) {
   const table = findTable(await readSheets(bytes));
-  const { roles, doubt } = columns ? chosenRoles(columns, table) : guessRoles(table);
+  const { roles, doubt } = chosen ? chosenRoles(chosen, table) : guessRoles(table);
   const answers = findAnswerFormat(table, roles, answerFormat);
-  const samplesOf = (column) =>
-    [...new Set(sampleOf(table.rows, column))].slice(0, 3).map((cell) => readText(cell).slice(0, 80));
+  const columns = table.headings.map((heading, at) => ({
+    heading,
+    role: roles[at],
+    samples: samplesOf(table.rows, at),
+  }));
+
+  function replies() {
+    if (doubt) return chosen ? [] : repliesOnColumns(doubt, columns);
+    return answers.doubt ? repliesOnFormat(answers, roles) : [];
+  }
+
   return {
-    columns: table.headings.map((heading, column) => ({ heading, role: roles[column], samples: samplesOf(column) })),
+    columns,
     answerFormat: answers.format,
     doubt: doubt ?? answers.doubt ?? null,
+    replies: replies(),
     notes: table.notes,
     ...readQuestions(table, roles, answers.format),
   };

@@ -3,7 +3,7 @@ import { questionContent, questionProblems } from '@tallyho/rules/questions';
 import { text as storableText } from '../core/shapes.js';
 import { isPointer, rightOptions } from './answerFormats.js';
 import { readDifficulty, readType, sampleOf } from './cells.js';
-import { areNumbered, numberOf, withoutNumber } from './numbering.js';
+import { areNumbered, withoutNumbers } from './numbering.js';
 import { topicOf } from './roundTitles.js';
 import { rowReader } from './rowReader.js';
 import { slideDetector } from './slidCells.js';
@@ -29,12 +29,8 @@ function headsItsRows(categories) {
 
 /** `{question}`, `{problem}`, or nothing for a row with neither prompt nor answer. */
 function readQuestion(cells, category, { read, answerFormat, isNumbered }) {
-  const written = read.text(cells, 'prompt');
-  const prompt = isNumbered ? withoutNumber(written) : written;
-  const choice = read.choice(cells);
-  if (isNumbered && !answerFormat && numberOf(choice.answer) === numberOf(written)) {
-    choice.answer = withoutNumber(choice.answer);
-  }
+  const choice = isNumbered ? withoutNumbers(read.choice(cells)) : read.choice(cells);
+  const { prompt } = choice;
   if (!prompt && !choice.answer) return {};
   if (!prompt || !choice.answer) return { problem: `The ${prompt ? 'answer' : 'question'} is missing` };
   if (SPREADSHEET_ERROR.test(choice.answer)) return { problem: `The answer is the spreadsheet error ${choice.answer}` };
@@ -80,7 +76,8 @@ export function readQuestions(table, roles, answerFormat) {
   function readRow(cells, title = '') {
     const slid = slidProblem(cells);
     if (slid) return { problem: slid };
-    if (!storableText.safeParse(title + cells.join()).success) return { problem: 'It holds a character that cannot be stored' };
+    if (!storableText.safeParse(title + cells.join()).success)
+      return { problem: 'It holds a character that cannot be stored' };
     // A round is often named only on its first row.
     round = roundName(read.texts(cells, 'round')) ?? round;
     category = read.text(cells, 'category') || (carriesCategory ? category : title && topicOf(title));
@@ -91,7 +88,9 @@ export function readQuestions(table, roles, answerFormat) {
     const { question, problem } = readRow(cells, title);
     if (problem) problems.push({ row: number, sheet, message: problem });
     if (question)
-      questions.push(Object.assign(question, { source: 'import', round: round || title || sheet || question.category }));
+      questions.push(
+        Object.assign(question, { source: 'import', round: round || title || sheet || question.category }),
+      );
   }
   return { questions, problems };
 }

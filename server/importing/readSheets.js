@@ -1,12 +1,12 @@
-/** Sheet: `{name, rows}`. Row: `{number, cells}`, numbered as a spreadsheet would. Empty rows are left out. */
+/** Sheet: `{name, rows, doubt}`. Row: `{number, cells}`, numbered as a spreadsheet would. Empty rows are left out. */
 import { LIMITS } from '@tallyho/rules/limits';
-import { countOf } from '@tallyho/rules/text';
 import { parse } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
 import papaparse from 'papaparse';
-import { badRequest, tooLarge } from '../core/errors.js';
+import { badRequest } from '../core/errors.js';
 import { HEADER_SEARCH_ROWS, namesQuestionAndAnswer } from './headings.js';
+import { refuseTooManyRows } from './rowLimit.js';
 import { readTypedList } from './typedList.js';
 
 const ENCODINGS = ['utf-8', 'utf-16-le', 'utf-16-be', 'windows-1252'];
@@ -15,8 +15,6 @@ const SEPARATORS = ['\t', ';', '|', ','];
 const ANY_SEPARATOR = /[\t;|,]/;
 const NO_CELLS = [];
 const RULED_LINE = /^:?[-=_]{3,}:?$/;
-
-export const tooManyRows = () => tooLarge(`A file can have at most ${countOf(LIMITS.importRows, 'row')}`);
 
 const topLines = (text) => text.split(/[\r\n]+/, 2 * HEADER_SEARCH_ROWS).filter((line) => ANY_SEPARATOR.test(line));
 const isHeaderLine = (line) => namesQuestionAndAnswer(line.split(ANY_SEPARATOR, LIMITS.importColumns));
@@ -32,7 +30,8 @@ function readRecords(text) {
   let filled = 0;
   function keepFilled(cells) {
     if (!cells.some(Boolean)) return NO_CELLS;
-    if ((filled += 1) > LIMITS.importRows + HEADER_SEARCH_ROWS) throw tooManyRows();
+    filled += 1;
+    refuseTooManyRows(filled);
     return cells;
   }
 
@@ -57,15 +56,15 @@ const holdsText = (cell) => cell.trim() && !RULED_LINE.test(cell.trim());
 const rowsOf = (records) =>
   records.flatMap((cells, index) => (cells.some(holdsText) ? { number: index + 1, cells: cells.map(cleanCell) } : []));
 
-function readTextRows(text) {
+function readTextSheet(text) {
   const typed = topLines(text).some(isHeaderLine) ? null : readTypedList(text);
-  return typed ?? rowsOf(readRecords(text));
+  return typed ?? { rows: rowsOf(readRecords(text)) };
 }
 
 /** The sheets of a file. A text file is one sheet with no name. */
 export async function readSheets(bytes) {
   const { encoding, mimeType } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: LIMITS.importBytes });
-  if (encoding) return [{ rows: readTextRows(iconv.decode(bytes, encoding)) }];
+  if (encoding) return [readTextSheet(iconv.decode(bytes, encoding))];
   if (/zip|spreadsheet/.test(mimeType)) {
     const { readWorkbook } = await import('./readWorkbook.js');
     return readWorkbook(bytes).map(({ name, records }) => ({ name, rows: rowsOf(records) }));

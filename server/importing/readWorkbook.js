@@ -2,6 +2,7 @@ import { read } from '@e965/xlsx';
 import { LIMITS } from '@tallyho/rules/limits';
 import { unzipSync, zipSync } from 'fflate';
 import { Refusal, badRequest, tooLarge } from '../core/errors.js';
+import { refuseTooManyRows } from './rowLimit.js';
 
 /** The workbook with its parts stored plainly. fflate never inflates past a part's stated size, which is checked. */
 function unpacked(bytes) {
@@ -22,6 +23,7 @@ function shownText(cell) {
 
 /** All of one length, as a spreadsheet would save them in a CSV file. */
 function recordsOf(rows) {
+  refuseTooManyRows(rows.filter(Boolean).length);
   const widest = rows.reduce((most, row) => Math.max(most, row.length), 0);
   const length = Math.min(widest, LIMITS.importColumns + 1);
   return rows.map((row) => Array.from({ length }, (_, column) => shownText(row[column])));

@@ -36,7 +36,7 @@ function bareTitles(rows, firstQuestion) {
   const opening = rows.slice(0, Math.max(firstQuestion, 0)).findLastIndex(isBare);
   if (opening < 0) return [];
   const mayRunOn = rows[firstQuestion].number === rows[opening].number + 1;
-  const standsApart = (at) => at === opening || mayRunOn || rows[at].number > rows[at - 1].number + 1;
+  const standsApart = (at) => at === opening || mayRunOn || rows[at].number !== rows[at - 1].number + 1;
   return rows.map((row, at) => at >= opening && isBare(row, at) && standsApart(at) && row.cells.find(Boolean));
 }
 

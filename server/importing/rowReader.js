@@ -31,7 +31,11 @@ export function rowReader(headings, roles) {
   const text = (cells, role) => texts(cells, role).find(Boolean) ?? '';
 
   /** Empty options keep their places, since a letter or number counts them. */
-  const choice = (cells) => ({ answer: text(cells, 'answer'), options: withoutLetters(items(cells, 'option', OPTION_SEPARATORS)) });
+  const choice = (cells) => ({
+    prompt: text(cells, 'prompt'),
+    answer: text(cells, 'answer'),
+    options: withoutLetters(items(cells, 'option', OPTION_SEPARATORS)),
+  });
 
   const choices = (rows) =>
     columns.option.length === 0

@@ -6,15 +6,18 @@ import { asks, filledWidth, hasOddQuotes, mostCommon } from './cells.js';
 const RUNAWAY_QUOTE = /^"[^"\n]*[\t;|,][^"\n\t;|,]*\n/;
 const END_OF_A_QUESTION = /^\p{Ll}\S*( \S+){2,}\?$/u;
 
-const SLID = 'Cells slid out of their columns. Look for a stray separator or quotation mark.';
+const SLID = 'Cells slid out of their columns.';
+const STRAY_SEPARATOR = `${SLID} Look for a stray separator or quotation mark.`;
 
 const isOption = (role) => role === 'option' || role === 'wrongOption';
 
 function runawayProblem(cells) {
   const runaway = cells.find((cell) => RUNAWAY_QUOTE.test(cell));
   const swallowed = runaway && countOf(runaway.split('\n').length - 1, 'more line');
-  return runaway && `Cells slid out of their columns. A quotation mark is not closed, and takes in ${swallowed}.`;
+  return runaway && `${SLID} A quotation mark is not closed, and takes in ${swallowed}.`;
 }
+
+const splitsThousands = ([first = '', second = '']) => /^\D?\d{1,3}$/.test(first) && /^\d{3}\b/.test(second);
 
 function looksSplit(cells, prompt) {
   const [first = '', second = ''] = cells.slice(prompt);
@@ -35,14 +38,14 @@ export function slideDetector({ headings, rows }, roles) {
   // Rows of one length come from a spreadsheet, where a cell past the last column is a remark in the margin.
   const hasMargin = rows.every(({ cells }) => cells.length === usualLength) && !roles.some(isOption);
   const overflows = (cells) => filledWidth(cells) > width && !(hasMargin && cells[prompt]?.endsWith('?'));
-  const splitsThousands = (cells) =>
-    !isOption(roles[answer + 1]) && /^\D?\d{1,3},\d{3}\b/.test(cells.slice(answer, answer + 2).join()) && !cells[answer].includes(',');
+  const mayBeSplit = (cells) => isRagged || filledWidth(cells) > width;
+  const splitsAnswer = (cells) => !isOption(roles[answer + 1]) && splitsThousands(cells.slice(answer));
 
   const hasSlid = (cells) =>
     overflows(cells) ||
     (lastIsOptional && cells.length > usualLength) ||
     (cells.length < width && !asks(cells[prompt] ?? '') && cells.slice(0, prompt).some(asks)) ||
-    ((isRagged || filledWidth(cells) > width) && (looksSplit(cells, prompt) || splitsThousands(cells)));
+    (mayBeSplit(cells) && (looksSplit(cells, prompt) || splitsAnswer(cells)));
 
-  return (cells) => runawayProblem(cells) ?? (hasSlid(cells) ? SLID : null);
+  return (cells) => runawayProblem(cells) ?? (hasSlid(cells) ? STRAY_SEPARATOR : null);
 }

@@ -1,34 +1,52 @@
-import { ANSWER_FORMAT_LABELS, ROLE_LABELS } from '@tallyho/rules/importing';
-import { tidy } from '@tallyho/rules/text';
-import { AppText, Card, SelectField, Stack } from '../base/index.js';
+import { ANSWER_FORMAT_LABELS, ROLE_LABELS, columnName, withRole } from '@tallyho/rules/importing';
+import { Fragment, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { choicesOf } from '../../utils/choicesOf.js';
+import { AppText, Card, Chip, Divider, MenuModal, Row, SelectField, Stack } from '../base/index.js';
 
-const optionsOf = (labels) => Object.entries(labels).map(([value, label]) => ({ value, label }));
-const ROLES = optionsOf(ROLE_LABELS);
-const ANSWER_FORMATS = optionsOf(ANSWER_FORMAT_LABELS);
+const ROLES = choicesOf(ROLE_LABELS);
+const ANSWER_FORMATS = choicesOf(ANSWER_FORMAT_LABELS);
 
-/** The column that was the question or the answer trades places with the one that now is. */
-function withRole(roles, column, role) {
-  const trades = role === 'prompt' || role === 'answer';
-  return roles.map((other, at) => (at === column && role) || (trades && other === role ? roles[column] : other));
+function ColumnRow({ name, samples, role, onChange }) {
+  const [choosing, setChoosing] = useState(false);
+  const asItem = ({ value, label }) => ({ label, selected: value === role, onPress: () => onChange(value) });
+  return (
+    <Row wrap>
+      <Stack gap={0} style={styles.column}>
+        <AppText variant="strong" numberOfLines={1}>
+          {name}
+        </AppText>
+        <AppText variant="caption" numberOfLines={1}>
+          {samples.join(' · ') || 'Empty'}
+        </AppText>
+      </Stack>
+      <Chip
+        icon="chevron-down"
+        text={ROLE_LABELS[role]}
+        label={`${name}: ${ROLE_LABELS[role]}`}
+        onPress={() => setChoosing(true)}
+        style={styles.role}
+      />
+      {choosing && <MenuModal title={name} items={ROLES.map(asItem)} onClose={() => setChoosing(false)} />}
+    </Row>
+  );
 }
 
 /** `choices` are `{columns, answerFormat}` as they stand; `onChange` gets what the user has now chosen. */
 export function ColumnsCard({ columns, choices, onChange }) {
   return (
-    <Card>
+    <Card style={styles.card}>
       <AppText variant="heading">Columns</AppText>
       {columns.map(({ heading, samples }, column) => (
-        <Stack key={column} gap={4}>
-          <SelectField
-            label={tidy(heading).slice(0, 60) || `Column ${column + 1}`}
-            options={ROLES}
-            value={choices.columns[column]}
+        <Fragment key={column}>
+          <Divider />
+          <ColumnRow
+            name={columnName(heading, column)}
+            samples={samples}
+            role={choices.columns[column]}
             onChange={(role) => onChange({ columns: withRole(choices.columns, column, role) })}
           />
-          <AppText variant="caption" numberOfLines={1}>
-            {samples.join(' · ') || 'Empty'}
-          </AppText>
-        </Stack>
+        </Fragment>
       ))}
       {choices.answerFormat && (
         <SelectField
@@ -41,3 +59,9 @@ export function ColumnsCard({ columns, choices, onChange }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: 6 },
+  column: { flexGrow: 1, flexShrink: 1, flexBasis: 90 },
+  role: { minWidth: 146, justifyContent: 'flex-start' },
+});

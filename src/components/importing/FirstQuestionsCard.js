@@ -1,14 +1,9 @@
-import { optionLetter } from '@tallyho/rules/questions';
+import { alsoAccept, filingOf, listedLines } from '../../utils/questionText.js';
 import { AppText, Card, Divider, Stack } from '../base/index.js';
 import { QuestionHeading } from '../questions/QuestionSummary.js';
 
-const detailsOf = ({ options, clues, alternatives, category, difficulty, tags }) =>
-  [
-    options.map((option, place) => `${optionLetter(place)}: ${option}`).join(' · '),
-    clues.map((clue, place) => `Clue ${place + 1}: ${clue}`).join(' · '),
-    alternatives.length > 0 && `Also accept ${alternatives.join(', ')}`,
-    [category, `Difficulty ${difficulty}`, ...tags.map((tag) => `#${tag}`)].join(' · '),
-  ].filter(Boolean);
+const detailsOf = (question) =>
+  [listedLines(question).join(' · '), alsoAccept(question), filingOf(question)].filter(Boolean);
 
 export function FirstQuestionsCard({ questions }) {
   if (questions.length === 0) return null;

@@ -18,9 +18,9 @@ import {
 } from '../base/index.js';
 import { ColumnsCard } from './ColumnsCard.js';
 import { FirstQuestionsCard } from './FirstQuestionsCard.js';
-import { ImportCounts } from './ImportCounts.js';
 import { ImportEventModal } from './ImportEventModal.js';
 import { ProblemsCard } from './ProblemsCard.js';
+import { SummaryCard } from './SummaryCard.js';
 
 const fitsAnEvent = (rounds) =>
   rounds.length > 0 &&
@@ -33,23 +33,6 @@ function Saving({ importId, total }) {
     <Card>
       <AppText variant="strong">{`Importing ${saved.toLocaleString('en')} of ${countOf(total, 'question')}`}</AppText>
       <ProgressBar label="Importing" done={saved} total={total} />
-    </Card>
-  );
-}
-
-function Summary({ name, report: { counts, doubt, notes }, onConfirm }) {
-  return (
-    <Card>
-      <AppText variant="heading">{name}</AppText>
-      <ImportCounts counts={counts} />
-      {counts.repeats > 0 && (
-        <AppText variant="caption">A repeat is in your bank already, or earlier in the file.</AppText>
-      )}
-      <Notice tone="info" text={notes.join('\n')} />
-      <Notice tone="warning" text={doubt}>
-        <AppText>Check the columns and the first questions, and change what is wrong.</AppText>
-        <Button title="They are right" onPress={onConfirm} />
-      </Notice>
     </Card>
   );
 }
@@ -102,7 +85,7 @@ export function ImportPreview({ source, onSaved, onCancel }) {
         {() => (
           <Columns count={isWide ? 2 : 1}>
             <Stack>
-              <Summary name={source.name} report={report} onConfirm={() => setChosen(choices)} />
+              <SummaryCard name={source.name} report={report} onReply={setChosen} />
               <ColumnsCard columns={report.columns} choices={choices} onChange={setChosen} />
             </Stack>
             <Stack>

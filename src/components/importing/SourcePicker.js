@@ -18,7 +18,7 @@ function PasteModal({ onPick, onClose }) {
         autoFocus
         autoCorrect={false}
         label="Rows"
-        hint="Copy the cells in your spreadsheet, with or without their headings"
+        hint="Cells from a spreadsheet, or a list of questions and answers from a document"
         inputStyle={styles.rows}
         {...form.field('rows')}
       />
@@ -34,7 +34,7 @@ export function SourcePicker({ onPick }) {
       <EmptyState
         icon="file-table-outline"
         title="Bring your questions as they are"
-        message="CSV, TSV or Excel, with the columns in any order. You see how they were read before anything is saved."
+        message="CSV, TSV or Excel with the columns in any order, or a list pasted from a document. You see how they were read before anything is saved."
       >
         <Button
           icon="folder-open-outline"
