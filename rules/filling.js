@@ -21,6 +21,9 @@ function themeOf(questions) {
   return questions.find(({ category }) => shareOf(category) > 0.5)?.category ?? null;
 }
 
+/** The category that a new question for a round starts with. */
+export const categoryFor = (round) => themeOf(round.questions) ?? round.usualCategory;
+
 /** What a round's copy remembers of it. One that was played with no questions, such as a music round, stays so. */
 export function usualContent(event, { questions, usualCount, usualCategory }) {
   if (questions.length === 0 && !event.lockedAt) return { usualCount, usualCategory };

@@ -88,6 +88,29 @@ test('drafts are kept, edited or discarded, and a verdict is ignored or accepted
   await expect(status).toHaveText('Unverified');
 });
 
+test("drafts kept in a round join it, and a question written there takes the round's category", async ({
+  withAi,
+  open,
+}) => {
+  const { model, host } = withAi;
+  const questions = [{ ...river('Porto', 'Douro'), category: 'Rivers' }];
+  const event = await planNight(host, { rounds: [{ title: 'Round 1', questions }], status: 'draft' });
+  const [rome, cairo] = [river('Rome', 'Tiber'), river('Cairo', 'Nile')];
+  model.willAnswer(says({ drafts: [rome, cairo] }));
+  const page = await open(`/app/events/${event.id}`, { as: host });
+  await button(page, 'Write').click();
+  await expect(field(page, 'Category')).toHaveValue('Rivers');
+  await button(page, 'Cancel').click();
+
+  await button(page, 'Generate with AI').click();
+  await expect(field(page, 'Topic')).toHaveValue('Rivers');
+  await button(page, 'Generate').click();
+  await button(about(page, cairo), 'Keep').click();
+  await expect(about(page, cairo)).toContainText('Kept');
+  const [round] = (await host.get(`/events/${event.id}`)).rounds;
+  expect(round.questions.map(({ answer }) => answer)).toEqual(['Douro', 'Nile']);
+});
+
 test('a round is verified with progress, and can be cancelled and continued', async ({ withAi, open }) => {
   const { model, host } = withAi;
   const questions = [river('Porto', 'Douro'), river('Rome', 'Po'), river('Cairo', 'Nile')];

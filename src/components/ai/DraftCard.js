@@ -1,14 +1,10 @@
-import { optionLetter } from '@tallyho/rules/questions';
 import { StyleSheet } from 'react-native';
 import { colors, radii } from '../../theme.js';
+import { alsoAccept, listedLines } from '../../utils/questionText.js';
 import { AppText, Badge, Button, Row, Stack } from '../base/index.js';
 import { QuestionHeading } from '../questions/QuestionSummary.js';
 
-const detailsOf = ({ alternatives, options, clues }) => [
-  ...(alternatives.length > 0 ? [`Also accept: ${alternatives.join(', ')}`] : []),
-  ...options.map((option, index) => `${optionLetter(index)}. ${option}`),
-  ...clues.map((clue, index) => `${index + 1}. ${clue}`),
-];
+const detailsOf = (question) => [alsoAccept(question), ...listedLines(question)].filter(Boolean);
 
 export function DraftCard({ question, kept, busy, onKeep, onEdit, onDiscard }) {
   return (

@@ -13,6 +13,13 @@ import { useDrafts } from './useDrafts.js';
 
 const briefOf = (values) => ({ ...values, count: Number(values.count) });
 
+const discardQuestion = (drafts) => ({
+  title: `Discard ${countOf(drafts.length, 'draft')}?`,
+  danger: true,
+  confirm: 'Discard',
+  cancel: 'Go back',
+});
+
 function DraftList({ drafts, isShort }) {
   const [editing, setEditing] = useState(null);
   return (
@@ -43,16 +50,16 @@ function DraftList({ drafts, isShort }) {
   );
 }
 
-/** Takes a brief, then shows its drafts to be kept, edited or discarded one by one. */
-export function GenerateModal({ onClose }) {
+/** Takes a brief, then shows its drafts to be kept, edited or discarded one by one. It waits for `onKept(question)`. */
+export function GenerateModal({ topic = '', onKept, onClose }) {
   const generate = useGenerateDrafts();
-  const drafts = useDrafts();
+  const drafts = useDrafts(onKept);
   const ask = useAsk();
   const { undecided } = drafts;
   const isReviewing = drafts.all.length > 0;
 
   const form = useRecordForm({
-    initial: { topic: '', count: '10', type: QUESTION_DEFAULTS.type, difficulty: QUESTION_DEFAULTS.difficulty },
+    initial: { topic, count: '10', type: QUESTION_DEFAULTS.type, difficulty: QUESTION_DEFAULTS.difficulty },
     check: (values) => briefProblems(briefOf(values)),
     async save(values) {
       const answer = await generate.mutateAsync(briefOf(values));
@@ -62,9 +69,7 @@ export function GenerateModal({ onClose }) {
   });
 
   async function close() {
-    const title = `Discard ${countOf(undecided.length, 'draft')}?`;
-    if (undecided.length === 0 || (await ask({ title, danger: true, confirm: 'Discard', cancel: 'Go back' })))
-      onClose();
+    if (undecided.length === 0 || (await ask(discardQuestion(undecided)))) onClose();
   }
 
   const footer = isReviewing ? (

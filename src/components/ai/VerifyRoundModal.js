@@ -10,6 +10,9 @@ import { Verdict } from './Verdict.js';
 
 const IGNORED = 'ignored';
 
+const OutcomeBadge = ({ outcome }) =>
+  outcome === IGNORED ? <Badge tone="neutral" text="Ignored" /> : <QuestionStatusBadge status={outcome} />;
+
 /** Starts verifying `questions` as it opens. Each verdict can be accepted or ignored as soon as it is in. */
 export function VerifyRoundModal({ questions: given, onClose }) {
   const [questions] = useState(given);
@@ -73,12 +76,7 @@ export function VerifyRoundModal({ questions: given, onClose }) {
                     {isPending && question === unchecked[0] ? 'Checking…' : 'Not checked yet'}
                   </AppText>
                 )}
-                {outcome &&
-                  (outcome === IGNORED ? (
-                    <Badge tone="neutral" text="Ignored" />
-                  ) : (
-                    <QuestionStatusBadge status={outcome} />
-                  ))}
+                {outcome && <OutcomeBadge outcome={outcome} />}
               </QuestionHeading>
               {check && !outcome && (
                 <Verdict

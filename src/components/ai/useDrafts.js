@@ -4,18 +4,20 @@ import { useCreateQuestion } from '../../hooks/useQuestions.js';
 import { useServices } from '../../hooks/useServices.js';
 
 /** The drafts under review, each `{id, question, kept}`. A kept one is saved under its id, so only once. */
-export function useDrafts() {
+export function useDrafts(onKept) {
   const { newId } = useServices().platform;
   const create = useCreateQuestion();
   const attempt = useAttempt();
   const [all, setAll] = useState([]);
 
-  const markKept = (id, question) =>
+  async function markKept(id, question) {
+    await onKept?.(question);
     setAll((drafts) => drafts.map((draft) => (draft.id === id ? { id, question, kept: true } : draft)));
+  }
 
   const keep = (drafts) =>
     attempt(async () => {
-      for (const { id, question } of drafts) markKept(id, await create.mutateAsync({ ...question, id }));
+      for (const { id, question } of drafts) await markKept(id, await create.mutateAsync({ ...question, id }));
     });
 
   return {

@@ -1,9 +1,10 @@
-import { EVENT_STATUSES, STATUS_LABELS } from '@tallyho/rules/eventStates';
+import { STATUS_LABELS } from '@tallyho/rules/eventStates';
 import { useState } from 'react';
 import { useLeagues } from '../../hooks/useLeagues.js';
+import { choicesOf } from '../../utils/choicesOf.js';
 import { Chip, MenuModal, Row } from '../base/index.js';
 
-const STATUSES = EVENT_STATUSES.map((value) => ({ value, label: STATUS_LABELS[value] }));
+const STATUSES = choicesOf(STATUS_LABELS);
 
 function FilterChip({ title, all, icon, options, value, onChange }) {
   const [open, setOpen] = useState(false);

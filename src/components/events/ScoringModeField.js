@@ -1,7 +1,8 @@
 import { SCORING_MODE_LABELS } from '@tallyho/rules/events';
+import { choicesOf } from '../../utils/choicesOf.js';
 import { ChoiceField } from '../base/index.js';
 
-const MODES = Object.entries(SCORING_MODE_LABELS).map(([value, label]) => ({ value, label }));
+const MODES = choicesOf(SCORING_MODE_LABELS);
 const HINTS = { checkbox: 'Tick the right answers', manual: 'Type the points for each answer' };
 
 export const ScoringModeField = (field) => <ChoiceField options={MODES} hint={HINTS[field.value]} {...field} />;

@@ -29,6 +29,7 @@ export function StatusCard({ event, steps, children }) {
               {STATUS_LABELS[event.status]}
             </AppText>
             <AppText variant="label">{formatStart(event)}</AppText>
+            <AppText variant="label">{event.venueName}</AppText>
           </Stack>
           {Boolean(next) && (
             <Button
@@ -41,14 +42,7 @@ export function StatusCard({ event, steps, children }) {
             />
           )}
         </Row>
-        <Row wrap gap={0} style={styles.facts}>
-          <AppText variant="label" style={styles.small}>
-            {event.venueName}
-          </AppText>
-          <AppText variant="caption" style={styles.small}>
-            {describeSize(sizeOf(event))}
-          </AppText>
-        </Row>
+        <AppText variant="caption">{describeSize(sizeOf(event))}</AppText>
       </Stack>
       {steps.error?.split('\n').map((line) => (
         <Notice key={line} text={line} />
@@ -63,7 +57,5 @@ const styles = StyleSheet.create({
   stage: { flex: 1, height: 6, borderRadius: 3, backgroundColor: colors.border },
   reached: { backgroundColor: colors.primary },
   summary: { flexGrow: 100, flexShrink: 1, flexBasis: 110 },
-  facts: { columnGap: 8 },
-  small: { flexShrink: 1, fontSize: 12 },
   step: { flexGrow: 1 },
 });

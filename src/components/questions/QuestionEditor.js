@@ -1,12 +1,12 @@
 import { blocksEditing } from '@tallyho/rules/questions';
 import { useLayout } from '../../hooks/useLayout.js';
+import { historyOf } from '../../utils/questionText.js';
 import { VerifyPanel } from '../ai/VerifyPanel.js';
 import { Button, ChoiceField, Columns, FormModal, Notice, Stack, TextField } from '../base/index.js';
 import { QuestionPreview } from '../slides/QuestionPreview.js';
 import { CategoryField } from './CategoryField.js';
 import { DIFFICULTY_CHOICES, DIFFICULTY_HINT, STATUS_CHOICES } from './choices.js';
 import { PictureField } from './PictureField.js';
-import { historyOf } from './QuestionSummary.js';
 import { questionOf, setStatus } from './questionValues.js';
 import { TagsField } from './TagsField.js';
 import { useQuestionForm } from './useQuestionForm.js';
@@ -36,6 +36,9 @@ export function QuestionEditor({ question: opened, onSaved, onClose }) {
         <Stack gap={14}>
           <WordingFields form={form} questionId={opened.id} />
           <PictureField form={form} />
+          {!opened.prompt && (
+            <Button variant="link" icon="playlist-plus" title="Save and write another" onPress={form.saveAndContinue} />
+          )}
         </Stack>
         <Stack gap={14}>
           <QuestionPreview question={{ ...question, imageUrl: form.values.imageUrl }} />
@@ -63,9 +66,6 @@ export function QuestionEditor({ question: opened, onSaved, onClose }) {
         </Stack>
       </Columns>
       <Notice tone="info" icon="history" text={historyOf(opened)} />
-      {!opened.prompt && (
-        <Button variant="quiet" icon="playlist-plus" title="Save and write another" onPress={form.saveAndContinue} />
-      )}
     </FormModal>
   );
 }

@@ -76,8 +76,8 @@ export function QuestionPickerModal({ excludeIds, onPick, onClose }) {
           <EmptyState
             plain
             icon="help-box-multiple-outline"
-            title="No more questions in your bank"
-            message="Write one into the round, or import and generate more under Questions."
+            title="No questions to add"
+            message="Write or generate some in the round, or import your own under Questions."
           />
         }
       />

@@ -1,8 +1,7 @@
-import { formatNight } from '@tallyho/rules/dates';
 import { QUESTION_STATUS_LABELS } from '@tallyho/rules/questions';
-import { countOf } from '@tallyho/rules/text';
 import { StyleSheet } from 'react-native';
 import { colors } from '../../theme.js';
+import { filingOf, historyOf } from '../../utils/questionText.js';
 import { AppText, Badge, QuestionTypeIcon, Row, Stack } from '../base/index.js';
 
 const STATUS_LOOKS = {
@@ -14,18 +13,6 @@ const STATUS_LOOKS = {
 export const QuestionStatusBadge = ({ status }) => (
   <Badge text={QUESTION_STATUS_LABELS[status]} {...STATUS_LOOKS[status]} />
 );
-
-const whereAndWhen = (use) => `${use.venueName}, ${formatNight(use)}`;
-
-/** A line for each thing that is known of a question's past and future. */
-export const historyOf = ({ lastUsed, plannedFor, stats }) =>
-  [
-    lastUsed && `Last used at ${whereAndWhen(lastUsed)}`,
-    stats && `${Math.round((100 * stats.right) / stats.teams)}% of ${countOf(stats.teams, 'team')} got it right`,
-    plannedFor && `Planned for ${whereAndWhen(plannedFor)}`,
-  ]
-    .filter(Boolean)
-    .join('\n');
 
 /** A question's type, prompt and answer, over any children. */
 export function QuestionHeading({ question, lines, children }) {
@@ -47,15 +34,13 @@ export function QuestionHeading({ question, lines, children }) {
 
 /** A question of the bank as lists show it. */
 export function QuestionSummary({ question }) {
-  const { category, difficulty, imageKey, tags, status } = question;
-  const filing = [category, `Difficulty ${difficulty}`, imageKey && 'Picture', ...tags.map((tag) => `#${tag}`)];
   return (
     <QuestionHeading question={question} lines={3}>
       <AppText variant="caption" numberOfLines={2}>
-        {filing.filter(Boolean).join(' · ')}
+        {filingOf(question)}
       </AppText>
-      <Row wrap style={styles.standing}>
-        <QuestionStatusBadge status={status} />
+      <Row wrap gap={6}>
+        <QuestionStatusBadge status={question.status} />
         <AppText variant="caption" style={styles.history}>
           {historyOf(question) || 'Never used'}
         </AppText>
@@ -66,6 +51,5 @@ export function QuestionSummary({ question }) {
 
 const styles = StyleSheet.create({
   heading: { alignItems: 'flex-start' },
-  standing: { rowGap: 4 },
   history: { flexShrink: 1 },
 });

@@ -1,16 +1,13 @@
 import { formatNight } from '@tallyho/rules/dates';
-import { TYPE_LABELS, optionLetter } from '@tallyho/rules/questions';
+import { TYPE_LABELS } from '@tallyho/rules/questions';
 import { colors } from '../../theme.js';
+import { alsoAccept, listedLines } from '../../utils/questionText.js';
 import { AppText, Notice, QuestionTypeIcon, Row, Stack } from '../base/index.js';
 import { QuestionPreview } from '../slides/QuestionPreview.js';
 
 /** All that an event holds of a question. `repeat` is the night on which the venue last heard it. */
 export function QuestionDetails({ question, repeat }) {
   const { type, alternatives, sourceNote, correction } = question;
-  const lines = [
-    ...question.options.map((option, index) => `${optionLetter(index)}. ${option}`),
-    ...question.clues.map((clue, index) => `${index + 1}. ${clue}`),
-  ];
   return (
     <Stack gap={6}>
       <Row gap={6}>
@@ -23,13 +20,13 @@ export function QuestionDetails({ question, repeat }) {
       </Row>
       {Boolean(question.imageKey) && <QuestionPreview question={question} />}
       <AppText variant="strong">{question.prompt}</AppText>
-      {lines.map((line) => (
+      {listedLines(question).map((line) => (
         <AppText key={line}>{line}</AppText>
       ))}
       <AppText variant="heading" color={colors.primary}>
         {question.answer}
       </AppText>
-      {alternatives.length > 0 && <AppText variant="caption">Also: {alternatives.join(', ')}</AppText>}
+      {alternatives.length > 0 && <AppText variant="caption">{alsoAccept(question)}</AppText>}
       {Boolean(sourceNote) && <AppText variant="caption">Source: {sourceNote}</AppText>}
       <Notice tone="warning" icon="pencil" text={correction} />
       <Notice

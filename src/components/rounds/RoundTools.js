@@ -1,7 +1,9 @@
 import { questionIdsOf } from '@tallyho/rules/events';
+import { categoryFor } from '@tallyho/rules/filling';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAddQuestions } from '../../hooks/useRounds.js';
+import { GenerateModal } from '../ai/GenerateModal.js';
 import { VerifyRoundModal } from '../ai/VerifyRoundModal.js';
 import { Button, Row } from '../base/index.js';
 import { QuestionFormModal } from '../questions/QuestionFormModal.js';
@@ -14,6 +16,7 @@ export function RoundTools({ event, round, onFill }) {
   const close = () => setModal(null);
   const add = (questions) =>
     addQuestions.mutateAsync({ roundId: round.id, questionIds: questions.map(({ id }) => id) });
+  const addOne = (question) => add([question]);
 
   return (
     <Row wrap gap={6}>
@@ -34,11 +37,17 @@ export function RoundTools({ event, round, onFill }) {
         onPress={() => setModal('write')}
       />
       <Button fill variant="link" title="Fill this round" onPress={onFill} />
+      <Button fill variant="link" title="Generate with AI" onPress={() => setModal('generate')} />
       {round.questions.length > 0 && (
         <Button fill variant="link" title="Verify this round" onPress={() => setModal('verify')} />
       )}
       {modal === 'pick' && <QuestionPickerModal excludeIds={questionIdsOf(event)} onPick={add} onClose={close} />}
-      {modal === 'write' && <QuestionFormModal onSaved={(question) => add([question])} onClose={close} />}
+      {modal === 'write' && (
+        <QuestionFormModal question={{ category: categoryFor(round) }} onSaved={addOne} onClose={close} />
+      )}
+      {modal === 'generate' && (
+        <GenerateModal topic={categoryFor(round) ?? round.title} onKept={addOne} onClose={close} />
+      )}
       {modal === 'verify' && <VerifyRoundModal questions={round.questions} onClose={close} />}
     </Row>
   );
