@@ -3,7 +3,7 @@ import { DIFFICULTIES } from '@tallyho/rules/questions';
 import { searchKey } from '@tallyho/rules/text';
 import { DIFFICULTY_WORDS, TYPE_WORDS } from './vocabulary.js';
 
-const SAMPLE_ROWS = 200;
+export const SAMPLE_ROWS = 200;
 
 export function readDifficulty(cell) {
   const key = searchKey(cell).replace(/[.!]$/, '');

@@ -1,6 +1,6 @@
 // Gives each column a role, from its heading and from what its cells hold.
 import { bestFormats } from './answerFormats.js';
-import { countsUp, questionLikeness, readDifficulty, readType, sampleOf, shareOf } from './cells.js';
+import { SAMPLE_ROWS, countsUp, questionLikeness, readDifficulty, readType, sampleOf, shareOf } from './cells.js';
 import { meaningsOf, roleOfHeading } from './headings.js';
 import { rowReader } from './rowReader.js';
 
@@ -42,31 +42,46 @@ function fit({ headings, rows }, answer, options) {
   const roles = headings.map((heading, index) =>
     options.some((option) => option.index === index) ? 'option' : 'ignore',
   );
-  return bestFormats(rowReader(headings, roles.with(answer.index, 'answer')).choices(rows.slice(0, 200)));
+  const choices = rowReader(headings, roles.with(answer.index, 'answer')).choices(rows.slice(0, SAMPLE_ROWS));
+  return { ...bestFormats(choices), offersChoice: shareOf(choices, (choice) => choice.options.length > 1) > 0.5 };
 }
+
+const mayHoldAnswer = (columns) => columns.filter(({ role }) => role === null || role === 'option');
+
+/** A column that stands before the question, or repeats a few names, files the questions and does not answer them. */
+function setAsideCategories(columns) {
+  const [prompt] = having(columns, 'prompt');
+  for (const column of having(columns, null).reverse()) {
+    const open = mayHoldAnswer(columns);
+    const leads = column.index < prompt.index && open.some((other) => other.index > prompt.index);
+    if (open.length === 1 || !(leads || groups(column.cells))) continue;
+    const isCategory = !column.cells.every(isNumber) && having(columns, 'category').length === 0;
+    column.role = isCategory ? 'category' : 'ignore';
+  }
+}
+
+const areAnswersAndPoints = ([words, digits]) => digits.cells.every(isDigit) && shareOf(words.cells, isNumber) < 0.5;
 
 /** With no heading to go by: the one column left, or the one that points at the others. */
 function findAnswer(table, columns) {
-  const prompt = columns.findIndex((column) => column.role === 'prompt');
-  const open = () => columns.filter((column) => column.role === null || column.role === 'option');
-  for (const column of having(columns, null).reverse()) {
-    const leads = column.index < prompt && open().some((other) => other.index > prompt);
-    if (open().length === 1 || !(leads || groups(column.cells))) continue;
-    column.role = column.cells.every(isNumber) || having(columns, 'category').length > 0 ? 'ignore' : 'category';
-  }
-
-  const left = open();
+  setAsideCategories(columns);
+  const left = mayHoldAnswer(columns);
   const othersThan = (answer) => left.filter((column) => column !== answer);
   const pointers = left
     .map((column) => ({ column, ...fit(table, column, othersThan(column)) }))
-    .filter(({ share }) => left.length > 2 && share > 0.8);
-  const answer = pointers.at(-1)?.column ?? left[0] ?? columns.find((column) => column.role !== 'prompt');
-  assign(left, (pointers.length > 0 && 'option') || (left.length > 2 ? 'wrongOption' : 'ignore'));
+    .filter(({ share, offersChoice }) => offersChoice && share > 0.8);
+
+  if (pointers.length > 0) {
+    assign(left, 'option');
+    pointers.at(-1).column.role = 'answer';
+    // Small numbers could as well be difficulties or points.
+    return pointers.length === 1 && !pointers[0].formats[0].startsWith('number') ? null : WHICH_ANSWER;
+  }
+
+  const answer = left[0] ?? columns.find((column) => column.role !== 'prompt');
+  assign(left, left.length > 2 ? 'wrongOption' : 'ignore');
   answer.role = 'answer';
-  // Small numbers could as well be difficulties or points.
-  const pointsClearly = pointers.length === 1 && !pointers[0].formats[0].startsWith('number');
-  const isBesidePoints = left.length === 2 && left[1].cells.every(isDigit) && shareOf(answer.cells, isNumber) < 0.5;
-  return left.length === 1 || pointsClearly || isBesidePoints ? null : WHICH_ANSWER;
+  return left.length === 1 || (left.length === 2 && areAnswersAndPoints(left)) ? null : WHICH_ANSWER;
 }
 
 /** Options under headings that say nothing, such as 1, 2 and 3, show by the answer pointing at them. */

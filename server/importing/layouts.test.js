@@ -129,6 +129,14 @@ test('a number split at its comma is a problem, and a remark in the margin is no
   assert.deepEqual(answersOf(await read(workbookOf({ Quiz }))), ['Cod', 'Emu', 'Oak']);
 });
 
+test('digits beside the answers are points, unless they could pick an option', async () => {
+  const points = await read('A fish?;Cod;2\nA bird?;Emu;1\nA tree?;Oak;3');
+  assert.deepEqual([answersOf(points), points.doubt], [['Cod', 'Emu', 'Oak'], null]);
+  const picks = 'A fish?;Cow, Cat, Cod;3\nA bird?;Elk, Eel, Emu;3\nA tree?;Oak, Ox, Owl;1';
+  const { replies } = await read(picks);
+  assert.deepEqual(answersOf(await read(picks, replies.at(-1).choices)), ['Cod', 'Emu', 'Oak']);
+});
+
 test('each reply settles one doubt, and leaves the next to be asked', async () => {
   const content = 'A fish?,Cow,Cod,Cat,2\nA bird?,Eel,Emu,Elk,2\nA tree?,Oak,Ox,Owl,1\nA moon?,Io,Ur,Oz,1';
   const columns = await read(content);
