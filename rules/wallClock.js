@@ -17,10 +17,12 @@ const USUAL_TIME = '20:00';
 const formats = new Map();
 
 export function wallClockOf({ startsAt, timeZone }) {
-  // Making a formatter costs far more than using one.
-  if (!formats.has(timeZone)) formats.set(timeZone, new Intl.DateTimeFormat('en-GB', { ...IN_DIGITS, timeZone }));
-  const [day, month, year, hour, minute] = formats.get(timeZone).format(new Date(startsAt)).match(/\d+/g);
-  return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
+  // Making a formatter costs far more than using one. Zones ignore letter case, so their spellings share one.
+  const zone = timeZone?.toLowerCase();
+  if (!formats.has(zone)) formats.set(zone, new Intl.DateTimeFormat('en-GB', { ...IN_DIGITS, timeZone }));
+  const [day, month, year, hour, minute] = formats.get(zone).format(new Date(startsAt)).match(/\d+/g);
+  // Android may call the hour after midnight 24, whichever cycle is asked for.
+  return { date: `${year}-${month}-${day}`, time: `${hour.replace('24', '00')}:${minute}` };
 }
 
 const asIfUtc = ({ date, time }) => Date.parse(`${date}T${time}:00Z`);

@@ -42,3 +42,11 @@ test('any wall clock that a zone shows is stored as a time at which it shows it'
   });
   fc.assert(survives, { seed: 7 });
 });
+
+test('the hour after midnight is 00, also where Intl calls it 24', (context) => {
+  context.mock.getter(Intl.DateTimeFormat.prototype, 'format', () => () => '03/09/2027, 24:05');
+  assert.deepEqual(wallClockOf({ startsAt: '2027-09-03T00:05Z', timeZone: 'UTC' }), {
+    date: '2027-09-03',
+    time: '00:05',
+  });
+});
