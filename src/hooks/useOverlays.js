@@ -1,5 +1,6 @@
 import { createContext, use, useCallback, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
+import { noteFocus } from '../services/device/focus.js';
 import { awaitModalTurn, modalsTakeTurns } from '../services/device/modalTurns.js';
 
 export const OverlayContext = createContext(null);
@@ -54,4 +55,10 @@ export function useModalTurn() {
   const [hasTurn, setHasTurn] = useState(!modalsTakeTurns);
   useEffect(() => (modalsTakeTurns ? awaitModalTurn(() => setHasTurn(true)) : undefined), []);
   return hasTurn;
+}
+
+/** react-native-web looks for a modal's opener only after an `autoFocus` field has taken the focus from it. */
+export function useFocusReturn() {
+  const [returnFocus] = useState(noteFocus);
+  useEffect(() => returnFocus, [returnFocus]);
 }

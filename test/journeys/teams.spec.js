@@ -17,6 +17,7 @@ test('a new team is checked against those there are, then found, archived and re
   await field(page, 'Team name').fill('Café Society');
   await button(page, 'Save').click();
   await expect(shown(page, 'Captain Skip')).toBeVisible();
+  await expect(button(page, 'New team')).toBeFocused();
   await field(page, 'Search teams').fill('cafe');
   await expect(shown(page, 'Quizzly Bears')).toBeHidden();
   await expectAccessible(page);

@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { formatDate } from '@tallyho/rules/dates';
 import dayjs from 'dayjs';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import { colors } from '../../theme.js';
 import { AppText } from './AppText.js';
 import { Field, inputStyles } from './Field.js';
@@ -54,14 +54,16 @@ function PhonePicker({ mode, label, value, error, onChange }) {
 /** The platform's own picker. With `mode="date"` the value is YYYY-MM-DD, and with `mode="time"` it is HH:mm. */
 export function DateTimeField({ style, hint, ...props }) {
   const Picker = Platform.OS === 'web' ? BrowserInput : PhonePicker;
+  const hasLargeText = useWindowDimensions().fontScale > 1.2;
   return (
-    <Field label={props.label} hint={hint} error={props.error} style={style}>
+    <Field label={props.label} hint={hint} error={props.error} style={[style, hasLargeText && styles.wholeLine]}>
       <Picker {...props} />
     </Field>
   );
 }
 
 const styles = StyleSheet.create({
+  wholeLine: { minWidth: '100%' },
   browser: { width: '100%', boxSizing: 'border-box' },
   ios: { alignSelf: 'flex-start' },
   android: { justifyContent: 'center' },

@@ -1,5 +1,5 @@
 import { Children } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { colors } from '../../theme.js';
 
 /** Side by side, centred on one line. `fill` takes the room that is left. */
@@ -9,6 +9,17 @@ export function Row({ gap = 8, wrap, fill, style, ...props }) {
 
 export function Stack({ gap = 10, fill, style, ...props }) {
   return <View style={[{ gap }, fill && styles.fill, style]} {...props} />;
+}
+
+/** Words with their `actions` beside them, or under them where larger text leaves the words less than `least`. */
+export function ActionRow({ least, gap = 0, actions, children }) {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Row wrap gap={gap} style={styles.toEnd}>
+      <View style={[styles.words, { flexBasis: least * fontScale }]}>{children}</View>
+      <Row gap={0}>{actions}</Row>
+    </Row>
+  );
 }
 
 /** Lays its children out in equal columns. */
@@ -30,6 +41,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
   fill: { flex: 1, minWidth: 0 },
+  toEnd: { justifyContent: 'flex-end' },
+  words: { flexGrow: 1, flexShrink: 1 },
   columns: { flexDirection: 'row', flexWrap: 'wrap' },
   divider: { height: 1, backgroundColor: colors.border },
 });

@@ -1,7 +1,7 @@
 import { BlurView } from 'expo-blur';
 import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useModalLayer, useModalTurn } from '../../hooks/useOverlays.js';
+import { useFocusReturn, useModalLayer, useModalTurn } from '../../hooks/useOverlays.js';
 import { colors, radii, widths } from '../../theme.js';
 import { AppText } from './AppText.js';
 import { IconButton } from './Button.js';
@@ -11,6 +11,7 @@ import { Row } from './Layout.js';
 export function ModalSurface({ label, onClose, wide, sheet, tall, isCovered, overlays, children }) {
   const insets = useSafeAreaInsets();
   const hasTurn = useModalTurn();
+  useFocusReturn();
   const clearOfBars = { paddingTop: insets.top + 12, paddingBottom: sheet ? 0 : insets.bottom + 12 };
   const box = [styles.box, (wide || sheet) && styles.wide, tall && styles.fill];
   return (

@@ -7,20 +7,24 @@ import { Badge } from './Badge.js';
 import { IconButton } from './Button.js';
 import { Stack } from './Layout.js';
 
+const ROOM_FOR_LARGE = 500;
+
 /** `actions` are `{icon, label, onPress}`; falsy ones are skipped. */
 export function TopBar({ title, badge, badgeTone, actions = [], back = true }) {
-  const { isPhone } = useLayout();
+  const { isPhone, height } = useLayout();
+  const isLarge = !isPhone && height >= ROOM_FOR_LARGE;
   const goBack = useGoBack();
   return (
-    <View role="banner" style={[styles.bar, !isPhone && styles.barWide]}>
+    <View role="banner" style={[styles.bar, isLarge && styles.barWide]}>
       <Stack fill gap={2}>
         <AppText
           role="heading"
           aria-level={1}
           variant="title"
           color={colors.white}
-          numberOfLines={1}
-          style={!isPhone && styles.titleWide}
+          numberOfLines={isPhone ? 2 : 1}
+          maxFontSizeMultiplier={1.3}
+          style={isLarge && styles.titleWide}
         >
           {title}
         </AppText>

@@ -1,7 +1,7 @@
 import { formatStart } from '@tallyho/rules/dates';
 import { useRevokeInvitation } from '../../hooks/useInvitations.js';
 import { useAsk, useAttempt } from '../../hooks/useOverlays.js';
-import { AppText, Badge, Button, Divider, Row, Stack } from '../base/index.js';
+import { ActionRow, AppText, Badge, Button, Divider, Stack } from '../base/index.js';
 
 /** One co-host as the organizer sees them. `withEvent` is for a list that spans events. */
 export function InvitationRow({ invitation, withEvent }) {
@@ -22,24 +22,26 @@ export function InvitationRow({ invitation, withEvent }) {
     if (agreed) await attempt(() => revoke.mutateAsync(invitation), 'Invitation revoked');
   }
 
+  const revokeButton = (
+    <Button
+      variant="warning"
+      title="Revoke"
+      label={`Revoke ${email}`}
+      busy={revoke.isPending}
+      onPress={confirmRevoke}
+    />
+  );
   return (
     <Stack>
       <Divider />
-      <Row gap={12}>
-        <Stack fill gap={2}>
+      <ActionRow least={230} gap={12} actions={revokeButton}>
+        <Stack gap={2}>
           <Badge text={accepted ? 'Accepted' : 'Invited'} tone={accepted ? 'good' : 'warning'} />
           <AppText variant="strong">{coHostName ?? email}</AppText>
           {accepted && <AppText variant="caption">{email}</AppText>}
           {withEvent && <AppText variant="caption">{`${event.title} · ${formatStart(event)}`}</AppText>}
         </Stack>
-        <Button
-          variant="warning"
-          title="Revoke"
-          label={`Revoke ${email}`}
-          busy={revoke.isPending}
-          onPress={confirmRevoke}
-        />
-      </Row>
+      </ActionRow>
     </Stack>
   );
 }

@@ -1,19 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useLayout } from '../../hooks/useLayout.js';
 import { hues, radii } from '../../theme.js';
 import { AppText, Card, Columns, IconDisc, Stack } from '../base/index.js';
 import { EventFormModal } from '../events/EventFormModal.js';
 import { LeagueFormModal } from '../leagues/LeagueFormModal.js';
 
-// Below these, a tile has no room for its name beside its icon, and a row none for four tiles.
+// At the usual size of text, the widths from which two tiles fit a row, then with names beside icons, then four.
+const TWO_ACROSS_WIDTH = 260;
 const ICON_BESIDE_WIDTH = 385;
 const FOUR_ACROSS_WIDTH = 1000;
 
+function useTileLayout() {
+  const { width, fontScale } = useWindowDimensions();
+  const room = width / fontScale;
+  if (room < TWO_ACROSS_WIDTH) return { columns: 1, stacked: false };
+  return { columns: room < FOUR_ACROSS_WIDTH ? 2 : 4, stacked: room < ICON_BESIDE_WIDTH };
+}
+
 function Tile({ icon, color, title, caption, onPress }) {
-  const { width, isPhone } = useLayout();
-  const stacked = width < ICON_BESIDE_WIDTH;
+  const { isPhone } = useLayout();
+  const { stacked } = useTileLayout();
   return (
     <Card label={title} onPress={onPress} style={[styles.tile, isPhone && styles.small, !stacked && styles.beside]}>
       <IconDisc name={icon} color={color} size={isPhone ? 42 : 56} />
@@ -29,12 +37,12 @@ function Tile({ icon, color, title, caption, onPress }) {
 
 export function Tiles() {
   const { navigate } = useNavigation();
-  const { width } = useLayout();
+  const { columns } = useTileLayout();
   const [creating, setCreating] = useState(null);
   const close = () => setCreating(null);
   return (
     <>
-      <Columns count={width < FOUR_ACROSS_WIDTH ? 2 : 4}>
+      <Columns count={columns}>
         <Tile
           icon="calendar-plus"
           color={hues.blue}

@@ -1,5 +1,5 @@
 import { countOf } from '@tallyho/rules/text';
-import { AppText, Card, IconButton, Row, Stack, TeamShield } from '../base/index.js';
+import { ActionRow, AppText, Card, IconButton, Row, Stack, TeamShield } from '../base/index.js';
 import { colors } from '../../theme.js';
 
 export function TeamCard({ team, onEdit, onMore }) {
@@ -8,19 +8,23 @@ export function TeamCard({ team, onEdit, onMore }) {
     captainNickname && `Captain ${captainNickname}`,
     eventsPlayed ? countOf(eventsPlayed, 'night') : 'No nights yet',
   ];
+  const actions = (
+    <>
+      <IconButton icon="pencil" color={colors.primary} label={`Edit ${name}`} onPress={onEdit} />
+      <IconButton icon="dots-horizontal" label={`More for ${name}`} onPress={onMore} />
+    </>
+  );
   return (
     <Card>
-      <Row gap={0}>
-        <Row fill gap={10}>
+      <ActionRow least={140} actions={actions}>
+        <Row gap={10}>
           <TeamShield name={name} colour={colour} size={48} />
           <Stack fill gap={0}>
             <AppText variant="heading">{name}</AppText>
             <AppText variant="caption">{facts.filter(Boolean).join(' · ')}</AppText>
           </Stack>
         </Row>
-        <IconButton icon="pencil" color={colors.primary} label={`Edit ${name}`} onPress={onEdit} />
-        <IconButton icon="dots-horizontal" label={`More for ${name}`} onPress={onMore} />
-      </Row>
+      </ActionRow>
     </Card>
   );
 }
