@@ -2,6 +2,9 @@ import { z } from 'zod';
 
 const address = (protocol, example) => z.url({ protocol, error: `must be an address such as ${example}` });
 
+// The server takes a whole host name. Dropping a path without a word would break every link.
+const ORIGIN = /^[^/]*\/\/[^/?#]*\/*$/;
+
 const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'linklocal', 'uniquelocal'])]);
 const proxyList = z
   .string()
@@ -14,7 +17,7 @@ const proxies = z.union([nearestProxy, proxyList], "must be true, false or the p
 const settings = z
   .object({
     DATABASE_URL: z.string('is missing').regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
-    PUBLIC_URL: address(/^https?$/, 'https://quiz.example.org'),
+    PUBLIC_URL: address(/^https?$/, 'https://quiz.example.org').pipe(z.string().regex(ORIGIN, 'must have no path')),
     SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.org'),
     MAIL_FROM: z.string('is missing').regex(/^[^\r\n]*\S@\S+$/, 'must be an e-mail address'),
     HOST: z.string().default('127.0.0.1'),

@@ -27,3 +27,8 @@ test('a malformed setting is named, and its value is not repeated', () => {
     assert.throws(() => readConfig({ ...REQUIRED, [name]: 'ftp://hunter2' }), namesOnlyIt, name);
   }
 });
+
+test('a public address with a path is refused', () => {
+  const settings = { ...REQUIRED, PUBLIC_URL: 'https://example.org/quiz' };
+  assert.throws(() => readConfig(settings), { message: 'PUBLIC_URL must have no path' });
+});
