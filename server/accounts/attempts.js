@@ -18,7 +18,7 @@ const PASSWORDS = {
 /** `who` is `{userId}` once signed in, and `{email, ip}` before. */
 function allowancesOf({ name, perHour, refusal }, { userId, email, ip }) {
   const allowance = (limit, ...key) => ({ key: [name, ...key], limit, windowMs: HOUR, message: refusal(limit) });
-  if (userId) return [allowance(perHour, userId)];
+  if (userId) return [{ ...allowance(perHour), userId }];
   return [allowance(perHour, email, ip), allowance(perHour * LIMITS.allAddressesFactor, email)];
 }
 

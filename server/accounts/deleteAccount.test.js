@@ -25,8 +25,11 @@ async function deleteByCode(caller) {
 }
 
 test('deleting a full account leaves the database as if it had never been, and its links are gone', async () => {
-  // Allowances are counts under a keyed hash, swept within a day. They stay so that starting again resets no limit.
-  const records = async () => ({ ...(await everyRow(server.db)), allowances: [] });
+  // The limits before sign-in are counts under a keyed hash, kept for an hour whether or not there is an account.
+  async function records() {
+    const rows = await everyRow(server.db);
+    return { ...rows, allowances: rows.allowances.flatMap((row) => JSON.parse(row).user_id ?? []) };
+  }
   const friend = await server.signIn();
   const neighbour = await fillAccount(server, friend);
   const before = await records();
@@ -40,6 +43,7 @@ test('deleting a full account leaves the database as if it had never been, and i
     assert.equal((await host.send('DELETE', '/me', proof)).status, 400);
   }
   assert.deepEqual(await statusesOf(links), [200, 200, 200, 200]);
+  assert.ok((await records()).allowances.length > before.allowances.length);
 
   const ended = [];
   server.bus.subscribe(({ type, userId }) => type === 'tokens_ended' && ended.push(userId));

@@ -183,12 +183,13 @@ test("an account's daily limit holds under parallel calls, and is its own", asyn
 });
 
 test('the 500th verification of a day is made, and the next is refused', async () => {
-  const deps = { db: server.db, ai: {}, clock: () => new Date(), sign: (...parts) => parts.join() };
-  const verify = () => consult(deps, { action: 'verify', userId: host.user.id }, () => 'made');
+  const eager = await server.signIn();
+  model.willAnswer(...Array(4).fill(says(USABLE)));
+  const verify = () => eager.post('/ai/verify', { question: PORTO });
   await verify();
-  await server.db.updateTable('allowances').set({ used: 499 }).where('key', 'like', `%${host.user.id}`).execute();
-  assert.equal(await verify(), 'made');
-  await assert.rejects(verify(), { statusCode: 429, message: /500 times a day/ });
+  await server.db.updateTable('allowances').set({ used: 499 }).where('userId', '=', eager.user.id).execute();
+  await verify();
+  await assert.rejects(verify(), /429 .*500 times a day/);
 });
 
 test('a server that needs no key is sent none', async () => {

@@ -22,7 +22,7 @@ export async function consult(deps, { action, userId, stop }, talk) {
   if (!deps.ai) throw unavailable(AI_UNAVAILABLE);
   const limit = DAILY_LIMITS[action];
   const message = `You can ${action} with AI ${limit} times a day. Try again tomorrow.`;
-  await spend(deps, { key: [`ai-${action}`, userId], limit, windowMs: DAY, message });
+  await spend(deps, { key: [`ai-${action}`], userId, limit, windowMs: DAY, message });
 
   const timer = setTimeout(() => stop.abort(), LIMITS.aiTimeoutMs);
   try {

@@ -10,7 +10,8 @@ import { invitationMail } from './invitationMail.js';
 import { addressOf, getInvitation } from './selectInvitations.js';
 
 const dailyAllowance = (ownerId) => ({
-  key: ['invitations', ownerId],
+  key: ['invitations'],
+  userId: ownerId,
   limit: LIMITS.invitationsPerDay,
   windowMs: DAY,
   message: `You can send ${LIMITS.invitationsPerDay} invitations a day. Try again tomorrow.`,

@@ -1,17 +1,22 @@
 /**
- * Allowance: `{key, limit, windowMs, message}`, where `key` is a list such as `['ai-generate', userId]`.
+ * Allowance: `{key, userId?, limit, windowMs, message}`, where `key` is a list such as `['codes', email]`. With a
+ * `userId` it is that account's own, and goes when the account does.
+ *
  * They are counted in PostgreSQL, so they hold across processes and under parallel requests.
  */
 import { sql } from 'kysely';
 import { tooOften } from './errors.js';
 
+const storedKey = (sign, { key, userId }) => sign('allowance', userId, ...key);
+
 /** Uses one of an allowance, or refuses with 429 when none is left. */
-export async function spend({ db, clock, sign }, { key, limit, windowMs, message }) {
+export async function spend({ db, clock, sign }, allowance) {
+  const { userId, limit, windowMs, message } = allowance;
   const now = clock();
   const lapsed = sql`allowances.resets_at <= ${now}`;
   const spent = await db
     .insertInto('allowances')
-    .values({ key: sign('allowance', ...key), used: 1, resetsAt: new Date(now.getTime() + windowMs) })
+    .values({ key: storedKey(sign, allowance), userId, used: 1, resetsAt: new Date(now.getTime() + windowMs) })
     .onConflict((conflict) =>
       conflict
         .column('key')
@@ -27,10 +32,10 @@ export async function spend({ db, clock, sign }, { key, limit, windowMs, message
 }
 
 /** For limits on failures: spend before trying, so that parallel tries count, and refund a success. */
-export async function refund({ db, sign }, { key }) {
+export async function refund({ db, sign }, allowance) {
   await db
     .updateTable('allowances')
     .set({ used: sql`greatest(used - 1, 0)` })
-    .where('key', '=', sign('allowance', ...key))
+    .where('key', '=', storedKey(sign, allowance))
     .execute();
 }

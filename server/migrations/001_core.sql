@@ -4,14 +4,6 @@ create table secrets (
   value bytea not null
 );
 
--- How much of a limit has been used, where the limit must hold across processes.
-create table allowances (
-  key text primary key,
-  used integer not null,
-  resets_at timestamptz not null
-);
-create index on allowances (resets_at);
-
 create domain name_text as text check (char_length(value) between 1 and 100);
 create domain half_points as numeric(7, 1) check (value * 2 = trunc(value * 2));
 create domain scoring_mode as text check (value in ('checkbox', 'manual'));

@@ -25,3 +25,14 @@ create table sign_ins (
   last_used_at timestamptz not null
 );
 create index on sign_ins (user_id);
+
+-- How much of a limit has been used, where the limit must hold across processes.
+create table allowances (
+  key text primary key,
+  -- Null for the limits before sign-in, which deleting an account must not reset.
+  user_id uuid references users on delete cascade,
+  used integer not null,
+  resets_at timestamptz not null
+);
+create index on allowances (resets_at);
+create index on allowances (user_id);
