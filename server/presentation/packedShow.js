@@ -8,7 +8,7 @@ import { LRUCache } from 'lru-cache';
 import { loadEvent } from '../events/loadEvent.js';
 import { leagueStandings } from '../leagues/standings.js';
 import { loadEntries } from '../scores/loadEntries.js';
-import { loadTallies } from './loadTallies.js';
+import { loadScoredNight } from '../scores/scoredNights.js';
 
 // Picture links last a day at least, and a display may be left on for longer.
 const EVENT_KEPT_FOR = 12 * HOUR;
@@ -74,7 +74,8 @@ export class PackedShow {
     const needed = rankingsNeeded(show, state);
     if (!needed) this.#table = null;
     else if (!this.#table || this.#table.roundCount !== needed.roundCount) {
-      this.#table = { ...needed, rows: rankEvent(show.event, await loadTallies(db, this.#eventId), needed) };
+      const { entries } = await loadScoredNight(db, this.#eventId);
+      this.#table = { ...needed, rows: rankEvent(show.event, entries, needed) };
     }
     const isLeague = stepOnScreen(show, state).kind === 'league';
     return visibleSlide({ ...show, leagueRows: isLeague ? await leagueStandings(db, show.event.leagueId) : [] }, state);

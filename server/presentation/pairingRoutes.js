@@ -1,5 +1,6 @@
 import { LIMITS } from '@tallyho/rules/limits';
 import { z } from 'zod';
+import { asList } from '../core/records.js';
 import { id, idParams, text } from '../core/shapes.js';
 import { claimPairing, endPairing, listDisplays, pollPairing, startPairing, unpairDisplay } from './pairings.js';
 import { loadMembers } from './presence.js';
@@ -47,8 +48,7 @@ export default async function pairingRoutes(app, deps) {
     async ({ params }) => {
       const [displays, members] = await Promise.all([listDisplays(deps, params.id), loadMembers(deps.db, params.id)]);
       const connected = new Set(members.map((member) => member.displayId));
-      const items = displays.map((display) => ({ ...display, connected: connected.has(display.id) }));
-      return { items, total: items.length };
+      return asList(displays.map((display) => ({ ...display, connected: connected.has(display.id) })));
     },
   );
 

@@ -14,7 +14,8 @@ const newCode = () =>
 const fromNow = (clock, milliseconds) => new Date(clock().getTime() + milliseconds);
 
 const wrongCodes = (userId) => ({
-  key: ['pairing', userId],
+  key: ['pairing'],
+  userId,
   limit: LIMITS.wrongPairingCodesPerMinute,
   windowMs: MINUTE,
   message: `That is ${LIMITS.wrongPairingCodesPerMinute} wrong codes in a minute. Wait a moment.`,
