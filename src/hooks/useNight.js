@@ -53,8 +53,9 @@ export function useNight(eventId) {
 }
 
 /**
- * `record(edits)` shows edits in the same tick, stores them, and gives whether it took them. `goLive()` and
- * `addTeam(team)` resolve once stored, whatever the network does. `flush()` resolves to whether nothing is left waiting.
+ * `record(edits)` shows edits in the same tick, stores them, and gives whether it took them. The steps `goLive`,
+ * `addTeam`, `setTieBreak` and `correctQuestion` succeed with no network too. `flush()` resolves to whether nothing is
+ * left waiting.
  */
 export function useNightActions(eventId) {
   const { actions } = useOfflineAccount().night(eventId);

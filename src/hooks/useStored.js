@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { laySteps } from '../services/offline/overlay.js';
+import { laySteps } from '../services/offline/steps.js';
 import { useOfflineAccount } from './useNight.js';
 
 function asListItem({ rounds, teams, ...event }) {

@@ -1,7 +1,7 @@
 /**
  * Queue item: `{opId, eventId, updatedAt, about, problem?}` with either an `edit` (the kind, ids and values of a score
- * edit) or a `step` (`{type: 'goLive'}` or `{type: 'addTeam', team}`). `about` names it for a person, even once its
- * event is gone. One with a `problem` was rejected and is no longer sent. Items for one entry share a `key`.
+ * edit) or a `step` (see offline/steps.js). `about` names it for a person, even once its event is gone.
+ * One with a `problem` was rejected and is no longer sent. Items for one entry share a `key`.
  */
 import { entryKey } from '@tallyho/rules/entries';
 import { LIMITS } from '@tallyho/rules/limits';

@@ -44,9 +44,11 @@ test('a real night: joker, penalty, dispute, late team, no-show, tie-break and t
   await expectRankings(page, ['1 Bravo 4', '2 Alpha 2', '3 Ghosts 0']);
 
   await button(page, 'About question 3').click();
-  await field(dialog, 'Correction').fill('Misprinted on the slide');
+  await button(dialog, 'Add a correction').click();
+  await field(page, 'Correction').fill('Misprinted on the slide');
+  await button(page, 'Save').click();
   await button(dialog, 'Void this question').click();
-  await finish('Save');
+  await finish('Close');
   await expectRankings(page, ['1 Bravo on the last round 2', '2 Alpha on the last round 2', '3 Ghosts 0']);
 
   await chooseFromMore(page, 'Add a late team');
@@ -65,6 +67,7 @@ test('a real night: joker, penalty, dispute, late team, no-show, tie-break and t
   await button(dialog, 'Done').click();
 
   await expect(shown(page, 'Totals on the podium are equal')).toBeVisible();
+  await page.context().setOffline(true);
   await button(page, 'Tie-break').click();
   await field(dialog, 'Question').fill('How many metres high is Everest?');
   await field(dialog, 'Answer').fill('8849');
@@ -72,6 +75,7 @@ test('a real night: joker, penalty, dispute, late team, no-show, tie-break and t
   await field(dialog, 'Guess of Bravo').fill('8000');
   await finish('Save');
   await expectRankings(page, ['1 Alpha on the tie-break 2', '2 Bravo on the tie-break 2', '3 Stragglers 0']);
+  await page.context().setOffline(false);
 
   await page.getByRole('tab', { name: 'Sheet' }).click();
   await expect(shown(page, 'Misprinted on the slide')).toBeVisible();

@@ -45,6 +45,21 @@ test('edits of one entry count once, outlast a restart, and are sent by the time
   assert.deepEqual(await serverTotals(), { Alpha: 2, Bravo: 3 });
 });
 
+test('a tie-break and a correction count with no network, outlast a restart, and reach the server', async (t) => {
+  const { host, event, phone } = await openNight(t);
+  const amendments = ({ tieBreakAnswer, rounds }) => [tieBreakAnswer, rounds[0].questions[1].correction];
+  phone.offline = true;
+  const { setTieBreak, correctQuestion } = phone.night().actions;
+  await setTieBreak({ tieBreakPrompt: 'How many bones?', tieBreakAnswer: 206 });
+  await correctQuestion({ questionId: event.rounds[0].questionIds[1], correction: ' Also accept CI ' });
+  await phone.restart();
+  assert.deepEqual(amendments(phone.shown().event), [206, 'Also accept CI']);
+
+  phone.offline = false;
+  assert.equal(await phone.flush(), true);
+  assert.deepEqual(amendments(await host.get(`/events/${event.id}`)), [206, 'Also accept CI']);
+});
+
 test('the queue outlasts a refused token and another account, which sees and sends none of it', async (t) => {
   const { host, event, phone, serverTotals } = await openNight(t);
   await host.post('/auth/logout');

@@ -1,11 +1,10 @@
-import { correctionProblems } from '@tallyho/rules/events';
 import { basePoints, cascadingPoints } from '@tallyho/rules/points';
 import { countOf } from '@tallyho/rules/text';
-import { useRecordForm } from '../../hooks/useRecordForm.js';
-import { useCorrectQuestion } from '../../hooks/useRounds.js';
+import { useState } from 'react';
 import { useBoard, useBoardEvent, useIsLocked, useScoreboard, useVoidedIds } from '../../hooks/useScoreboard.js';
 import { answerText, questionNumber } from '../../utils/scoreWords.js';
-import { AppText, Button, FormModal, MenuModal, ModalFrame, Notice, Stack, TextField } from '../base/index.js';
+import { AppText, Button, MenuModal, ModalFrame, Notice, Stack } from '../base/index.js';
+import { CorrectionModal } from '../rounds/CorrectionModal.js';
 import { AcceptedAnswer } from './AcceptedAnswer.js';
 
 function QuestionFacts({ round, question }) {
@@ -42,6 +41,7 @@ function VoidSwitch({ round, question }) {
       {!locked && (
         <Button
           variant={voided ? 'quiet' : 'warning'}
+          icon={voided ? 'restore' : 'cancel'}
           title={voided ? 'Count it again' : 'Void this question'}
           onPress={toggle}
         />
@@ -55,35 +55,21 @@ export function QuestionModal({ questionId, onClose }) {
   const event = useBoardEvent();
   const round = event.rounds.find(({ questionIds }) => questionIds.includes(questionId));
   const question = round.questions.find(({ id }) => id === questionId);
-  const correctQuestion = useCorrectQuestion(event.id);
-  const canCorrect = event.role === 'owner' && event.status === 'live';
-
-  async function save(values) {
-    const correction = values.correction.trim() || null;
-    if (correction !== question.correction) await correctQuestion.mutateAsync({ questionId, correction });
-    onClose();
-  }
-
-  const form = useRecordForm({
-    initial: { correction: question.correction ?? '' },
-    check: correctionProblems,
-    save,
-  });
-  const Frame = canCorrect ? FormModal : ModalFrame;
+  const [correcting, setCorrecting] = useState(false);
   return (
-    <Frame title={`Question ${questionNumber(round, questionId)}`} form={form} onClose={onClose}>
+    <ModalFrame title={`Question ${questionNumber(round, questionId)}`} onClose={onClose}>
       <QuestionFacts round={round} question={question} />
-      {canCorrect && (
-        <TextField
-          label="Correction"
-          placeholder="Also accept…"
-          hint="Markers see it at once, and the room with the answer"
-          onSubmit={form.submit}
-          {...form.field('correction')}
+      {event.role === 'owner' && event.status === 'live' && (
+        <Button
+          variant="quiet"
+          icon="pencil"
+          title={question.correction ? 'Change the correction' : 'Add a correction'}
+          onPress={() => setCorrecting(true)}
         />
       )}
       <VoidSwitch round={round} question={question} />
-    </Frame>
+      {correcting && <CorrectionModal eventId={event.id} question={question} onClose={() => setCorrecting(false)} />}
+    </ModalFrame>
   );
 }
 

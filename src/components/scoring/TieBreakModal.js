@@ -5,7 +5,6 @@ import { countOf } from '@tallyho/rules/text';
 import { guessProblem, parseGuess, podiumTies, tieBreakProblems } from '@tallyho/rules/tieBreak';
 import { useState } from 'react';
 import { Platform } from 'react-native';
-import { useUpdateEvent } from '../../hooks/useEvents.js';
 import { useNight, useNightActions } from '../../hooks/useNight.js';
 import { useToast } from '../../hooks/useOverlays.js';
 import { useRecordForm } from '../../hooks/useRecordForm.js';
@@ -20,9 +19,9 @@ const guessField = (teamId) => `guess-${teamId}`;
 /** The question, its answer and the teams' guesses. `record(edits)` saves the guesses, or gives a problem. */
 export function TieBreakForm({ night: { event, entries, rankings }, record, onClose }) {
   const toast = useToast();
-  const updateEvent = useUpdateEvent(event.id);
-  const canAsk = event.role === 'owner' && event.status !== 'completed';
+  const { setTieBreak } = useNightActions(event.id);
   const hasBegun = event.status !== 'draft' && event.status !== 'scheduled';
+  const canAsk = event.role === 'owner' && (!hasBegun || event.status === 'live');
   const guessOf = (teamId) => findEntry(entries, { kind: 'tieBreak', teamId })?.guess ?? null;
   const [guessers, setGuessers] = useState(() => {
     const guessed = new Set(entries.filter((entry) => entry.guess != null).map((entry) => entry.teamId));
@@ -42,7 +41,7 @@ export function TieBreakForm({ night: { event, entries, rankings }, record, onCl
     ...problemsOf(Object.fromEntries(guessFields.map((name) => [name, guessProblem(asText(values[name]))]))),
   });
 
-  // Only what was changed here is sent, so another scorer's guesses stand. Guesses go first, as they need no network.
+  // Only what was changed here is sent, so another scorer's guesses stand.
   async function save(values) {
     const isChanged = (name) => asText(values[name]) !== asText(initial[name]);
     const edits = guessers
@@ -52,11 +51,7 @@ export function TieBreakForm({ night: { event, entries, rankings }, record, onCl
     if (problem) throw new Error(problem);
     if (isChanged('tieBreakPrompt') || isChanged('tieBreakAnswer')) {
       const tieBreakPrompt = values.tieBreakPrompt.trim() || null;
-      await updateEvent
-        .mutateAsync({ tieBreakPrompt, tieBreakAnswer: parseGuess(values.tieBreakAnswer) })
-        .catch((error) => {
-          throw edits.length > 0 ? new Error(`${error.message}. The guesses are saved, but not the question.`) : error;
-        });
+      await setTieBreak({ tieBreakPrompt, tieBreakAnswer: parseGuess(values.tieBreakAnswer) });
     }
     onClose();
     toast('Tie-break saved');

@@ -6,7 +6,12 @@ import { describeValue } from '../../utils/describeEdit.js';
 import { Button } from '../base/index.js';
 import { ChangeList, ChangeRow } from './ChangeList.js';
 
-const STEP_LABELS = { goLive: 'Go live', addTeam: 'Join the event' };
+const STEP_LABELS = {
+  goLive: 'Go live',
+  addTeam: 'Join the event',
+  tieBreak: 'Tie-break question',
+  correction: 'Correction',
+};
 
 const latestOfEach = (items) => [...new Map(items.map((item) => [item.key, item])).values()];
 

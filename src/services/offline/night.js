@@ -73,6 +73,12 @@ export function createNight(account, eventId) {
     return team;
   }
 
+  /** While online it waits for the server, whose next slide may depend on the step. */
+  async function amendEvent(step) {
+    await takeStep(step, describeTarget(step, view.store.getState().event));
+    if (account.connection.store.getState().online) await account.flush(eventId);
+  }
+
   function dismiss(clashIds) {
     clashIds.forEach((id) => dismissed.add(id));
     show();
@@ -91,6 +97,9 @@ export function createNight(account, eventId) {
     record,
     addTeam,
     goLive: () => takeStep({ type: 'goLive' }, view.store.getState().event.title),
+    setTieBreak: (tieBreak) => amendEvent({ type: 'tieBreak', tieBreak }),
+    correctQuestion: ({ questionId, correction }) =>
+      amendEvent({ type: 'correction', questionId, correction: correction.trim() || null }),
     flush: () => account.flush(eventId),
   };
   const clashActions = {

@@ -6,7 +6,8 @@ import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { countDistinct, editOf } from '../scoreQueue.js';
 import { emptyLedger } from './ledger.js';
-import { createBoard, laySteps } from './overlay.js';
+import { createBoard } from './overlay.js';
+import { laySteps } from './steps.js';
 
 const unlessEqual = (before, list) =>
   before.length === list.length && list.every((item, place) => item === before[place]) ? before : list;

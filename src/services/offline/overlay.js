@@ -1,24 +1,6 @@
-// What a scorer sees: the server's event and entries, with what still waits in the queue laid over them.
+// What a scorer sees: the server's entries, with what still waits in the queue laid over them.
 import { sameValues } from '@tallyho/rules/clashes';
 import { beats } from '@tallyho/rules/entries';
-import { defaultColour } from '@tallyho/rules/teams';
-import { nameKey } from '@tallyho/rules/text';
-
-/** Gives the event as its waiting steps will leave it, and `aliases` with each new team that is there already. */
-export function laySteps(serverEvent, waiting, knownAliases) {
-  const event = { ...serverEvent, teams: [...serverEvent.teams] };
-  const aliases = { ...knownAliases };
-  for (const { type, team } of waiting.flatMap((item) => item.step ?? [])) {
-    if (type === 'goLive' && event.status === 'scheduled') event.status = 'live';
-    if (type !== 'addTeam') continue;
-    const { teamId, name, colour = defaultColour(name), tableLabel = null } = team;
-    const knownId = knownAliases?.[teamId] ?? teamId;
-    const same = event.teams.find((other) => other.teamId === knownId || nameKey(other.name) === nameKey(name));
-    aliases[teamId] = same?.teamId ?? teamId;
-    if (!same) event.teams.push({ id: teamId, eventId: event.id, teamId, name, colour, tableLabel });
-  }
-  return { event, aliases };
-}
 
 /** A ledger's entries, to lay more over. A tap costs one copy of the array, however many entries there are. */
 export function createBoard({ entries: standing, places }) {

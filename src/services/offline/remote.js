@@ -2,6 +2,7 @@ import { LIMITS } from '@tallyho/rules/limits';
 import { SECOND } from '@tallyho/rules/time';
 import { ApiError } from '../apiClient.js';
 import { eventService } from '../eventService.js';
+import { roundService } from '../roundService.js';
 import { scoreService } from '../scoreService.js';
 import { teamService } from '../teamService.js';
 
@@ -30,12 +31,18 @@ export function createRemote({ api, connection, clock, deviceId, isOpen }) {
   const call = (send) => once(send).catch((error) => (error.status === 401 ? once(send) : Promise.reject(error)));
   const timed = (send) => call(() => clock.learnFrom(send));
 
+  const stepCalls = {
+    goLive: (eventId) => events.changeStatus(eventId, { status: 'live', from: 'scheduled' }),
+    addTeam: (eventId, { team }) => events.addTeam(eventId, team),
+    tieBreak: (eventId, { tieBreak }) => events.update(eventId, tieBreak),
+    correction: roundService(api).correctQuestion,
+  };
+
   return {
     probe: () => call(() => api.get('/health', { timeout: PROBE_PATIENCE })),
     teams: () => allPages((page) => call(() => teams.list({ ...page, archived: false }))),
     event: (eventId) => call(() => api.get(`/events/${eventId}`)),
-    goLive: (eventId) => call(() => events.changeStatus(eventId, { status: 'live', from: 'scheduled' })),
-    addTeam: (eventId, team) => call(() => events.addTeam(eventId, team)),
+    sendStep: (eventId, step) => call(() => stepCalls[step.type](eventId, step)),
     sendEdits: (eventId, edits) => timed(() => scores.send(eventId, edits, deviceId)),
     async changesSince(eventId, since) {
       const { items, ...changes } = await timed(() => scores.since(eventId, since));

@@ -17,7 +17,7 @@ export function createSender({ queue, remote, night, noteBlocked }, eventId) {
     const { team } = item.step;
     let refusal;
     try {
-      const answer = await (team ? remote.addTeam(eventId, team) : remote.goLive(eventId));
+      const answer = await remote.sendStep(eventId, item.step);
       if (team && answer.teamId !== team.teamId) copy.addAlias(team.teamId, answer.teamId);
     } catch (error) {
       // A step that the server trips over is rejected too, or it would hold up every mark behind it.
