@@ -63,6 +63,12 @@ export function sheetEdits(event, round, teamId, entries, correct) {
     .filter((edit) => !readEdit(edit, index).problem);
 }
 
+/** The questions that marking a whole sheet can leave behind: those with a wager or clue, while they have no verdict. */
+export const awaitingVerdict = (round, teamId, entries) =>
+  round.questions
+    .filter(({ type }) => type === 'bet' || type === 'cascading')
+    .filter((question) => verdictOf(findEntry(entries, placeOf({ teamId, round, question }))) === null);
+
 /** The edit that puts back what `edit` is about to replace. */
 export function reverseOf(edit, entries) {
   const { key, along, values } = ENTRY_KINDS[edit.kind];

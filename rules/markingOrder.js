@@ -1,11 +1,15 @@
 // What a scorer turns to next.
 import { isRoundMarked, teamsMissing, unmarkedTeams } from './marking.js';
 
-/** Whether a round waits for no more sheets. After the first round, nobody waits for a team that has no mark at all. */
+// If more teams than this lack two rounds running, both rounds are still being marked.
+const SHARE_THAT_LEAVES_EARLY = 1 / 4;
+
+/** Whether a round waits for no more sheets. Nobody waits twice for a team that never came, or that has gone home. */
 export function isRoundDone(rankings, roundIndex) {
-  const missing = teamsMissing(rankings, roundIndex).length;
-  const followsAnother = roundIndex > 0 && isRoundMarked(rankings, roundIndex - 1);
-  return missing === (followsAnother ? unmarkedTeams(rankings).length : 0);
+  const missing = teamsMissing(rankings, roundIndex);
+  if (roundIndex === 0 || !isRoundMarked(rankings, roundIndex - 1)) return missing.length === 0;
+  const goneHome = missing.length - unmarkedTeams(missing).length;
+  return !isRoundMarked(missing, roundIndex - 1) && goneHome <= rankings.length * SHARE_THAT_LEAVES_EARLY;
 }
 
 /** The index of the latest round with marks, or of the one after it once that is done. */

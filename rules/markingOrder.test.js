@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { roundToMark, teamAfter } from './markingOrder.js';
+import { isRoundDone, roundToMark, teamAfter } from './markingOrder.js';
 import { rankTotals } from './testing/rankTotals.js';
 import { smallEvent } from './testing/scoredNight.js';
 
@@ -15,6 +15,14 @@ test('Scoring opens on the round that is being marked', () => {
   assert.equal(opensOn(ALL, [1]), 1);
   assert.equal(opensOn(WITH_A_NO_SHOW, WITH_A_NO_SHOW), 2);
   assert.equal(opensOn(ALL, ALL, ALL), 2);
+});
+
+test('a team that has gone home is waited for once, and two half-marked rounds are not done', () => {
+  const lastIsDone = (...rounds) => isRoundDone(rankTotals(rounds), rounds.length - 1);
+  const allButOne = ALL.slice(0, -1);
+  assert.equal(lastIsDone(ALL, allButOne), false);
+  assert.equal(lastIsDone(ALL, allButOne, allButOne), true);
+  assert.equal(lastIsDone(ALL, [1, 2], [1, 2]), false);
 });
 
 test('the next team is found round the end of the list, and is never the same one', () => {

@@ -1,11 +1,12 @@
 import { findEntry, placeOf } from '@tallyho/rules/cells';
 import { teamsMissing } from '@tallyho/rules/marking';
+import { isRoundDone } from '@tallyho/rules/markingOrder';
 import { isTieBreakDue } from '@tallyho/rules/tieBreak';
 import { createContext, use, useLayoutEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { tick } from '../services/device/haptics.js';
-import { createScoreboard, entriesOf, roundScoreOf, scorerOn } from '../services/scoring/scoreboard.js';
+import { createScoreboard, entriesOf, roundScoreOf, scorerOn, unfinishedOn } from '../services/scoring/scoreboard.js';
 import { useToast } from './useOverlays.js';
 
 export const ScoreboardContext = createContext(null);
@@ -50,6 +51,16 @@ export const useSheetFacts = (teamId, round) => ({
 export const useIsEntered = (teamId, round) => useBoard((state) => roundScoreOf(state, teamId, round) !== null);
 
 export const useIsAllEntered = (round) => useBoard(({ rankings }) => teamsMissing(rankings, round.index).length === 0);
+
+export const useIsRoundDone = (round) => useBoard(({ rankings }) => isRoundDone(rankings, round.index));
+
+/** The Bet and Cascading questions still to mark on a sheet that was begun. */
+export const useUnfinished = (teamId, round) => useBoard(useShallow((state) => unfinishedOn(state, teamId, round)));
+
+export const useUnfinishedTeams = (round) =>
+  useBoard(
+    useShallow((state) => state.event.teams.filter(({ teamId }) => unfinishedOn(state, teamId, round).length > 0)),
+  );
 
 /** The teams with no mark in a round, in check-in order. */
 export const useMissingTeams = (round) =>

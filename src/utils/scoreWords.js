@@ -26,6 +26,10 @@ export const tableText = (label) => (/^\d+$/.test(label) ? `Table ${label}` : la
 
 export const enteredText = (teamCount, missingCount) => `${teamCount - missingCount} of ${teamCount} entered`;
 
+/** "Still to mark: Q9, Q10", or nothing for no questions. */
+export const unfinishedText = (round, questions) =>
+  questions.length > 0 && `Still to mark: ${questions.map(({ id }) => `Q${questionNumber(round, id)}`).join(', ')}`;
+
 export const scoreText = (score) => (score === null ? '–' : formatPoints(score));
 
 export const signedPoints = (points) => (points > 0 ? `+${points}` : formatPoints(points));

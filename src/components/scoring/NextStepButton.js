@@ -16,7 +16,7 @@ export function NextStepButton({ round, otherwise = null, style }) {
 
   function startNextRound() {
     showRound(next);
-    board.chooseTeam(board.nextMissing(next)?.teamId ?? null);
+    board.chooseTeam(board.nextSheet(next)?.teamId ?? null);
   }
 
   if (status !== 'live' || (!next && isWide)) return otherwise;

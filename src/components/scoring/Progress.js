@@ -1,38 +1,47 @@
+import { teamsMissing } from '@tallyho/rules/marking';
 import { StyleSheet } from 'react-native';
-import { useBoard, useMissingTeams, useScoreboard } from '../../hooks/useScoreboard.js';
+import { useBoard, useMissingTeams, useScoreboard, useUnfinishedTeams } from '../../hooks/useScoreboard.js';
 import { TOUCH, colors } from '../../theme.js';
 import { enteredText } from '../../utils/scoreWords.js';
 import { AppText, Tappable } from '../base/index.js';
 
 const NAMES_SHOWN = 6;
 
-/** "18 of 20 entered", and "Missing: Alpha, Bravo" while any are. */
-export function useProgressWords(round) {
-  const missing = useMissingTeams(round);
-  const teamCount = useBoard((state) => state.event.teams.length);
-  const names = missing.slice(0, NAMES_SHOWN).map((team) => team.name);
-  return {
-    entered: enteredText(teamCount, missing.length),
-    missing: missing.length > 0 && `Missing: ${names.join(', ')}${missing.length > NAMES_SHOWN ? '…' : ''}`,
-  };
-}
+const namesOf = (teams) =>
+  teams
+    .slice(0, NAMES_SHOWN)
+    .map((team) => team.name)
+    .join(', ') + (teams.length > NAMES_SHOWN ? '…' : '');
 
-export const MissingLine = ({ missing }) => (
-  <AppText variant="caption" numberOfLines={1} color={!missing && colors.primary} style={styles.missing}>
-    {missing || 'Every sheet is in'}
-  </AppText>
-);
+export const useEnteredText = (round) =>
+  useBoard(({ rankings }) => enteredText(rankings.length, teamsMissing(rankings, round.index).length));
+
+/** Who is missing from a round, after any team with a Bet or Cascading answer left unmarked. */
+export function MissingLine({ round }) {
+  const missing = useMissingTeams(round);
+  const unfinished = useUnfinishedTeams(round);
+  const gaps = [
+    unfinished.length > 0 && `Unfinished: ${namesOf(unfinished)}`,
+    missing.length > 0 && `Missing: ${namesOf(missing)}`,
+  ].filter(Boolean);
+  const color = unfinished.length > 0 ? colors.accentText : gaps.length === 0 && colors.primary;
+  return (
+    <AppText variant="caption" numberOfLines={1} color={color} style={styles.missing}>
+      {gaps.join(' · ') || 'Every sheet is in'}
+    </AppText>
+  );
+}
 
 /** How far a round has come. A tap lists every team, the missing first, and `onPick` gets the one chosen. */
 export function Progress({ round, onPick, style }) {
   const board = useScoreboard();
-  const { entered, missing } = useProgressWords(round);
+  const entered = useEnteredText(round);
   return (
     <Tappable onPress={() => board.open('teamPicker', { round, onPick })} style={[styles.progress, style]}>
       <AppText variant="label" numberOfLines={1} color={colors.text}>
         {entered}
       </AppText>
-      <MissingLine missing={missing} />
+      <MissingLine round={round} />
     </Tappable>
   );
 }

@@ -6,7 +6,16 @@ import { TOUCH } from '../../theme.js';
 import { enteredText } from '../../utils/scoreWords.js';
 import { Chip, MenuModal } from '../base/index.js';
 
-function RoundChip({ round, selected, onPress }) {
+const GAP = 6;
+const TITLE_WIDTH = { least: 96, most: 220 };
+
+/** The chip in hand gives up some of its title, where that lets every round be seen. */
+function titleWidth(room, roundCount) {
+  const left = room - (roundCount - 1) * (TOUCH + GAP);
+  return left < TITLE_WIDTH.least ? TITLE_WIDTH.most : Math.min(left, TITLE_WIDTH.most);
+}
+
+function RoundChip({ round, selected, maxWidth, onPress }) {
   const isDone = useIsAllEntered(round);
   const number = round.index + 1;
   return (
@@ -17,7 +26,7 @@ function RoundChip({ round, selected, onPress }) {
       icon={isDone ? 'check' : undefined}
       selected={selected}
       onPress={onPress}
-      style={styles.chip}
+      style={[styles.chip, { maxWidth }, !selected && styles.number]}
     />
   );
 }
@@ -26,6 +35,7 @@ function RoundChip({ round, selected, onPress }) {
 export function RoundChips({ round: inHand, onChange }) {
   const { rounds } = useBoardEvent();
   const strip = useRef(null);
+  const [room, setRoom] = useState(0);
   const bringIntoSight = ({ nativeEvent }) =>
     strip.current?.scrollTo({ x: Math.max(0, nativeEvent.layout.x - 2 * TOUCH), animated: false });
   return (
@@ -34,11 +44,17 @@ export function RoundChips({ round: inHand, onChange }) {
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}
       contentContainerStyle={styles.chips}
     >
       {rounds.map((round) => (
         <View key={round.id} onLayout={(layout) => round.id === inHand.id && bringIntoSight(layout)}>
-          <RoundChip round={round} selected={round.id === inHand.id} onPress={() => onChange(round)} />
+          <RoundChip
+            round={round}
+            selected={round.id === inHand.id}
+            maxWidth={titleWidth(room, rounds.length)}
+            onPress={() => onChange(round)}
+          />
         </View>
       ))}
     </ScrollView>
@@ -73,7 +89,8 @@ export function RoundMenu({ round: inHand, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  chips: { gap: 6 },
+  chips: { gap: GAP },
+  number: { paddingHorizontal: 4 },
   menu: { flexShrink: 1, paddingRight: 4 },
-  chip: { maxWidth: 220, paddingHorizontal: 9, gap: 2, flexDirection: 'row-reverse' },
+  chip: { maxWidth: TITLE_WIDTH.most, paddingHorizontal: 9, gap: 2, flexDirection: 'row-reverse' },
 });

@@ -1,16 +1,24 @@
 import { searchKey } from '@tallyho/rules/text';
 import { memo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { useBoard, useBoardEvent, useMissingTeams, useRoundScore, useSheetFacts } from '../../hooks/useScoreboard.js';
+import {
+  useBoard,
+  useBoardEvent,
+  useMissingTeams,
+  useRoundScore,
+  useSheetFacts,
+  useUnfinished,
+} from '../../hooks/useScoreboard.js';
 import { useTeamRows } from '../../hooks/useTeamRows.js';
 import { colors, radii } from '../../theme.js';
-import { scoreText, tableText } from '../../utils/scoreWords.js';
+import { scoreText, tableText, unfinishedText } from '../../utils/scoreWords.js';
 import { AppText, Badge, EmptyState, SearchField, Stack, Tappable } from '../base/index.js';
 import { TeamName, sheetNotes } from './TeamName.js';
 
 const TeamChoice = memo(function TeamChoice({ team, round, height, onPick }) {
   const score = useRoundScore(team.teamId, round);
-  const note = sheetNotes(useSheetFacts(team.teamId, round));
+  const unfinished = useUnfinished(team.teamId, round);
+  const note = sheetNotes(useSheetFacts(team.teamId, round)) || unfinishedText(round, unfinished);
   const inHand = useBoard((state) => state.teamId === team.teamId);
   return (
     <Tappable onPress={() => onPick(team)} style={[styles.choice, { height }, inHand && styles.inHand]}>

@@ -4,7 +4,7 @@
  * Its state is `{event, entries, rankings, entriesByTeam, rowsByTeam, save, lockedBecause, correcting, fixes}` from the
  * night, with the other `scorers`, the `teamId` in hand, the actions that are `undoable` and the open `modal`.
  */
-import { reverseOf, stands } from '@tallyho/rules/cells';
+import { awaitingVerdict, findEntry, isVoided, placeOf, reverseOf, stands } from '@tallyho/rules/cells';
 import { indexEvent, readEdit } from '@tallyho/rules/edits';
 import { teamAfter } from '@tallyho/rules/markingOrder';
 import { createStore } from 'zustand/vanilla';
@@ -19,6 +19,14 @@ export const roundScoreOf = (state, teamId, round) => state.rowsByTeam.get(teamI
 
 export const scorerOn = (state, teamId, round) =>
   state.scorers.find((scorer) => scorer.teamId === teamId && scorer.roundId === round.id);
+
+/** The questions that still await a verdict, on a sheet that is being marked answer by answer. */
+export function unfinishedOn(state, teamId, round) {
+  if (roundScoreOf(state, teamId, round) === null) return [];
+  const entries = entriesOf(state, teamId);
+  const counts = ({ id }) => !isVoided(entriesOf(state), id) && !findEntry(entries, placeOf({ teamId, round }));
+  return awaitingVerdict(round, teamId, entries).filter(counts);
+}
 
 /** A team whose entries have not changed keeps the same list, so its row is not drawn again. */
 function withLookups(night, listsBefore = []) {
@@ -71,18 +79,23 @@ export function createScoreboard(night, { tick, toast }) {
     return action.cell;
   }
 
-  /** The next team with no mark in a round. A sheet that another scorer has open is left until last. */
-  function nextMissing(round, afterTeamId) {
+  /** The next team with no mark in a round, in the order of the list. */
+  function nextMissing(round, afterTeamId, wanted = () => true) {
     const state = store.getState();
-    const isMissing = ({ teamId }) => roundScoreOf(state, teamId, round) === null;
-    const isFree = (team) => isMissing(team) && !scorerOn(state, team.teamId, round);
-    return teamAfter(state.event.teams, afterTeamId, isFree) ?? teamAfter(state.event.teams, afterTeamId, isMissing);
+    const isMissing = ({ teamId }) => roundScoreOf(state, teamId, round) === null && wanted(teamId);
+    return teamAfter(state.event.teams, afterTeamId, isMissing);
   }
+
+  /** The same, but a sheet that another scorer has open is left until last. */
+  const nextSheet = (round, afterTeamId) =>
+    nextMissing(round, afterTeamId, (teamId) => !scorerOn(store.getState(), teamId, round)) ??
+    nextMissing(round, afterTeamId);
 
   return {
     store,
     entriesOf: (teamId) => entriesOf(store.getState(), teamId),
     nextMissing,
+    nextSheet,
     record,
     undo,
     forgetActions: () => store.setState({ undoable: [] }),

@@ -1,6 +1,6 @@
 import { useCursorState } from '../../../hooks/useCellCursor.js';
 import { useLayout } from '../../../hooks/useLayout.js';
-import { useIsAllEntered } from '../../../hooks/useScoreboard.js';
+import { useIsRoundDone } from '../../../hooks/useScoreboard.js';
 import { questionNumber } from '../../../utils/scoreWords.js';
 import { AppText, Row, Stack } from '../../base/index.js';
 import { AcceptedAnswer } from '../AcceptedAnswer.js';
@@ -30,7 +30,7 @@ function AnswerInHand({ round }) {
 
 /** Undo, the answer to the question in hand, and the way on once every sheet is in. */
 export function GridFooter({ round }) {
-  const isDone = useIsAllEntered(round);
+  const isDone = useIsRoundDone(round);
   return (
     <Row gap={10}>
       <UndoButton />

@@ -2,7 +2,14 @@ import { sheetEdits } from '@tallyho/rules/cells';
 import { teamAfter } from '@tallyho/rules/markingOrder';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { useBoardEvent, useIsLocked, useIsAllEntered, useScoreboard } from '../../../hooks/useScoreboard.js';
+import {
+  useBoardEvent,
+  useIsAllEntered,
+  useIsEntered,
+  useIsLocked,
+  useIsRoundDone,
+  useScoreboard,
+} from '../../../hooks/useScoreboard.js';
 import { Button, Row } from '../../base/index.js';
 import { NextStepButton } from '../NextStepButton.js';
 import { UndoButton } from '../UndoButton.js';
@@ -12,7 +19,13 @@ export const SheetActions = memo(function SheetActions({ team, round, onPickTeam
   const board = useScoreboard();
   const event = useBoardEvent();
   const locked = useIsLocked();
-  const isDone = useIsAllEntered(round);
+  const [isAllIn, isRoundDone, isEntered] = [
+    useIsAllEntered(round),
+    useIsRoundDone(round),
+    useIsEntered(teamId, round),
+  ];
+  // A team that seems to have gone is still offered, since it may only be late.
+  const isDone = isAllIn || (isRoundDone && !isEntered);
 
   function markAll(correct) {
     const entries = [...board.entriesOf(), ...board.entriesOf(teamId)];
@@ -20,8 +33,7 @@ export const SheetActions = memo(function SheetActions({ team, round, onPickTeam
     board.record(sheetEdits(event, round, teamId, entries, correct), label, { teamId, round });
   }
 
-  const nextTeam = () =>
-    onPickTeam(board.nextMissing(round, teamId) ?? teamAfter(event.teams, teamId, Boolean) ?? team);
+  const nextTeam = () => onPickTeam(board.nextSheet(round, teamId) ?? teamAfter(event.teams, teamId, Boolean) ?? team);
   const onward = <Button title="Next team" onPress={nextTeam} style={styles.button} />;
 
   return (

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
-import { useRoundScore, useScoreboard, useSheetFacts } from '../../../hooks/useScoreboard.js';
+import { useRoundScore, useScoreboard, useSheetFacts, useUnfinished } from '../../../hooks/useScoreboard.js';
 import { TOUCH, colors } from '../../../theme.js';
-import { scoreText, tableText } from '../../../utils/scoreWords.js';
+import { scoreText, tableText, unfinishedText } from '../../../utils/scoreWords.js';
 import { AppText, Icon, Row, Stack, Tappable, TeamShield } from '../../base/index.js';
-import { MissingLine, useProgressWords } from '../Progress.js';
+import { MissingLine, useEnteredText } from '../Progress.js';
 
 function SheetScore({ team, round, joker }) {
   const board = useScoreboard();
@@ -26,11 +26,23 @@ function SheetScore({ team, round, joker }) {
   );
 }
 
+/** One line: what to know about this sheet or, with nothing to say, about the round. */
+function SheetNote({ team, round, openedBy }) {
+  const unfinished = unfinishedText(round, useUnfinished(team.teamId, round));
+  if (!openedBy && !unfinished) return <MissingLine round={round} />;
+  const [text, color] = openedBy ? [`${openedBy} has this sheet open`, colors.danger] : [unfinished, colors.accentText];
+  return (
+    <AppText role="status" variant="label" color={color} numberOfLines={1} style={styles.small}>
+      {text}
+    </AppText>
+  );
+}
+
 /** Whose sheet this is. The name leads to any other team, and the score to this team's marks. */
 export function SheetHeader({ team, round, onPickTeam }) {
   const board = useScoreboard();
   const { joker, openedBy } = useSheetFacts(team.teamId, round);
-  const { entered, missing } = useProgressWords(round);
+  const entered = useEnteredText(round);
   return (
     <Row style={styles.header}>
       <Tappable
@@ -49,13 +61,7 @@ export function SheetHeader({ team, round, onPickTeam }) {
           <AppText variant="caption" numberOfLines={1} style={styles.small}>
             {[tableText(team.tableLabel), entered].filter(Boolean).join(' · ')}
           </AppText>
-          {openedBy ? (
-            <AppText role="status" variant="label" color={colors.danger} numberOfLines={1} style={styles.small}>
-              {openedBy} has this sheet open
-            </AppText>
-          ) : (
-            <MissingLine missing={missing} />
-          )}
+          <SheetNote team={team} round={round} openedBy={openedBy} />
         </Stack>
       </Tappable>
       <SheetScore team={team} round={round} joker={joker} />

@@ -75,7 +75,7 @@ export function SheetView({ round }) {
   const team = useBoard(({ event, teamId }) => event.teams.find((other) => other.teamId === teamId));
 
   useLayoutEffect(() => {
-    if (!team) board.chooseTeam((board.nextMissing(round) ?? board.store.getState().event.teams[0]).teamId);
+    if (!team) board.chooseTeam((board.nextSheet(round) ?? board.store.getState().event.teams[0]).teamId);
   }, [board, round, team]);
 
   const pickTeam = useCallback(

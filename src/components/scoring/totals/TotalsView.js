@@ -2,7 +2,7 @@ import { useEffect, useLayoutEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { CursorContext, useNewCursor } from '../../../hooks/useCellCursor.js';
 import { useLayout } from '../../../hooks/useLayout.js';
-import { useBoardEvent, useIsLocked, useIsAllEntered, useScoreboard } from '../../../hooks/useScoreboard.js';
+import { useBoardEvent, useIsLocked, useIsRoundDone, useScoreboard } from '../../../hooks/useScoreboard.js';
 import { useTeamRows } from '../../../hooks/useTeamRows.js';
 import { colors } from '../../../theme.js';
 import { AppText, Row, Stack } from '../../base/index.js';
@@ -15,7 +15,7 @@ import { TotalsKeypad } from './TotalsKeypad.js';
 const ROOM_BESIDE_RANKINGS = 1000;
 
 function TotalsHeader({ round, onPickTeam }) {
-  const isDone = useIsAllEntered(round);
+  const isDone = useIsRoundDone(round);
   return (
     <Row style={styles.header}>
       <Progress round={round} onPick={onPickTeam} style={styles.progress} />
