@@ -7,9 +7,9 @@ import { useStore } from 'zustand';
 import { isKept } from '../services/offline/serverCopy.js';
 import { useToast } from './useOverlays.js';
 import { useServices } from './useServices.js';
+import { useStoreInFront } from './useStoreInFront.js';
 
 const QUEUE_FULL = `Not saved: this device holds at most ${countOf(LIMITS.editsOnDevice, 'change')}. Get online to send them.`;
-const NO_RANKINGS = [];
 
 export const useOfflineAccount = () => useServices().nights.account();
 
@@ -34,22 +34,21 @@ export function useEvent(eventId) {
   return { data, error: refusal ?? (isKept(data) ? null : error), refetch, isFetching };
 }
 
-// However many components show a night, it is ranked once for each change.
-const ranked = new WeakMap();
-
-function rankingsOf(event, entries) {
-  if (ranked.get(entries)?.event !== event) ranked.set(entries, { event, rankings: rankEvent(event, entries) });
-  return ranked.get(entries).rankings;
+/** `useEvent` for a night that is followed. Its `data` waits for the scores to be known, and no mark changes it. */
+export function useScoredEvent(eventId) {
+  const query = useEvent(eventId);
+  const hasScores = useStore(useFollowedNight(eventId).store, (state) => state.hasScores);
+  return hasScores ? query : { ...query, data: undefined };
 }
 
-/** An event with its entries, pending edits included, and its rankings. `event` waits for the scores to be known. */
+/** An event with its entries, pending edits included, and its rankings. */
 export function useNight(eventId) {
-  const { data, ...query } = useEvent(eventId);
-  const { entries, hasScores, pendingCount } = useStore(useFollowedNight(eventId).store);
+  const query = useScoredEvent(eventId);
+  const event = query.data;
+  const entries = useStoreInFront(useFollowedNight(eventId).store, (state) => state.entries);
   const online = useOnline();
-  const event = hasScores ? data : undefined;
-  const rankings = event ? rankingsOf(event, entries) : NO_RANKINGS;
-  return { query: { ...query, data: event }, event, entries, rankings, online, pendingCount };
+  const rankings = useMemo(() => (event ? rankEvent(event, entries) : []), [event, entries]);
+  return { query, event, entries, rankings, online };
 }
 
 /**

@@ -7,15 +7,26 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { tick } from '../services/device/haptics.js';
 import { createScoreboard, entriesOf, roundScoreOf, scorerOn, unfinishedOn } from '../services/scoring/scoreboard.js';
+import { useFollowedNight } from './useNight.js';
 import { useToast } from './useOverlays.js';
+import { useScoringNight } from './useScoringNight.js';
 
 export const ScoreboardContext = createContext(null);
 
-/** A scoreboard that follows `night`, for `ScoreboardContext`. */
-export function useNewScoreboard(night) {
+/** A scoreboard for `ScoreboardContext`. It follows the night store to store, so that a mark is drawn in one pass. */
+export function useNewScoreboard(eventId, wantsToCorrect) {
   const toast = useToast();
-  const [board] = useState(() => createScoreboard(night, { tick, toast }));
-  useLayoutEffect(() => board.follow(night), [board, night]);
+  const { store } = useFollowedNight(eventId);
+  const read = useScoringNight(eventId, wantsToCorrect);
+  const [board] = useState(() => createScoreboard(read(store.getState()), { tick, toast }));
+
+  useLayoutEffect(() => {
+    function follow(night, before) {
+      if (night.event && (night.event !== before?.event || night.entries !== before.entries)) board.follow(read(night));
+    }
+    follow(store.getState());
+    return store.subscribe(follow);
+  }, [board, store, read]);
   return board;
 }
 

@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { countDistinct, isWaiting } from '../services/scoreQueue.js';
 import { useOfflineAccount, useOnline } from './useNight.js';
+import { useStoreInFront } from './useStoreInFront.js';
 
 const WORTH_TELLING_AFTER = 2 * SECOND;
 
@@ -34,7 +35,7 @@ function useOutage(online, allSent) {
 /** How this device's queue stands, for one event or for all. `blocked` items wait on an event that is out of reach. */
 export function useSyncStatus(eventId) {
   const { queue, store } = useOfflineAccount();
-  const { items, unsavedCount } = useStore(queue.store);
+  const { items, unsavedCount } = useStoreInFront(queue.store);
   const { blocked: reasons, unstored } = useStore(store);
   const online = useOnline();
 

@@ -2,14 +2,13 @@ import { useState } from 'react';
 import { Button, EmptyState, PageFrame, QueryState } from '../components/base/index.js';
 import { ScoringPage } from '../components/scoring/ScoringPage.js';
 import { SyncBanner } from '../components/sync/SyncBanner.js';
-import { useNight } from '../hooks/useNight.js';
+import { useScoredEvent } from '../hooks/useNight.js';
 import { ScoreboardContext, useNewScoreboard } from '../hooks/useScoreboard.js';
-import { useScoringNight } from '../hooks/useScoringNight.js';
 import { useSession } from '../hooks/useServices.js';
 import { colors } from '../theme.js';
 
-function Scoreboard({ night, wantsToCorrect }) {
-  const board = useNewScoreboard(useScoringNight(night, wantsToCorrect));
+function Scoreboard({ eventId, wantsToCorrect }) {
+  const board = useNewScoreboard(eventId, wantsToCorrect);
   return (
     <ScoreboardContext value={board}>
       <ScoringPage />
@@ -19,13 +18,13 @@ function Scoreboard({ night, wantsToCorrect }) {
 
 export default function ScoringScreen({ route, navigation }) {
   const { eventId, correct } = route.params;
-  const night = useNight(eventId);
+  const query = useScoredEvent(eventId);
   const isCoHost = useSession((session) => eventId in session.eventTokens);
   const [wasCoHost] = useState(isCoHost);
   const isRevoked = wasCoHost && !isCoHost;
 
-  if (night.event && !isRevoked && night.query.error?.status !== 404) {
-    return <Scoreboard key={eventId} night={night} wantsToCorrect={correct === 'true'} />;
+  if (query.data && !isRevoked && query.error?.status !== 404) {
+    return <Scoreboard key={eventId} eventId={eventId} wantsToCorrect={correct === 'true'} />;
   }
   return (
     <PageFrame title="Scoring">
@@ -40,7 +39,7 @@ export default function ScoringScreen({ route, navigation }) {
           <Button title="Go to Home" onPress={() => navigation.popTo('Home')} />
         </EmptyState>
       ) : (
-        <QueryState query={night.query}>{() => null}</QueryState>
+        <QueryState query={query}>{() => null}</QueryState>
       )}
     </PageFrame>
   );

@@ -67,7 +67,7 @@ export function createCellCursor({ board, ask, toast, showRound, step }) {
     if (draft && !draft.problem) saveNumber(cell, draft.text);
   }
 
-  function moveTo(next, { hasFocus } = {}) {
+  function moveTo(next, { focus = true } = {}) {
     const { cell } = store.getState();
     if (cell && next && cellKey(cell) === cellKey(next)) return;
     if (cell && draftOf(cell) && draftOf(cell).text === undefined) setDraft(cell, undefined);
@@ -75,7 +75,7 @@ export function createCellCursor({ board, ask, toast, showRound, step }) {
     store.setState({ cell: next });
     if (!next) return;
     board.chooseTeam(next.teamId);
-    if (!hasFocus) drawn.focus(cellKey(next));
+    if (focus) drawn.focus(cellKey(next));
   }
 
   /** Stays put while what was typed is refused. With nowhere `next`, it lets go of the cell. */
@@ -110,7 +110,7 @@ export function createCellCursor({ board, ask, toast, showRound, step }) {
     const typed = inHand?.teamId === cell.teamId && inHand.question === cell.question && draftOf(inHand)?.text;
     // On a phone a tap takes no focus, so a wager or clue typed beside this cell is still unsaved.
     if (typed && inHand.part !== 'points') return saveNumber(inHand, typed, correct);
-    moveTo(cell);
+    moveTo(cell, { focus: false });
     mark(cell, correct);
   }
 

@@ -1,9 +1,24 @@
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useCursor } from '../../../hooks/useCellCursor.js';
-import { colors } from '../../../theme.js';
+import { colors, widths } from '../../../theme.js';
 import { Icon, Tappable } from '../../base/index.js';
 import { cellStyles } from './cellStyles.js';
 import { useCellFocus } from './useCellFocus.js';
+
+const VERDICT_SIGNS = {
+  true: { name: 'check-bold', color: colors.white },
+  false: { name: 'close-thick', size: 20, color: colors.danger },
+};
+const IDLE_SIGNS = {
+  right: { name: 'check', size: 20, color: colors.textSecondary },
+  wrong: { name: 'close', size: 20, color: colors.textSecondary },
+};
+
+// A browser follows a tap with mouse events and a change of focus. They delay the paint, and a thumb needs neither.
+function skipMouseEvents(event) {
+  const isThumb = event.pointerType === 'touch' && window.innerWidth < widths.phone;
+  if (isThumb && !document.activeElement.matches(':focus-visible')) event.preventDefault();
+}
 
 /** A tick that turns from right to wrong and back, or one half of a Bet's pair. A long press unmarks the answer. */
 export function VerdictCell({ cell, label, verdict }) {
@@ -11,21 +26,19 @@ export function VerdictCell({ cell, label, verdict }) {
   const focus = useCellFocus(cell);
   const isRight = verdict === true && cell.part !== 'wrong';
   const isWrong = verdict === false && cell.part !== 'right';
+  const sign = isRight || isWrong ? VERDICT_SIGNS[verdict] : IDLE_SIGNS[cell.part];
   return (
     <Tappable
       role={cell.part === 'tick' ? 'checkbox' : 'radio'}
       label={label}
       aria-checked={cell.part === 'wrong' ? isWrong : isRight}
+      onPointerDown={Platform.OS === 'web' ? skipMouseEvents : undefined}
       onPress={() => cursor.press(cell)}
       onLongPress={() => cursor.clear(cell)}
       style={[cellStyles.box, isRight && styles.right, isWrong && styles.wrong]}
       {...focus}
     >
-      {isRight && <Icon name="check-bold" color={colors.white} />}
-      {isWrong && <Icon name="close-thick" size={20} color={colors.danger} />}
-      {!isRight && !isWrong && cell.part !== 'tick' && (
-        <Icon name={cell.part === 'right' ? 'check' : 'close'} size={20} color={colors.textSecondary} />
-      )}
+      {sign && <Icon {...sign} />}
     </Tappable>
   );
 }

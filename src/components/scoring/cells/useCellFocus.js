@@ -41,5 +41,5 @@ export function useCellFocus(cell) {
     action();
   }
 
-  return { ref, onKeyDownCapture, onFocus: () => cursor.moveTo(cell, { hasFocus: true }) };
+  return { ref, onKeyDownCapture, onFocus: () => cursor.moveTo(cell, { focus: false }) };
 }
