@@ -109,8 +109,14 @@ test('a display behaves like a television', async ({ host, open }) => {
   });
 
   const remote = await joinStaff(host, event.id);
-  await remote.command('next');
-  await expect.poll(() => tv.evaluate(() => window.transitions.at(-1))).toBe('0.16s');
+  await test.step('each slide fades in briefly, also after one of its own kind', async () => {
+    const deck = buildDeck(await host.get(`/events/${event.id}`));
+    for (const slideIndex of [deck.length - 3, deck.length - 2, 1]) {
+      await tv.evaluate(() => (window.transitions = []));
+      await remote.command('jump', { slideIndex });
+      await expect.poll(() => tv.evaluate(() => window.transitions)).toEqual(['0.1s']);
+    }
+  });
   await remote.command('countdown', { seconds: 1 });
   await expect(tv.getByRole('timer')).toHaveText("Time's up");
 

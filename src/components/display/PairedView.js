@@ -1,4 +1,5 @@
 import { SECOND } from '@tallyho/rules/time';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { useAsk } from '../../hooks/useOverlays.js';
@@ -20,18 +21,28 @@ function WhoseEvent({ event: { title, venueName, hostName } }) {
   );
 }
 
+const Controls = memo(function Controls({ event, fullScreenButton, onReset }) {
+  const ask = useAsk();
+  async function confirmReset() {
+    const message = 'It will leave this quiz and show a new pairing code.';
+    if (await ask({ title: 'Reset this display?', message, icon: 'link-off', confirm: 'Reset', danger: true }))
+      onReset();
+  }
+  return (
+    <Row wrap style={styles.controls}>
+      {event && <WhoseEvent event={event} />}
+      <Button variant="glass" icon="link-off" title="Reset display" onPress={confirmReset} />
+      {fullScreenButton && <IconButton onBackdrop {...fullScreenButton} />}
+    </Row>
+  );
+});
+
 /** A claimed display. `display` is from `useDisplay`. */
 export function PairedView({ display, fullScreen }) {
   const { slide, countdown, event, connection, resume, reset } = display;
-  const ask = useAsk();
   const isDown = connection !== 'open';
   // A drop that mends at once is not worth the room's attention.
   const [hasBeenDown] = useDebounce(isDown, SECOND);
-
-  async function confirmReset() {
-    const message = 'It will leave this quiz and show a new pairing code.';
-    if (await ask({ title: 'Reset this display?', message, icon: 'link-off', confirm: 'Reset', danger: true })) reset();
-  }
 
   return (
     <ShowFrame
@@ -46,13 +57,7 @@ export function PairedView({ display, fullScreen }) {
           </ShowNotice>
         )
       }
-      controls={
-        <Row wrap style={styles.controls}>
-          {event && <WhoseEvent event={event} />}
-          <Button variant="glass" icon="link-off" title="Reset display" onPress={confirmReset} />
-          {fullScreen.available && <IconButton onBackdrop {...fullScreen.button} />}
-        </Row>
-      }
+      controls={<Controls event={event} fullScreenButton={fullScreen.available && fullScreen.button} onReset={reset} />}
     />
   );
 }

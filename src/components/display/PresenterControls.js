@@ -4,7 +4,7 @@ import { colors } from '../../theme.js';
 import { AppText, IconButton, Row } from '../base/index.js';
 
 const KEYS_HINT = 'Arrows, Space or a clicker move · R reveals · S standings · B blank';
-const TAPS_HINT = 'Tap the slide to move on, or its left edge to go back';
+const TAPS_HINT = 'Tap to move on, or on the left to go back';
 
 const Control = ({ lit, ...props }) => (
   <IconButton onBackdrop color={lit ? colors.black : colors.white} style={lit && styles.lit} {...props} />

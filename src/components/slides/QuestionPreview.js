@@ -1,10 +1,8 @@
 import { questionContent } from '@tallyho/rules/questions';
 import { questionFace } from '@tallyho/rules/slides';
 import { useDeferredValue, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useUser } from '../../hooks/useServices.js';
-import { radii } from '../../theme.js';
-import { Slide } from './Slide.js';
+import { Miniature } from './Miniature.js';
 
 function slideOf(question, points) {
   const content = questionContent(question);
@@ -18,13 +16,5 @@ export function QuestionPreview({ question }) {
   // Typing comes first, and the preview catches up.
   const settled = useDeferredValue(question);
   const slide = useMemo(() => slideOf(settled, points), [settled, points]);
-  return (
-    <View accessible role="img" aria-label="Preview of the slide" style={styles.screen}>
-      <Slide slide={slide} />
-    </View>
-  );
+  return <Miniature accessible role="img" aria-label="Preview of the slide" slide={slide} />;
 }
-
-const styles = StyleSheet.create({
-  screen: { width: '100%', aspectRatio: 16 / 9, overflow: 'hidden', borderRadius: radii.control },
-});

@@ -12,11 +12,17 @@ import { shareOfSize, sizeForWholeWords } from './textSizes.js';
 const VOID_NOTICE = 'This question does not count';
 const BODY_WIDTH = 1152;
 const GUTTER = 36;
+const OPTIONS_PER_COLUMN = 4;
 
-/** A picture gets most of the slide, and gives it up as the words grow. */
-const pictureShare = (length) => (length < 90 ? 0.6 : length < 300 ? 0.46 : length < 900 ? 0.34 : 0.22);
+/** A picture gets most of the slide, and gives it up as the words grow, or for a second column of options. */
+function pictureShare(length, optionCount) {
+  if (length < 90) return 0.6;
+  if (length < 300 && optionCount <= OPTIONS_PER_COLUMN) return 0.46;
+  return length < 900 ? 0.3 : 0.22;
+}
 
-function noteOf({ type, points, clues, answer }, given) {
+function noteOf({ type, points, clues, answer, voided }, given) {
+  if (voided) return 'No points';
   if (type === 'bet') return 'Win or lose your wager';
   if (type !== 'cascading') return countOf(points, 'point');
   return answer || given === 0 ? `Up to ${countOf(points, 'point')}` : `Clue ${given} of ${clues.length}`;
@@ -30,7 +36,8 @@ export function QuestionSlide({ slide }) {
 
   // Neither the answer nor each new clue moves the picture, unless there is a great deal of them.
   const asked = [prompt, ...options].join('').length + (options.length + clues.length) * 24;
-  const share = imageUrl ? pictureShare(Math.max(asked, [...given, answerText, correction].join('').length)) : 0;
+  const told = [...given, answerText, correction].join('').length;
+  const share = imageUrl ? pictureShare(Math.max(asked, told), options.length) : 0;
   const width = BODY_WIDTH * (1 - share) - (imageUrl ? GUTTER : 0);
   const columns = share > 0.4 ? 1 : 2;
 
@@ -43,7 +50,7 @@ export function QuestionSlide({ slide }) {
   const listSize = sizer([...options, ...given], {
     largest: 40,
     weight: answerText ? 0.62 : 0.76,
-    across: width / columns - 170,
+    across: width / columns - (imageUrl ? 140 : 170),
   });
   const answerSize = sizer([answerText], { largest: imageUrl ? 64 : 84, weight: 1.15, across: width - 160 });
   const correctionSize = sizer([correction], { largest: 32, weight: 0.55, across: width - 110 });

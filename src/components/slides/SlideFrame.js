@@ -31,7 +31,7 @@ export function SlideFrame({ slide, tag, icon, heading = '', header, footer, not
         {header ?? <FitText largest={28}>{heading}</FitText>}
         {use(CornerContext)}
       </Row>
-      <Entrance key={slide.key} style={styles.body}>
+      <Entrance slideKey={slide.key} style={styles.body}>
         {children}
       </Entrance>
       <Row gap={32} style={styles.footer}>

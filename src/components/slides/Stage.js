@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Rings } from '../base/index.js';
 
@@ -22,9 +22,10 @@ export function Stage({ children: draw }) {
   // Sooner than onLayout, which would leave the first frame empty.
   useLayoutEffect(() => take({ width: parent.current?.offsetWidth, height: parent.current?.offsetHeight }), []);
 
+  const rings = useMemo(() => room && <Rings size={Math.min(room.width * 0.66, room.height * 1.2)} />, [room]);
   return (
     <View ref={parent} style={styles.parent} onLayout={(event) => take(event.nativeEvent.layout)}>
-      {room && <Rings size={Math.min(room.width * 0.66, room.height * 1.2)} />}
+      {rings}
       {room && (
         <View testID="slide" style={[styles.stage, stageIn(room)]}>
           {draw()}

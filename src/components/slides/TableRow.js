@@ -1,7 +1,7 @@
 import { formatPoints } from '@tallyho/rules/points';
 import { SEPARATION_LABELS } from '@tallyho/rules/rankings';
 import { formatRank } from '@tallyho/rules/ranks';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors } from '../../theme.js';
 import { Row, TeamShield } from '../base/index.js';
 import { Fit } from './Fit.js';
@@ -36,7 +36,15 @@ export function TableRow({ row, tone, size, widths }) {
       <SlideText size={size} weight="black" color={ink} style={{ minWidth: widths.rank }}>
         {formatRank(row)}
       </SlideText>
-      <TeamShield name={name} colour={colour} size={size * 1.5} />
+      <View>
+        <TeamShield name={name} colour={colour} size={size * 1.5} />
+        {/* A yellow shield would vanish on the leader's amber. */}
+        {tone === 'lit' && (
+          <View style={styles.rim}>
+            <SlideIcon name="shield-outline" size={size * 1.5} color={ink} />
+          </View>
+        )}
+      </View>
       <Fit largest={size} texts={[name]} style={styles.name}>
         {(fitted) => (
           <>
@@ -69,6 +77,7 @@ export const HeldRow = ({ size }) => (
 
 const styles = StyleSheet.create({
   row: { height: '18%' },
+  rim: { position: 'absolute' },
   name: { marginVertical: 3 },
   held: { justifyContent: 'center' },
 });

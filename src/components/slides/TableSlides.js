@@ -21,8 +21,14 @@ function TableSlide({ slide, heading, tag, hasLeaders = true }) {
   const widths = { rank: widthOf(formatRank), total: widthOf((row) => formatPoints(row.total)) };
   const cells = [
     ...Array.from({ length: heldBack }, (_, place) => <HeldRow key={place} size={size} />),
-    ...rows.map((row) => (
-      <TableRow key={row.teamId} row={row} tone={hasLeaders ? toneOf(row) : 'glass'} size={size} widths={widths} />
+    ...rows.map((row, index) => (
+      <TableRow
+        key={heldBack + index}
+        row={row}
+        tone={hasLeaders ? toneOf(row) : 'glass'}
+        size={size}
+        widths={widths}
+      />
     )),
   ];
   const columns = isSplit ? [cells.slice(0, ROWS_PER_COLUMN), cells.slice(ROWS_PER_COLUMN)] : [cells];
