@@ -30,16 +30,38 @@ export function missingSheets(show, state) {
   return [...markingGaps(show.event, rankings), ...(isUnmarked ? [{ round, teams: rankings }] : [])];
 }
 
+/** The sheets that a table lacks as it comes up. Turning the pages of one that is already up raises none again. */
+export function newlyMissingSheets(show, from, to) {
+  const isAlreadyUp = missingSheets(show, from).length > 0 && roundHandedIn(show, from) === roundHandedIn(show, to);
+  return isAlreadyUp ? [] : missingSheets(show, to);
+}
+
 const isInFinale = (show, state) => FINALE_KINDS.includes(stepOnScreen(show, state).kind);
+
+const NOTHING_OPEN = { missing: [], noShows: [], level: [] };
+
+/** Leaves out the sheets of earlier rounds that the host has already gone without, such as a late team's first. */
+function withoutExcused(missing, excused, latestRound) {
+  const isExcused = (round, { teamId }) =>
+    round !== latestRound &&
+    excused.some((gap) => gap.round.id === round.id && gap.teams.some((team) => team.teamId === teamId));
+  return missing
+    .map(({ round, teams }) => ({ round, teams: teams.filter((team) => !isExcused(round, team)) }))
+    .filter(({ teams }) => teams.length > 0);
+}
 
 /**
  * What to settle before going from one state to another: the sheets that are `missing` from a table about to come up,
- * the `noShows` who may never have played, and the teams that would reach the finale `level` on the podium.
+ * the `noShows` who may never have played, and the teams that would reach the finale `level` on the podium. Sheets
+ * that were `excused` before are raised again only for the finale, and nothing is once scoring has closed.
  */
-export function openPoints(show, from, to) {
+export function openPoints(show, from, to, excused = []) {
+  if (['scoringClosed', 'completed'].includes(show.event.status)) return NOTHING_OPEN;
   const entersFinale = isInFinale(show, to) && !isInFinale(show, { ...from, standingsPage: null });
-  const missing = missingSheets(show, from).length > 0 && !entersFinale ? [] : missingSheets(show, to);
-  if (missing.length === 0 && !entersFinale) return { missing, noShows: [], level: [] };
+  const missing = entersFinale
+    ? missingSheets(show, to)
+    : withoutExcused(newlyMissingSheets(show, from, to), excused, roundHandedIn(show, to));
+  if (missing.length === 0 && !entersFinale) return NOTHING_OPEN;
 
   const rankings = show.rankingsAfter();
   const unmarked = unmarkedTeams(rankings);

@@ -5,8 +5,8 @@ import { afterCommands, showAfter, stateAt } from './testing/presentedNight.js';
 
 const names = (teams) => teams.map((team) => team.name).join(' ');
 
-function raisedBy(show, from, cmd = 'next') {
-  const { missing, noShows, level } = openPoints(show, from, afterCommands(show, from, cmd));
+function raisedBy(show, from, cmd = 'next', excused = []) {
+  const { missing, noShows, level } = openPoints(show, from, afterCommands(show, from, cmd), excused);
   return [missing.map(({ round, teams }) => `${round.id}: ${names(teams)}`), names(noShows), names(level)];
 }
 
@@ -19,6 +19,8 @@ test('missing sheets and no-shows are raised as a table comes up, and not again 
   assert.deepEqual(raisedBy(show, stateAt(show, 'handIn'), 'standings'), [['r1: T4'], 'T4', '']);
   assert.deepEqual(raisedBy(show, stateAt(show, 'handIn')), NOTHING);
   assert.deepEqual(raisedBy(show, stateAt(show, 'standings'), 'blank'), NOTHING);
+  const { missing } = openPoints(show, stateAt(show, 'standings', 'r1'), stateAt(show, 'standings', 'r2'));
+  assert.equal(names(missing.at(-1).teams), 'T1 T2 T3 T4');
 });
 
 test('a wholly unmarked round counts only when it was the last handed in, and makes nobody a no-show', () => {
@@ -26,6 +28,22 @@ test('a wholly unmarked round counts only when it was the last handed in, and ma
   assert.deepEqual(raisedBy(unmarked, justBefore(unmarked, 'standings')), [['r1: T1 T2 T3 T4'], '', '']);
   const dropped = showAfter([[], [4, 3, 2, 1]]);
   assert.deepEqual(raisedBy(dropped, justBefore(dropped, 'standings', 'r2')), NOTHING);
+});
+
+test("a late team's first sheet, once excused, is raised again only in its own round and for the finale", () => {
+  const totals = [
+    [5, 4, 3],
+    [5, 4, 3, 2],
+  ];
+  const show = showAfter(totals);
+  const excused = [{ round: { id: 'r1' }, teams: [{ teamId: 'T4' }] }];
+  const lacking = [['r1: T4'], '', ''];
+  assert.deepEqual(raisedBy(show, justBefore(show, 'standings', 'r2')), lacking);
+  assert.deepEqual(raisedBy(show, justBefore(show, 'standings', 'r2'), 'next', excused), NOTHING);
+  assert.deepEqual(raisedBy(show, justBefore(show, 'standings', 'r1'), 'next', excused), lacking);
+  assert.deepEqual(raisedBy(show, justBefore(show, 'final'), 'next', excused), lacking);
+  const closed = showAfter(totals, { status: 'scoringClosed' });
+  assert.deepEqual(raisedBy(closed, justBefore(closed, 'final')), NOTHING);
 });
 
 test('equal totals are raised before the finale, if they touch the podium', () => {

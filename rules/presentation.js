@@ -27,14 +27,12 @@ export const OPENING_STATE = {
 export const voidedIdsOf = (entries) => entries.filter((entry) => entry.voided).map((entry) => entry.questionId);
 
 /** `leagueRows` are the league's standings, and `resultsUrl` is the public page. Both matter only once completed. */
-export const showOf = (event, entries, { leagueRows = [], resultsUrl = null } = {}) => ({
-  event,
-  deck: buildDeck(event),
-  voidedIds: voidedIdsOf(entries),
-  rankingsAfter: (roundCount) => rankEvent(event, entries, { roundCount }),
-  leagueRows,
-  resultsUrl,
-});
+export function showOf(event, entries, { leagueRows = [], resultsUrl = null } = {}) {
+  // One tap asks for the same table several times over.
+  const ranked = {};
+  const rankingsAfter = (roundCount) => (ranked[roundCount] ??= rankEvent(event, entries, { roundCount }));
+  return { event, deck: buildDeck(event), voidedIds: voidedIdsOf(entries), rankingsAfter, leagueRows, resultsUrl };
+}
 
 /** The same slide in a deck that may have changed. Pass a stored state through this before using it. */
 export const relocate = ({ event, deck }, state) => {

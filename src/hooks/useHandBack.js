@@ -12,13 +12,14 @@ export function useHandBack(show, remote) {
   const isWanted = Boolean(useRoute().params.handBack);
   const last = useLastPresentation(show.event.id);
   const { loaded, follow } = last;
-  const { state: roomState, canDrive } = remote;
+  const { state: roomState, canDrive, control } = remote;
 
   function accept() {
+    if (control.unanswered().length > 0) return;
     const { slideIndex, revealed } = relocate(show, last.state);
-    remote.send({ cmd: 'jump', slideIndex });
-    if (revealed) remote.send({ cmd: 'reveal' });
-    if (roomState.blanked) remote.send({ cmd: 'blank' });
+    control.send({ cmd: 'jump', slideIndex });
+    if (revealed) control.send({ cmd: 'reveal' });
+    if (roomState.blanked) control.send({ cmd: 'blank' });
   }
 
   const acceptAsAsked = useEffectEvent(() => {
@@ -35,6 +36,6 @@ export function useHandBack(show, remote) {
   }, [roomState, loaded, isWanted, follow]);
 
   const isApart = canDrive && last.roomSeq === roomState.seq && last.state.slideKey !== roomState.slideKey;
-  if (!isApart || isWanted || remote.unanswered.length > 0) return null;
+  if (!isApart || isWanted) return null;
   return { state: relocate(show, last.state), accept, decline: () => last.save(roomState) };
 }

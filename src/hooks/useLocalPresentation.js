@@ -1,4 +1,4 @@
-import { missingSheets } from '@tallyho/rules/cues';
+import { missingSheets, newlyMissingSheets } from '@tallyho/rules/cues';
 import { OPENING_STATE, applyCommand, relocate } from '@tallyho/rules/presentation';
 import { useEffect, useMemo, useState } from 'react';
 
@@ -31,7 +31,7 @@ export function useLocalPresentation(show, { state: last, save }) {
     setPosition((position) => {
       const from = relocate(show, position.shown);
       const to = applyCommand(show, from, command, now);
-      const mustAsk = lacksSheets(show, to) && !lacksSheets(show, from);
+      const mustAsk = newlyMissingSheets(show, from, to).length > 0;
       return mustAsk ? { shown: from, waiting: to } : { shown: to, waiting: null };
     });
   }

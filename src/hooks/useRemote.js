@@ -1,11 +1,11 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 import { createRemoteControl } from '../services/remoteControl.js';
 import { useToast } from './useOverlays.js';
 import { useServices } from './useServices.js';
 
 /**
- * This device as a remote for an event, while `enabled`: what `createRemoteControl` holds and does, whether it
+ * This device as a remote for an event, while `enabled`: its `control` and what that holds, whether it
  * `canDrive` just now, and if another remote does (`isControlBusy`), whether this one `lostControl` to it.
  */
 export function useRemote(eventId, enabled) {
@@ -19,12 +19,14 @@ export function useRemote(eventId, enabled) {
 
   useEffect(() => (enabled ? control.connect() : undefined), [control, enabled]);
 
+  const wasLost = useRef(false);
   useEffect(() => {
-    if (lostControl) toast('Another remote has taken control');
+    if (lostControl) toast('Another remote has taken control', { tone: 'danger' });
+    else if (wasLost.current) toast('You have control again');
+    wasLost.current = lostControl;
   }, [lostControl, toast]);
 
-  const { send, takeControl, resume } = control;
   const canDrive = room.displays > 0 && room.inControl;
   const isControlBusy = room.displays > 0 && !room.inControl;
-  return { ...room, send, takeControl, resume, canDrive, isControlBusy, lostControl };
+  return { ...room, control, canDrive, isControlBusy, lostControl };
 }

@@ -1,12 +1,10 @@
 import { stateInMessage } from '@tallyho/rules/sockets';
 import { createStore } from 'zustand/vanilla';
 
-const NONE = [];
-
 /**
  * A remote's side of the socket. `store` holds `{connection, displays, isOffline, inControl, state, slide,
- * unanswered}`, the last being the commands on their way. `displays` is null until the server has counted them, and
- * `isOffline` means that none can be reached.
+ * excused}`, the last being the missing sheets that the host has shown standings without. `displays` is null until the
+ * server has counted them, and `isOffline` means that none can be reached.
  */
 export function createRemoteControl({ realtime, session }, eventId) {
   const store = createStore(() => ({
@@ -16,24 +14,26 @@ export function createRemoteControl({ realtime, session }, eventId) {
     inControl: false,
     state: null,
     slide: null,
-    unanswered: NONE,
+    excused: [],
   }));
   let socket;
+  let unanswered = [];
 
   function onMessage(message) {
     if (message.type === 'presence') store.setState({ displays: message.displays, isOffline: message.displays === 0 });
     if (message.type !== 'state' && message.type !== 'slide') return;
-    store.setState(({ unanswered }) => ({
+    unanswered = message.refused ? [] : unanswered.filter((command) => command.seq > message.seq);
+    store.setState({
       state: stateInMessage(message, Date.now()),
       slide: message.slide,
       inControl: message.controllerId === session.store.getState().deviceId,
-      unanswered: message.refused ? NONE : unanswered.filter((command) => command.seq > message.seq),
-    }));
+    });
   }
 
   function onStatus(connection) {
     const isDown = connection === 'offline' || connection === 'refused';
-    store.setState({ connection, displays: null, unanswered: NONE, ...(isDown && { isOffline: true }) });
+    unanswered = [];
+    store.setState({ connection, displays: null, ...(isDown && { isOffline: true }) });
   }
 
   function connect() {
@@ -43,15 +43,18 @@ export function createRemoteControl({ realtime, session }, eventId) {
 
   /** Numbers each command after those on their way, so that quick taps all count. */
   function send(command) {
-    const { state, unanswered } = store.getState();
+    const { state } = store.getState();
     const numbered = { type: 'command', ...command, seq: (unanswered.at(-1) ?? state).seq + 1 };
-    if (socket.send(numbered)) store.setState({ unanswered: [...unanswered, numbered] });
+    if (socket.send(numbered)) unanswered.push(numbered);
   }
 
   return {
     store,
     connect,
     send,
+    /** The commands on their way. */
+    unanswered: () => unanswered,
+    excuse: (missing) => store.setState(({ excused }) => ({ excused: [...excused, ...missing] })),
     takeControl: () => socket.send({ type: 'take_control' }),
     resume: () => socket.reconnect(),
   };

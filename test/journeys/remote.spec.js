@@ -58,6 +58,48 @@ test('acceptance 8: Next advances the display within a second, and the other con
   await expect(slideOn(tv)).not.toContainText('It is liquid');
   await jumpTo(phone, '1 · Science', 'Q4 · Wagers on Anatomy');
   await expect(slideOn(tv)).toContainText('Anatomy');
+
+  await jumpTo(phone, '1 · Science', 'Q3, clue 1');
+  await chooseFromMore(phone, 'Void this question');
+  await button(phone, 'Void it').click();
+  await expect(slideOn(tv)).toContainText('This question does not count');
+  await button(phone, 'Next').tap();
+  await expect(slideOn(tv)).toContainText('Anatomy');
+});
+
+test("the question about missing sheets follows the marking, and lets a late team's first round go", async ({
+  host,
+  open,
+}) => {
+  const rounds = ['One', 'Two'].map((title) => ({ title, questions: sums(1) }));
+  const event = await planNight(host, { teams: ['Alpha', 'Bravo', 'Latecomers'], rounds });
+  const mark = (round, totals) =>
+    sendEdits(
+      host,
+      event,
+      Object.entries(totals).map(([name, points]) => totalEdit(event, name, round, points)),
+    );
+  await mark(0, { Alpha: 5 });
+  const { tv, phone } = await openRoom(open, host, event);
+
+  await jumpTo(phone, '1 · One', 'Standings');
+  await expect(phone.getByRole('dialog')).toContainText('2 sheets are not marked');
+  await mark(0, { Bravo: 3 });
+  await expect(phone.getByRole('dialog')).toContainText(/1 sheet is not marked.*Latecomers/);
+  await button(phone, 'Show anyway').click();
+  await expect(slideOn(tv)).toContainText('After round 1');
+
+  await mark(1, { Alpha: 1, Latecomers: 2 });
+  await jumpTo(phone, '2 · Two', 'Standings');
+  await expect(phone.getByRole('dialog')).toContainText(/1 sheet is not marked.*Bravo/);
+  await mark(1, { Bravo: 9 });
+  await button(phone, 'Show the standings').click();
+  await expect(currentSlide(phone)).toContainText(/Bravo.*Up 1.*12/);
+
+  await button(phone, 'Next').click();
+  await expect(phone.getByRole('dialog')).toContainText('One: no marks for Latecomers');
+  await tv.close();
+  await expect(phone.getByRole('dialog')).toHaveCount(0);
 });
 
 test('two remotes take turns, and two displays show the same slide and countdown', async ({ host, open }) => {
@@ -86,6 +128,7 @@ test('two remotes take turns, and two displays show the same slide and countdown
   await phone.goBack();
   await expect(shown(phone, 'Take control?')).toBeVisible();
   await other.close();
+  await expect(shown(phone, 'You have control again')).toBeVisible();
   await button(phone, 'Next').click();
   await expect(slideOn(secondTv)).toContainText('What is 0 + 100?');
   await expect(secondTv.getByRole('timer')).toHaveCount(0);
@@ -134,6 +177,7 @@ test('the remote sees a night through no-shows, a break and a tie-break to the l
   await nextShows(/final/i);
   await nextShows('Alpha');
   await expect(slideOn(tv)).not.toContainText('Bravo');
+  await expect(phone.getByRole('region', { name: 'Next slide' })).toContainText('The winner · Bravo');
   await nextShows('Bravo');
 
   await button(phone, 'Close scoring').click();

@@ -16,13 +16,20 @@ export function AnswerBox({ type, answer, options = [], alternatives = [], corre
       <AppText variant={answer.length > LONG_ANSWER ? 'heading' : 'title'} color={colors.primary}>
         {answerText({ type, answer, options })}
       </AppText>
-      {alternatives.length > 0 && <AppText>Also accept: {alternatives.join(', ')}</AppText>}
       {Boolean(correction) && (
         <AppText variant="strong" color={colors.accentText}>
           Correction: {correction}
         </AppText>
       )}
-      {Boolean(sourceNote) && <AppText variant="caption">Source: {sourceNote}</AppText>}
+      {(alternatives.length > 0 || Boolean(sourceNote)) && (
+        <Row gap={6}>
+          {isShown && <Icon name="eye-off-outline" label="For your eyes only" size={15} color={colors.textSecondary} />}
+          <Stack fill gap={2}>
+            {alternatives.length > 0 && <AppText>Also accept: {alternatives.join(', ')}</AppText>}
+            {Boolean(sourceNote) && <AppText variant="caption">Source: {sourceNote}</AppText>}
+          </Stack>
+        </Row>
+      )}
     </Stack>
   );
 }

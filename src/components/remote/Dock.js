@@ -1,4 +1,5 @@
 import { canReveal } from '@tallyho/rules/presentation';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDisplays } from '../../hooks/useDisplays.js';
 import { colors } from '../../theme.js';
@@ -6,16 +7,17 @@ import { AppText, Button, Card, Columns, IconDisc, Row, Stack } from '../base/in
 
 const Tool = ({ on, ...button }) => <Button variant={on ? 'accent' : 'quiet'} style={styles.tool} {...button} />;
 
-function Tools({ show, state: { slideIndex, revealed, blanked, standingsPage }, actions: { send, open }, disabled }) {
-  const hasStandings = standingsPage !== null;
+/** Takes plain values, so that most moves of the deck leave it alone. `revealedAt` is the slide to hide again, if any. */
+const Tools = memo(function Tools({ hasAnswer, revealedAt, hasStandings, blanked, disabled, send, open }) {
+  const revealed = revealedAt !== null;
   return (
     <Columns count={2}>
       <Tool
         on={revealed}
         icon={revealed ? 'eye-off' : 'eye'}
         title={revealed ? 'Hide answer' : 'Reveal answer'}
-        disabled={disabled || !canReveal(show.deck[slideIndex])}
-        onPress={() => send(revealed ? { cmd: 'jump', slideIndex } : { cmd: 'reveal' })}
+        disabled={disabled || !hasAnswer}
+        onPress={() => send(revealed ? { cmd: 'jump', slideIndex: revealedAt } : { cmd: 'reveal' })}
       />
       <Tool
         on={hasStandings}
@@ -34,7 +36,7 @@ function Tools({ show, state: { slideIndex, revealed, blanked, standingsPage }, 
       />
     </Columns>
   );
-}
+});
 
 function Situation({ icon, color, title, message, children }) {
   return (
@@ -58,7 +60,7 @@ const Choice = ({ main, ...button }) => (
 );
 
 function whyOffline(isConnected, isUnpaired) {
-  if (!isConnected) return "This phone can't reach the server.";
+  if (!isConnected) return "This device can't reach the server.";
   return isUnpaired ? 'No TV is paired with this event yet.' : 'The TV is trying to reconnect.';
 }
 
@@ -72,8 +74,8 @@ function Offline({ eventId, remote, actions }) {
       title="Display offline"
       message={whyOffline(isConnected, isUnpaired)}
     >
-      {!isUnpaired && <Choice main title="Resume presentation" onPress={() => remote.resume()} />}
-      <Choice main={isUnpaired} title="Pair a display" onPress={() => actions.open('pair')} />
+      {!isUnpaired && <Choice main title="Resume presentation" onPress={remote.control.resume} />}
+      {isConnected && <Choice main={isUnpaired} title="Pair a display" onPress={() => actions.open('pair')} />}
       <Choice title="Present on this device" onPress={actions.presentHere} />
       <Choice title="Read through" onPress={actions.startReading} />
     </Situation>
@@ -87,11 +89,21 @@ export function Dock({ show, state, remote, actions }) {
     const message = remote.lostControl ? 'Another remote has taken over.' : 'Another remote is driving the display.';
     return (
       <Situation icon="remote" title="Take control?" message={message}>
-        <Choice main title="Take control" onPress={() => remote.takeControl()} />
+        <Choice main title="Take control" onPress={remote.control.takeControl} />
       </Situation>
     );
   }
-  return <Tools show={show} state={state} actions={actions} disabled={!remote.canDrive} />;
+  return (
+    <Tools
+      hasAnswer={canReveal(show.deck[state.slideIndex])}
+      revealedAt={state.revealed ? state.slideIndex : null}
+      hasStandings={state.standingsPage !== null}
+      blanked={state.blanked}
+      disabled={!remote.canDrive}
+      send={actions.send}
+      open={actions.open}
+    />
+  );
 }
 
 export function ReadingDock({ canShow, onJump, onStop }) {

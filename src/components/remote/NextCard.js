@@ -2,6 +2,7 @@ import { stepOnScreen } from '@tallyho/rules/slides';
 import { StyleSheet, View } from 'react-native';
 import { useSecondsLeft } from '../../hooks/useSecondsLeft.js';
 import { colors, radii } from '../../theme.js';
+import { nameTeams } from '../../utils/eventText.js';
 import { formatClock } from '../../utils/formatClock.js';
 import { stepTitle } from '../../utils/stepText.js';
 import { AppText, Icon, Stack, Tappable } from '../base/index.js';
@@ -21,17 +22,24 @@ function CountdownButton({ countdown, onPress }) {
   );
 }
 
+/** A podium place comes with its teams, so that the host can call them out as the slide lands. */
+function announce(show, step) {
+  const called = step.kind === 'podium' ? show.rankingsAfter().filter((row) => row.rank === step.part) : [];
+  return stepTitle(show.event, step) + (called.length > 0 ? ` · ${nameTeams(called)}` : '');
+}
+
 /** What Next will bring up, which is the state `next`, with the countdown beside it. */
 export function NextCard({ show, state, next, onCountdown }) {
   const isLast = next.slideIndex === state.slideIndex && next.standingsPage === state.standingsPage;
+  const step = stepOnScreen(show, next);
   return (
     <View style={styles.row}>
       <Stack fill gap={0} role="region" aria-label="Next slide" style={[styles.glass, styles.next]}>
         <AppText variant="overline" color={colors.white}>
           Next slide
         </AppText>
-        <AppText variant="strong" color={colors.white} numberOfLines={1}>
-          {isLast ? 'None: this is the last' : stepTitle(show.event, stepOnScreen(show, next))}
+        <AppText variant="strong" color={colors.white} numberOfLines={step.kind === 'podium' ? 3 : 1}>
+          {isLast ? 'None: this is the last' : announce(show, step)}
         </AppText>
       </Stack>
       {onCountdown && <CountdownButton countdown={state.countdown} onPress={onCountdown} />}

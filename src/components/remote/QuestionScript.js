@@ -3,9 +3,10 @@ import { countOf } from '@tallyho/rules/text';
 import { Image, StyleSheet } from 'react-native';
 import { usePictureUri } from '../../hooks/usePictureUri.js';
 import { colors, radii } from '../../theme.js';
-import { AppText, Badge, Row, Stack } from '../base/index.js';
+import { AppText, Badge, Columns, Row, Stack } from '../base/index.js';
 
 const LONG_PROMPT = 90;
+const SHORT_OPTION = 16;
 
 function Picture({ imageUrl }) {
   const source = { uri: usePictureUri(imageUrl) };
@@ -23,12 +24,16 @@ export function QuestionScript({ slide: { prompt, imageUrl, options, clues, void
         </AppText>
         {imageUrl && <Picture imageUrl={imageUrl} />}
       </Row>
-      {options.map((option, index) => (
-        <AppText key={index}>
-          <AppText variant="strong" color={colors.primary}>{`${optionLetter(index)}  `}</AppText>
-          {option}
-        </AppText>
-      ))}
+      {options.length > 0 && (
+        <Columns count={options.every((option) => option.length <= SHORT_OPTION) ? 2 : 1} gap={6}>
+          {options.map((option, index) => (
+            <AppText key={index}>
+              <AppText variant="strong" color={colors.primary}>{`${optionLetter(index)}  `}</AppText>
+              {option}
+            </AppText>
+          ))}
+        </Columns>
+      )}
       {given.map(({ text, points }, index) => (
         <AppText key={index} variant={index === given.length - 1 ? 'strong' : 'caption'}>
           For {countOf(points, 'point')}: {text}

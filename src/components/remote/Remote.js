@@ -1,20 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { applyCommand, relocate, showOf } from '@tallyho/rules/presentation';
+import { visibleSlide } from '@tallyho/rules/slides';
 import { useMemo, useState } from 'react';
 import { useDriving } from '../../hooks/useDriving.js';
 import { useLayout } from '../../hooks/useLayout.js';
-import { useAsk } from '../../hooks/useOverlays.js';
+import { Miniature } from '../slides/Miniature.js';
 import { CurrentCard } from './CurrentCard.js';
 import { Dock, ReadingDock } from './Dock.js';
 import { NextCard } from './NextCard.js';
+import { OpenPointsModal } from './OpenPointsModal.js';
 import { Prompts } from './Prompts.js';
 import { RemoteFrame } from './RemoteFrame.js';
 import { RemoteModals } from './RemoteModals.js';
 import { SheetsMarked } from './SheetsMarked.js';
 import { StepButtons } from './StepButtons.js';
-import { askAboutOpenPoints } from './askAboutOpenPoints.js';
 
 const NARROW = 380;
+const SERVER_ONLY_KINDS = ['league', 'results'];
 
 function badgeOf({ connection, displays }, width) {
   if (displays > 1) return { badge: `${displays} displays` };
@@ -26,30 +28,30 @@ function badgeOf({ connection, displays }, width) {
 /** `remote` is from `useRemote`. While the host is `reading`, the same buttons turn the deck on this phone alone. */
 export function Remote({ event, entries, rankings, remote }) {
   const navigation = useNavigation();
-  const ask = useAsk();
-  const { width } = useLayout();
+  const { width, isPhone } = useLayout();
   const show = useMemo(() => showOf(event, entries), [event, entries]);
   const [modal, open] = useState(null);
   const [reading, setReading] = useState(null);
   const openScoring = () => navigation.navigate('Scoring', { eventId: event.id }, { pop: true });
 
-  const room = useDriving(show, remote, async (points) => {
-    const answer = await askAboutOpenPoints(ask, event, points);
-    if (answer === 'scoring') openScoring();
-    else if (answer === 'noShows' || answer === 'tieBreak') open(answer);
-    return answer === 'show';
-  });
-
+  const room = useDriving(show, remote);
   const read = (command) => setReading((at) => applyCommand(show, relocate(show, at ?? room.state), command));
   const state = reading ? relocate(show, reading) : room.state;
   const next = applyCommand(show, state, { cmd: 'next' });
   const canStep = Boolean(reading) || remote.canDrive;
   const actions = {
     open,
+    openScoring,
     send: reading ? read : room.drive,
     startReading: () => read({ cmd: 'jump', slideIndex: state.slideIndex }),
     presentHere: () => navigation.navigate('Present', { eventId: event.id }),
   };
+
+  const own = visibleSlide(show, { ...state, blanked: false });
+  // The server's slide is what the room sees: it has the league's table, and none of this phone's unsent marks.
+  const isOnScreen = !reading && !remote.isOffline && remote.slide?.key === own.key;
+  const slide = isOnScreen ? remote.slide : own;
+  const miniature = (isOnScreen || !SERVER_ONLY_KINDS.includes(slide.kind)) && <Miniature aria-hidden slide={slide} />;
 
   function stopReading(isToBeShown) {
     if (isToBeShown) room.drive({ cmd: 'jump', slideIndex: state.slideIndex });
@@ -71,6 +73,7 @@ export function Remote({ event, entries, rankings, remote }) {
             <Dock show={show} state={state} remote={remote} actions={actions} />
           )
         }
+        miniature={miniature}
         isUrgent={!reading && (remote.isOffline || remote.isControlBusy)}
         steps={<StepButtons disabled={!canStep} isPrivate={Boolean(reading)} send={actions.send} />}
         next={
@@ -78,11 +81,16 @@ export function Remote({ event, entries, rankings, remote }) {
         }
       >
         {!reading && <Prompts {...{ show, state, next, remote, actions }} />}
-        <CurrentCard {...{ show, state, remote }} isReading={Boolean(reading)}>
+        <CurrentCard
+          {...{ show, state, slide, isOnScreen, remote }}
+          miniature={isPhone && miniature}
+          isReading={Boolean(reading)}
+        >
           {!reading && <SheetsMarked {...{ show, state, rankings }} onPress={openScoring} />}
         </CurrentCard>
       </RemoteFrame>
-      <RemoteModals {...{ modal, show, state, remote, actions }} />
+      {modal && <RemoteModals {...{ modal, show, state, remote, actions }} />}
+      {room.held && <OpenPointsModal event={event} held={room.held} actions={actions} />}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useLayout } from '../../hooks/useLayout.js';
 import { radii } from '../../theme.js';
-import { PageFrame, Stack } from '../base/index.js';
+import { Card, PageFrame, Stack } from '../base/index.js';
 
 /** Heights, at the usual size of text, from which Next is at its largest, and the tools stay put above it. */
 const ROOMY = 760;
@@ -13,8 +13,11 @@ const Scrolling = ({ children, style }) => (
   </ScrollView>
 );
 
-/** Keeps `steps` under the thumb, whatever comes and goes above them, and a dock that `isUrgent` in sight. */
-export function RemoteFrame({ next, dock, isUrgent, steps, children, ...topBar }) {
+/**
+ * Keeps `steps` under the thumb, whatever comes and goes above them, and a dock that `isUrgent` in sight. Beyond a
+ * phone there is room above the tools for the `miniature`.
+ */
+export function RemoteFrame({ next, dock, isUrgent, steps, miniature, children, ...topBar }) {
   const { height, fontScale } = useWindowDimensions();
   const { isPhone } = useLayout();
   const isRoomy = height / fontScale >= ROOMY;
@@ -43,7 +46,10 @@ export function RemoteFrame({ next, dock, isUrgent, steps, children, ...topBar }
         <View style={styles.columns}>
           <Scrolling>{children}</Scrolling>
           <Stack style={styles.side}>
-            <Scrolling style={styles.toBottom}>{tools}</Scrolling>
+            <Scrolling style={styles.toBottom}>
+              {miniature && areToolsPinned && <Card style={styles.bezel}>{miniature}</Card>}
+              {tools}
+            </Scrolling>
             {stepRow}
           </Stack>
         </View>
@@ -56,6 +62,7 @@ const styles = StyleSheet.create({
   scroll: { flex: 1, borderRadius: radii.control },
   content: { flexGrow: 1, gap: 10 },
   toBottom: { justifyContent: 'flex-end' },
+  bezel: { padding: 8, marginBottom: 'auto' },
   columns: { flex: 1, flexDirection: 'row', gap: 16 },
-  side: { width: '46%', maxWidth: 400 },
+  side: { width: '46%', maxWidth: 440 },
 });

@@ -9,8 +9,9 @@ import { DisplaysModal } from './DisplaysModal.js';
 import { JumpModal } from './JumpModal.js';
 import { PairModal } from './PairModal.js';
 import { RoundEndingsModal } from './RoundEndingsModal.js';
+import { VoidModal } from './VoidModal.js';
 
-function moreItems(event, question, { open, presentHere, startReading }) {
+function moreItems({ event, voidedIds }, question, { open, presentHere, startReading }) {
   const opening = (modal, icon, label) => ({ icon, label, onPress: () => open(modal) });
   const isOwner = event.role === 'owner';
   const isLive = event.status === 'live';
@@ -22,23 +23,21 @@ function moreItems(event, question, { open, presentHere, startReading }) {
     canPlan && opening('roundEndings', 'glass-mug-variant', 'Standings and breaks'),
     canPlan && opening('checkIn', 'account-plus-outline', 'Check in a team'),
     isOwner && isLive && question && opening('correction', 'pencil-outline', 'Correct this answer'),
+    isLive &&
+      question &&
+      opening('void', 'cancel', voidedIds.includes(question.id) ? 'Count it again' : 'Void this question'),
     isLive && opening('tieBreak', 'scale-balance', 'Tie-break'),
   ];
-}
-
-/** Stays with the question that it was opened on, though another remote may move the deck meanwhile. */
-function CorrectionOf({ question, ...props }) {
-  const [opened] = useState(question);
-  return <CorrectionModal question={opened} {...props} />;
 }
 
 export function RemoteModals({ modal, show, state, remote, actions }) {
   const { event } = show;
   const { send, open } = actions;
-  const { question } = show.deck[state.slideIndex];
+  // Each modal stays with the question that it was opened on, though another remote may move the deck meanwhile.
+  const [{ question }] = useState(show.deck[state.slideIndex]);
   const props = { eventId: event.id, onClose: () => open(null) };
   const modals = {
-    more: () => <MenuModal title={event.title} items={moreItems(event, question, actions)} {...props} />,
+    more: () => <MenuModal title={event.title} items={moreItems(show, question, actions)} {...props} />,
     jump: () => (
       <JumpModal
         show={show}
@@ -54,9 +53,10 @@ export function RemoteModals({ modal, show, state, remote, actions }) {
     displays: () => <DisplaysModal connected={remote.displays} onPair={() => open('pair')} {...props} />,
     roundEndings: () => <RoundEndingsModal rounds={event.rounds} {...props} />,
     checkIn: () => <CheckInModal {...props} />,
-    correction: () => <CorrectionOf question={question} {...props} />,
+    correction: () => <CorrectionModal question={question} {...props} />,
+    void: () => <VoidModal question={question} isVoid={show.voidedIds.includes(question.id)} {...props} />,
     noShows: () => <NoShowsModal {...props} />,
     tieBreak: () => <TieBreakModal {...props} />,
   };
-  return modal && modals[modal]();
+  return modals[modal]();
 }

@@ -1,10 +1,11 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii } from '../../theme.js';
 import { AppText, Icon, Tappable } from '../base/index.js';
 
 /** Next loses its amber while it `isPrivate`, so that reading is never mistaken for presenting. */
-export function StepButtons({ disabled, isPrivate, send }) {
+export const StepButtons = memo(function StepButtons({ disabled, isPrivate, send }) {
   return (
     <View style={styles.row}>
       <Tappable disabled={disabled} onPress={() => send({ cmd: 'back' })} style={styles.button}>
@@ -20,7 +21,7 @@ export function StepButtons({ disabled, isPrivate, send }) {
       </Tappable>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexGrow: 1, flexDirection: 'row', gap: 10 },

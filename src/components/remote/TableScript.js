@@ -1,6 +1,7 @@
 import { formatPoints } from '@tallyho/rules/points';
 import { SEPARATION_LABELS } from '@tallyho/rules/rankings';
 import { formatRank } from '@tallyho/rules/ranks';
+import { formatMovement } from '@tallyho/rules/standings';
 import { StyleSheet } from 'react-native';
 import { colors } from '../../theme.js';
 import { AppText, Row, Stack } from '../base/index.js';
@@ -18,7 +19,10 @@ export function TableScript({ slide: { rows, heldBack } }) {
             {row.name}
             {row.separatedBy && <AppText variant="caption"> · {SEPARATION_LABELS[row.separatedBy]}</AppText>}
           </AppText>
-          <AppText variant="strong">{formatPoints(row.total)}</AppText>
+          {row.movement !== 0 && <AppText variant="caption">{formatMovement(row.movement)}</AppText>}
+          <AppText variant="strong" style={styles.total}>
+            {formatPoints(row.total)}
+          </AppText>
         </Row>
       ))}
     </Stack>
@@ -28,4 +32,5 @@ export function TableScript({ slide: { rows, heldBack } }) {
 const styles = StyleSheet.create({
   rank: { minWidth: 28 },
   name: { flex: 1 },
+  total: { minWidth: 32, textAlign: 'right' },
 });
