@@ -1,5 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { useEffect, useRef } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { noteFocus } from '../../services/device/focus.js';
 import { TOUCH, colors, fonts, radii } from '../../theme.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
@@ -16,13 +18,32 @@ const VARIANTS = {
   warning: { ground: colors.dangerTint, ink: colors.danger },
 };
 
+/** A browser drops the focus of a button while it is busy. Gives a handler to call at each press. */
+function useFocusAfter(busy) {
+  const returnFocus = useRef(null);
+  useEffect(() => {
+    if (busy) return;
+    returnFocus.current?.();
+    returnFocus.current = null;
+  }, [busy]);
+  return () => (returnFocus.current = noteFocus());
+}
+
 /** `fill` shares a row's width. `label` replaces the title for screen readers. */
-export function Button({ title, icon, variant = 'primary', busy, disabled, fill, style, ...props }) {
+export function Button({ title, icon, variant = 'primary', busy, disabled, fill, style, onPress, ...props }) {
   const { ground, ink } = VARIANTS[variant];
+  const notePress = useFocusAfter(busy);
+
+  function press(event) {
+    notePress();
+    onPress?.(event);
+  }
+
   return (
     <Tappable
       disabled={disabled || busy}
       aria-busy={busy}
+      onPress={press}
       style={[styles.button, { backgroundColor: ground }, styles[variant], fill && styles.fill, style]}
       {...props}
     >
