@@ -1,6 +1,8 @@
 // Notes when each modal comes and goes, since iOS can do only one of those at a time.
 import { Modal } from 'react-native';
 
+const LEAST_APART = 100;
+
 const changes = [];
 const note = (what, { props }) => changes.push({ at: Date.now(), what: `${props['aria-label']} ${what}` });
 
@@ -16,8 +18,9 @@ Object.assign(Modal.prototype, {
   },
 });
 
-/** The changes that fell in one instant, since this was last asked. */
+/** The changes that came too soon after another, since this was last asked. */
 export const takeModalCollisions = () =>
-  changes
-    .splice(0)
-    .flatMap(({ at, what }, place, all) => (at === all[place - 1]?.at ? `${all[place - 1].what} as ${what}` : []));
+  changes.splice(0).flatMap(({ at, what }, place, all) => {
+    const before = all[place - 1];
+    return before && at - before.at < LEAST_APART ? `${before.what} as ${what}` : [];
+  });

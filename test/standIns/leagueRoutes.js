@@ -21,7 +21,8 @@ export function seasonOf(account, league) {
       return { id, title, startsAt, timeZone, publicSlug: publishedAt && publicSlug };
     }),
     teams: all(account, 'team').map(({ id: teamId, name, colour }) => {
-      return { teamId, name, colour, results: results.filter((row) => row.teamId === teamId) };
+      const own = results.filter((row) => row.teamId === teamId);
+      return { teamId, name, colour, results: own.map(({ night, rank, total }) => ({ night, rank, total })) };
     }),
   };
 }

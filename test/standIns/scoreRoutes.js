@@ -46,7 +46,8 @@ export const scoreRoutes = {
   // Always the whole of them, which a device takes in place of any changes that it asked for.
   'GET /events/:event/scores'({ event }) {
     const { revision, held } = event.night;
-    return { ...asList(entriesOf(event)), from: 0, revision, whole: true, held, clashes: [], serverTime: now() };
+    const entries = entriesOf(event).map((entry) => ({ ...entry, eventId: event.id }));
+    return { ...asList(entries), from: 0, revision, whole: true, held, clashes: [], serverTime: now() };
   },
 
   'GET /events/:event/rankings': ({ account, event }) => asList(rankingsOf(account, event)),

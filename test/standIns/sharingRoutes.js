@@ -28,6 +28,7 @@ export const sharingRoutes = {
   'POST /leagues/:league/publish': ({ league }) => setPublished('l', league, now()),
   'DELETE /leagues/:league/publish': ({ league }) => setPublished('l', league, null),
 
+  // Unlike the server's, these never tell of the next night.
   'GET /events/:event/results'({ account, event }) {
     const whole = wholeEvent(account, completed(event));
     const { rounds, teams, ...outline } = whole;
@@ -37,6 +38,7 @@ export const sharingRoutes = {
       event: outline,
       rankings,
       lead,
+      draftDate: null,
       story: nightStory({ event: whole, rankings, lead }),
       url: linkOf('r', event).url,
       resultsVersion: resultsVersion(event),
