@@ -1,5 +1,5 @@
 import { countOf } from '@tallyho/rules/text';
-import { useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { GenerateModal } from '../components/ai/GenerateModal.js';
 import { Button, EmptyState, PageFrame, Row } from '../components/base/index.js';
@@ -16,6 +16,7 @@ import { useLayout } from '../hooks/useLayout.js';
 import { useAttempt } from '../hooks/useOverlays.js';
 import { useQuestions } from '../hooks/useQuestions.js';
 
+const ROOM_FOR_A_FOOTER = 500;
 const EXPORT = { path: '/questions/export', name: 'Tallyho questions.csv', mimeType: 'text/csv' };
 
 const emptyBank = (
@@ -27,7 +28,10 @@ const emptyBank = (
 );
 
 export default function QuestionsScreen({ navigation }) {
-  const { isWide } = useLayout();
+  const { isWide, height } = useLayout();
+  const pinsNewQuestion = !isWide && height >= ROOM_FOR_A_FOOTER;
+  const firstBulkAction = useRef(null);
+  const focusBulkBar = useCallback(() => firstBulkAction.current.focus(), []);
   const [filters, setFilters] = useState({});
   const [editing, setEditing] = useState(null);
   const [generating, setGenerating] = useState(false);
@@ -49,7 +53,7 @@ export default function QuestionsScreen({ navigation }) {
   // On a phone the row scrolls away with the list, and its two ends move to the footer and the top bar.
   const tools = (
     <Row wrap gap={10} style={!isWide && styles.inList}>
-      {isWide && newQuestion}
+      {!pinsNewQuestion && newQuestion}
       <Button fill variant="glass" icon="creation" title="Generate with AI" onPress={() => setGenerating(true)} />
       <Button
         fill
@@ -61,7 +65,9 @@ export default function QuestionsScreen({ navigation }) {
       {isWide && <Button fill variant="glass" title={exporting.label} {...exporting} />}
     </Row>
   );
-  const bulkBar = <BulkBar selection={selection} filters={filters} total={total} onDelete={remove} />;
+  const bulkBar = (
+    <BulkBar selection={selection} filters={filters} total={total} onDelete={remove} firstAction={firstBulkAction} />
+  );
 
   return (
     <PageFrame
@@ -69,7 +75,7 @@ export default function QuestionsScreen({ navigation }) {
       badge={query.data && countOf(total, 'question')}
       actions={[!isWide && exporting]}
       scroll={false}
-      footer={selecting ? bulkBar : !isWide && newQuestion}
+      footer={selecting ? bulkBar : pinsNewQuestion && newQuestion}
     >
       {isWide && tools}
       <BankSearch filters={filters} onChange={setFilters} total={total} />
@@ -86,6 +92,7 @@ export default function QuestionsScreen({ navigation }) {
             selecting={selecting}
             onOpen={setEditing}
             onTick={selection.toggle}
+            onDone={focusBulkBar}
             onDelete={remove}
           />
         )}

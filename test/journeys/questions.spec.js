@@ -138,6 +138,8 @@ test('a host finds questions, files many at once and adds them to a round', asyn
   await button(page, 'Show 2 questions').click();
 
   await tick(page, 'Who wrote Tosca?');
+  await page.keyboard.press('Enter');
+  await expect(button(page, 'Add to a round')).toBeFocused();
   await button(page, 'Select all').click();
   await expect(shown(page, '2 selected')).toBeVisible();
   await expectAccessible(page);
@@ -176,7 +178,7 @@ test("a round's picker looks past the event's own questions, and its editor keep
   await expect(page.getByRole('dialog').getByRole('checkbox')).toHaveText([/Who wrote Tosca/]);
   await page.getByRole('checkbox', { name: tosca.prompt }).click();
   await expectAccessible(page);
-  await button(page, 'Add 1 question').click();
+  await page.getByRole('checkbox', { name: tosca.prompt }).press('Enter');
   await expect(page.getByRole('dialog')).toHaveCount(0);
 
   await shown(page, tosca.prompt).click();

@@ -1,7 +1,7 @@
 import { tableProblems } from '@tallyho/rules/events';
 import { teamProblems } from '@tallyho/rules/teams';
 import { useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useCheckIn } from '../../hooks/useCheckIn.js';
 import { colors, radii } from '../../theme.js';
 import { IconButton, Notice, Row, Stack, TextField } from '../base/index.js';
@@ -10,6 +10,7 @@ import { TeamOffers } from './TeamOffers.js';
 /** Finds or creates a team by its name and registers it, and is then ready for the next in the queue. */
 export function CheckInDesk({ event, autoFocus, onCheckedIn }) {
   const { absent, regulars, identify, register } = useCheckIn(event);
+  const { fontScale } = useWindowDimensions();
   const [name, setName] = useState('');
   const [tableLabel, setTableLabel] = useState('');
   const [problem, setProblem] = useState(null);
@@ -46,7 +47,7 @@ export function CheckInDesk({ event, autoFocus, onCheckedIn }) {
   const keepTyping = { onSubmit: submit, submitBehavior: 'submit', blurOnSubmit: false, autoCorrect: false };
   return (
     <Stack>
-      <Row style={styles.fields}>
+      <Row wrap style={styles.fields}>
         <TextField
           ref={nameInput}
           label="Team name"
@@ -54,10 +55,16 @@ export function CheckInDesk({ event, autoFocus, onCheckedIn }) {
           autoCapitalize="words"
           value={name}
           onChange={type}
-          style={styles.name}
+          style={[styles.name, { minWidth: 110 * fontScale }]}
           {...keepTyping}
         />
-        <TextField label="Table" value={tableLabel} onChange={setTableLabel} style={styles.table} {...keepTyping} />
+        <TextField
+          label="Table"
+          value={tableLabel}
+          onChange={setTableLabel}
+          style={[styles.table, { minWidth: 56 * fontScale }]}
+          {...keepTyping}
+        />
         <IconButton icon="plus" label="Add team" color={colors.white} onPress={submit} style={styles.add} />
       </Row>
       <Notice text={problem} />
@@ -68,7 +75,7 @@ export function CheckInDesk({ event, autoFocus, onCheckedIn }) {
 
 const styles = StyleSheet.create({
   fields: { alignItems: 'flex-end' },
-  name: { flex: 4, minWidth: 0 },
-  table: { flex: 1, minWidth: 56 },
+  name: { flex: 4 },
+  table: { flex: 1 },
   add: { width: 48, height: 48, borderRadius: radii.control, backgroundColor: colors.primary },
 });

@@ -2,7 +2,7 @@ import { formatStart } from '@tallyho/rules/dates';
 import { MAIN_PATH, STATUS_LABELS } from '@tallyho/rules/eventStates';
 import { sizeOf } from '@tallyho/rules/events';
 import { wallClockOf } from '@tallyho/rules/wallClock';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { colors } from '../../theme.js';
 import { describeSize } from '../../utils/eventText.js';
 import { AppText, Button, Card, Notice, Row, Stack } from '../base/index.js';
@@ -12,6 +12,7 @@ const STEP_TITLES = { scheduled: 'Schedule', live: 'Go live', scoringClosed: 'Cl
 
 /** How far an event has come, and its owner's next step. `steps` is from `useStatusSteps`. */
 export function StatusCard({ event, steps, children }) {
+  const { fontScale } = useWindowDimensions();
   const isOwner = event.role === 'owner';
   const stage = MAIN_PATH.indexOf(event.status);
   const next = isOwner && stage >= 0 && MAIN_PATH[stage + 1];
@@ -24,7 +25,7 @@ export function StatusCard({ event, steps, children }) {
       </Row>
       <Stack gap={2}>
         <Row wrap>
-          <Stack gap={0} style={styles.summary}>
+          <Stack gap={0} style={[styles.summary, { flexBasis: 110 * fontScale }]}>
             <AppText role="heading" aria-level={2} variant="heading">
               {STATUS_LABELS[event.status]}
             </AppText>
@@ -56,6 +57,6 @@ export function StatusCard({ event, steps, children }) {
 const styles = StyleSheet.create({
   stage: { flex: 1, height: 6, borderRadius: 3, backgroundColor: colors.border },
   reached: { backgroundColor: colors.primary },
-  summary: { flexGrow: 100, flexShrink: 1, flexBasis: 110 },
+  summary: { flexGrow: 100, flexShrink: 1 },
   step: { flexGrow: 1 },
 });

@@ -9,8 +9,8 @@ import { AppText, Button, Card, IconButton, MenuModal, Row } from '../base/index
 import { AddToRoundModal } from './AddToRoundModal.js';
 import { CategorizeModal, TagModal } from './BulkForms.js';
 
-/** What can be done with the ticked questions. `total` counts those that match `filters`. */
-export function BulkBar({ selection, filters, total, onDelete }) {
+/** What can be done with the ticked questions. `total` counts those that match `filters`; `firstAction` is a ref. */
+export function BulkBar({ selection, filters, total, onDelete, firstAction }) {
   const { questions } = selection;
   const { isWide } = useLayout();
   const [open, setOpen] = useState(null);
@@ -53,7 +53,7 @@ export function BulkBar({ selection, filters, total, onDelete }) {
         />
       </Row>
       <Row wrap>
-        <Button fill icon="playlist-plus" title="Add to a round" onPress={() => setOpen('round')} />
+        <Button ref={firstAction} fill icon="playlist-plus" title="Add to a round" onPress={() => setOpen('round')} />
         {isWide ? (
           actions.map(({ label, danger, ...action }) => (
             <Button key={label} variant={danger ? 'warning' : 'quiet'} title={label} {...action} />

@@ -2,11 +2,20 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TOUCH, colors } from '../../theme.js';
 import { Card, IconButton, Tappable } from '../base/index.js';
+import { onEnter } from './onEnter.js';
 import { QuestionSummary } from './QuestionSummary.js';
 import { TickBox } from './TickBox.js';
 
 /** Tapping it opens the question or, while `selecting`, ticks it. */
-export const QuestionCard = memo(function QuestionCard({ question, ticked, selecting, onOpen, onTick, onDelete }) {
+export const QuestionCard = memo(function QuestionCard({
+  question,
+  ticked,
+  selecting,
+  onOpen,
+  onTick,
+  onDone,
+  onDelete,
+}) {
   return (
     <Card style={[styles.card, ticked && styles.ticked]}>
       <Tappable style={styles.summary} onPress={() => (selecting ? onTick : onOpen)(question)}>
@@ -18,6 +27,7 @@ export const QuestionCard = memo(function QuestionCard({ question, ticked, selec
           label={`Select: ${question.prompt}`}
           aria-checked={ticked}
           onPress={() => onTick(question)}
+          {...(ticked && onEnter(onDone))}
           style={styles.tick}
         >
           <TickBox ticked={ticked} />

@@ -7,18 +7,20 @@ import { colors, radii } from '../../theme.js';
 import { EmptyState, FormModal, Stack, Tappable } from '../base/index.js';
 import { BankList } from './BankList.js';
 import { BankSearch } from './BankSearch.js';
+import { onEnter } from './onEnter.js';
 import { QuestionSummary } from './QuestionSummary.js';
 import { TickBox } from './TickBox.js';
 import { useSelection } from './useSelection.js';
 
 const SCREENFUL = 20;
 
-const PickerRow = memo(function PickerRow({ question, ticked, onTick }) {
+const PickerRow = memo(function PickerRow({ question, ticked, onTick, onDone }) {
   return (
     <Tappable
       role="checkbox"
       aria-checked={ticked}
       onPress={() => onTick(question)}
+      {...(onDone && onEnter(onDone))}
       style={[styles.row, ticked && styles.ticked]}
     >
       <Stack fill>
@@ -71,7 +73,14 @@ export function QuestionPickerModal({ excludeIds, onPick, onClose }) {
         filters={filters}
         onClearFilters={() => setFilters({})}
         query={query}
-        renderItem={(question) => <PickerRow question={question} ticked={ids.has(question.id)} onTick={toggle} />}
+        renderItem={(question) => (
+          <PickerRow
+            question={question}
+            ticked={ids.has(question.id)}
+            onTick={toggle}
+            onDone={ids.has(question.id) && form.submit}
+          />
+        )}
         empty={
           <EmptyState
             plain
