@@ -67,7 +67,9 @@ export const field = (scope, label) => scope.getByLabel(label, { exact: true }).
 export const shown = (scope, text) => scope.getByText(text).filter({ visible: true });
 
 export async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  // The default mode opens a second page, which only frames from other origins need.
+  const axe = new AxeBuilder({ page }).options({ resultTypes: ['violations'] }).setLegacyMode();
+  const { violations } = await axe.analyze();
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
   expect(serious.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`))).toEqual([]);
 }
