@@ -1,6 +1,7 @@
 import { colors } from '@tallyho/rules/palette';
 import { countOf } from '@tallyho/rules/text';
 import { paperNight, paperRounds } from './paperRounds.js';
+import { isOnHandout } from './papers.js';
 
 /** The first that holds a round's pictures is used. A picture's `height` is a share of the page, which holds twelve. */
 const GRIDS = [
@@ -40,7 +41,7 @@ const template = `
 {{/rounds}}`;
 
 function picturesOnly(round) {
-  const questions = round.questions.filter((question) => question.imageKey);
+  const questions = round.questions.filter(isOnHandout);
   const maximum = questions.length === round.questions.length && round.maximum;
   return { ...round, questions, maximum, grid: GRIDS.find(({ most }) => questions.length <= most) };
 }

@@ -43,7 +43,7 @@ test('each printout fills its pages on A4 and Letter, and markup in a name stays
   await host.post(`/leagues/${league.id}/publish`);
   const imageKey = await uploadPicture(host);
   const rounds = [
-    { title: MARKUP, pointsPerQuestion: 4, questions: [BET, CASCADING, ...sums(8)] },
+    { title: MARKUP, pointsPerQuestion: 4, questions: [{ ...BET, imageKey }, CASCADING, ...sums(8)] },
     { title: 'Pictures', questions: sums(12).map(({ answer }) => ({ prompt: 'Name this peak', answer, imageKey })) },
   ];
   const event = await playNight(

@@ -1,11 +1,12 @@
 import { countOf } from '@tallyho/rules/text';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { isOnHandout } from '../../printouts/papers.js';
 import { colors, radii } from '../../theme.js';
 import { AppText, Icon, IconDisc, SelectField, Stack, Tappable } from '../base/index.js';
 import { PrintFrame } from './PrintFrame.js';
 
-const hasPictures = (round) => round.questions.some((question) => question.imageKey);
+const hasPictures = (round) => round.questions.some(isOnHandout);
 
 function printoutsOf({ rounds }) {
   const pictureRounds = rounds.filter(hasPictures);
@@ -21,7 +22,10 @@ function printoutsOf({ rounds }) {
       name: 'pictureHandout',
       label: 'Picture handout',
       icon: 'image-multiple-outline',
-      hint: pictureRounds.length > 0 ? 'Numbered pictures, with room to answer' : 'No question has a picture',
+      hint:
+        pictureRounds.length > 0
+          ? 'Numbered pictures, with room to answer. Bets are left off.'
+          : 'No pictures to hand out',
       rounds: pictureRounds,
     },
     {
