@@ -15,5 +15,3 @@ export const useAddQuestions = (eventId) => useEventMutation(eventId, useService
 export const useMoveQuestion = (eventId) => useEventMutation(eventId, useService(roundService).moveQuestion);
 
 export const useRemoveQuestion = (eventId) => useEventMutation(eventId, useService(roundService).removeQuestion);
-
-export const useCorrectQuestion = (eventId) => useEventMutation(eventId, useService(roundService).correctQuestion);

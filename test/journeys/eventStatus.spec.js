@@ -119,7 +119,10 @@ test('an event goes through every status, with what a host should be asked on th
   expect((await host.get('/events')).total).toBe(0);
 });
 
-test('with no signal, a host starts the night and seats a latecomer, but cannot close it', async ({ host, open }) => {
+test('with no signal, a host starts the night, seats a latecomer and corrects a slip, but cannot close it', async ({
+  host,
+  open,
+}) => {
   const event = await planNight(host, { status: 'scheduled' });
   const page = await open(`/app/events/${event.id}?tab=teams`, { as: host });
   await expectStatus(page, 'Scheduled');
@@ -130,13 +133,24 @@ test('with no signal, a host starts the night and seats a latecomer, but cannot 
   await expectStatus(page, 'Live');
   await checkIn(page, 'Late Shift');
   await expect(shown(page, '3 teams checked in')).toBeVisible();
+  await openTab(page, 'Rounds');
+  await page.getByRole('button', { name: 'What is 0 + 100?' }).click();
+  await button(page, 'Add a correction').click();
+  await field(page, 'Correction').fill('Also accept a ton');
+  await button(page, 'Save').click();
+  await expect(button(page, 'Change the correction')).toBeVisible();
+  await button(page, 'Close').click();
   await button(page, 'Close scoring').click();
   await expect(shown(page, 'This device still has changes to send')).toBeVisible();
 
   await page.context().setOffline(false);
   await expect
     .poll(() => host.get(`/events/${event.id}`))
-    .toMatchObject({ status: 'live', teams: [{}, {}, { name: 'Late Shift' }] });
+    .toMatchObject({
+      status: 'live',
+      teams: [{}, {}, { name: 'Late Shift' }],
+      rounds: [{ questions: [{ correction: 'Also accept a ton' }, {}, {}] }],
+    });
 });
 
 test('a co-host is offered scoring and the remote, and nothing that changes the event', async ({

@@ -1,15 +1,15 @@
 import { correctionProblems } from '@tallyho/rules/events';
+import { useNightActions } from '../../hooks/useNight.js';
 import { useRecordForm } from '../../hooks/useRecordForm.js';
-import { useCorrectQuestion } from '../../hooks/useRounds.js';
 import { AppText, FormModal, Stack, TextField } from '../base/index.js';
 
 /** Notes a slip beside a question that can no longer be edited. */
 export function CorrectionModal({ eventId, question, onClose }) {
-  const correctQuestion = useCorrectQuestion(eventId);
+  const { correctQuestion } = useNightActions(eventId);
   const form = useRecordForm({
     initial: { correction: question.correction ?? '' },
     check: correctionProblems,
-    save: ({ correction }) => correctQuestion.mutateAsync({ questionId: question.id, correction }).then(onClose),
+    save: ({ correction }) => correctQuestion({ questionId: question.id, correction }).then(onClose),
   });
   return (
     <FormModal title="Correct the answer" form={form} onClose={onClose}>
