@@ -1,6 +1,6 @@
-import { formatPoints } from '@tallyho/rules/points';
 import { SEPARATION_LABELS } from '@tallyho/rules/rankings';
 import { formatRank } from '@tallyho/rules/ranks';
+import { inPts } from '@tallyho/rules/sharing';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../theme.js';
 import { Row, Stack, TeamShield } from '../base/index.js';
@@ -71,7 +71,7 @@ function Step({ step: { rank, height, backgroundColor, largest }, teams }) {
         </Row>
         {first && (
           <SlideText size={32} weight="black" color={colors.black}>
-            {formatPoints(first.total)} {first.total === 1 ? 'pt' : 'pts'}
+            {inPts(first.total)}
           </SlideText>
         )}
         {first?.separatedBy && (
