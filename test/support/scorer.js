@@ -1,5 +1,6 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { rankEvent } from '@tallyho/rules/rankings';
+import { countDistinct } from '../../src/services/scoreQueue.js';
 import { startApp, storageOn } from './device.js';
 
 export async function until(isSo) {
@@ -33,7 +34,7 @@ export async function openScorer(t, person, { id }, { disk = new Map(), eventTok
 
   const account = () => scorer.services.nights.account();
   const night = () => account().night(id);
-  const shown = () => night().store.getState();
+  const shown = () => ({ ...night().store.getState(), pendingCount: countDistinct(account().queue.waitingFor(id)) });
   const totals = () =>
     Object.fromEntries(rankEvent(shown().event, shown().entries).map((row) => [row.name, row.total]));
   /** Takes the edits of server/testing/nights.js, and leaves their ids and stamps to the queue. */

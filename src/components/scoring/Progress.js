@@ -16,15 +16,15 @@ const namesOf = (teams) =>
 export const useEnteredText = (round) =>
   useBoard(({ rankings }) => enteredText(rankings.length, teamsMissing(rankings, round.index).length));
 
-/** Who is missing from a round, after any team with a Bet or Cascading answer left unmarked. */
+/** Who is missing from a round, then any team with a Bet or Cascading answer left unmarked. */
 export function MissingLine({ round }) {
   const missing = useMissingTeams(round);
   const unfinished = useUnfinishedTeams(round);
   const gaps = [
-    unfinished.length > 0 && `Unfinished: ${namesOf(unfinished)}`,
     missing.length > 0 && `Missing: ${namesOf(missing)}`,
+    unfinished.length > 0 && `Unfinished: ${namesOf(unfinished)}`,
   ].filter(Boolean);
-  const color = unfinished.length > 0 ? colors.accentText : gaps.length === 0 && colors.primary;
+  const color = missing.length === 0 && (unfinished.length > 0 ? colors.accentText : colors.primary);
   return (
     <AppText variant="caption" numberOfLines={1} color={color} style={styles.missing}>
       {gaps.join(' · ') || 'Every sheet is in'}
@@ -38,7 +38,7 @@ export function Progress({ round, onPick, style }) {
   const entered = useEnteredText(round);
   return (
     <Tappable onPress={() => board.open('teamPicker', { round, onPick })} style={[styles.progress, style]}>
-      <AppText variant="label" numberOfLines={1} color={colors.text}>
+      <AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={1.3} color={colors.text}>
         {entered}
       </AppText>
       <MissingLine round={round} />

@@ -10,11 +10,17 @@ export const sheetNotes = ({ joker, openedBy }) =>
 /** A team in a list, over a line of `detail` or, in its place, an amber `note`. `compact` is for a narrow column. */
 export const TeamName = memo(function TeamName({ team, detail, note, compact }) {
   const under = note || detail;
+  const maxFontSizeMultiplier = compact ? 1.3 : undefined;
   return (
     <Row fill>
       {!compact && <TeamShield name={team.name} colour={team.colour} size={30} />}
       <Stack fill gap={0}>
-        <AppText variant="strong" numberOfLines={under ? 1 : 2} style={compact ? styles.compact : styles.name}>
+        <AppText
+          variant="strong"
+          numberOfLines={under ? 1 : 2}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
+          style={compact ? styles.compact : styles.name}
+        >
           {team.name}
         </AppText>
         {Boolean(under) && (
@@ -22,6 +28,7 @@ export const TeamName = memo(function TeamName({ team, detail, note, compact }) 
             variant={note ? 'label' : 'caption'}
             color={note && colors.accentText}
             numberOfLines={1}
+            maxFontSizeMultiplier={maxFontSizeMultiplier}
             style={styles.under}
           >
             {under}

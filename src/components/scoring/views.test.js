@@ -99,7 +99,7 @@ test('a Bet that "All right" had to leave is pointed out until it is marked', as
   await tap('All right');
   expect(screen.getByText('Still to mark: Q2')).toBeVisible();
   await tap('Next team');
-  expect(screen.getByText('Unfinished: Alpha · Missing: Bravo')).toBeVisible();
+  expect(screen.getByText('Missing: Bravo · Unfinished: Alpha')).toBeVisible();
   act(() => save([{ teamId: 'Alpha', questionId: 'bet', wager: 3, correct: false }]));
   expect(screen.getByText('Missing: Bravo')).toBeVisible();
 });

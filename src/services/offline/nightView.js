@@ -4,7 +4,7 @@ import { entryKey } from '@tallyho/rules/entries';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
-import { countDistinct, editOf } from '../scoreQueue.js';
+import { editOf } from '../scoreQueue.js';
 import { emptyLedger } from './ledger.js';
 import { createBoard } from './overlay.js';
 import { laySteps } from './steps.js';
@@ -13,8 +13,8 @@ const unlessEqual = (before, list) =>
   before.length === list.length && list.every((item, place) => item === before[place]) ? before : list;
 
 /**
- * Works out what the screens show of one night. `store` holds `{event, refusal, entries, hasScores, pendingCount,
- * held, clashes}`, and whatever has not changed keeps its identity.
+ * Works out what the screens show of one night. `store` holds `{event, refusal, entries, hasScores, held, clashes}`,
+ * and whatever has not changed keeps its identity.
  */
 export function createNightView(userId, concernsMe) {
   const store = createStore(() => ({
@@ -22,7 +22,6 @@ export function createNightView(userId, concernsMe) {
     refusal: null,
     entries: [],
     hasScores: false,
-    pendingCount: 0,
     held: [],
     clashes: [],
   }));
@@ -63,7 +62,6 @@ export function createNightView(userId, concernsMe) {
       refusal,
       entries: unlessEqual(before.entries, board.entries),
       hasScores: ledger.revision !== null,
-      pendingCount: countDistinct(waiting),
       held: unlessEqual(before.held, [...ledger.held.values()]),
       clashes: unlessEqual(before.clashes, clashes.filter(concernsMe)),
     };

@@ -17,7 +17,7 @@ function AnswerInHand({ round }) {
   return (
     <>
       {question && (
-        <AcceptedAnswer question={question} lead={`Q${questionNumber(round, questionId)}: `} numberOfLines={1} />
+        <AcceptedAnswer question={question} lead={`Q${questionNumber(round, questionId)}: `} numberOfLines={2} />
       )}
       {!question?.correction && (
         <AppText variant="caption" numberOfLines={question ? 1 : 2}>

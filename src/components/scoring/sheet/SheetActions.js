@@ -1,7 +1,7 @@
 import { sheetEdits } from '@tallyho/rules/cells';
 import { teamAfter } from '@tallyho/rules/markingOrder';
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import {
   useBoardEvent,
   useIsAllEntered,
@@ -14,11 +14,15 @@ import { Button, Row } from '../../base/index.js';
 import { NextStepButton } from '../NextStepButton.js';
 import { UndoButton } from '../UndoButton.js';
 
+const LARGE_TEXT = 1.3;
+
 export const SheetActions = memo(function SheetActions({ team, round, onPickTeam }) {
   const { teamId } = team;
   const board = useScoreboard();
   const event = useBoardEvent();
   const locked = useIsLocked();
+  const wraps = useWindowDimensions().fontScale > LARGE_TEXT;
+  const style = wraps ? styles.wrapping : styles.button;
   const [isAllIn, isRoundDone, isEntered] = [
     useIsAllEntered(round),
     useIsRoundDone(round),
@@ -34,22 +38,23 @@ export const SheetActions = memo(function SheetActions({ team, round, onPickTeam
   }
 
   const nextTeam = () => onPickTeam(board.nextSheet(round, teamId) ?? teamAfter(event.teams, teamId, Boolean) ?? team);
-  const onward = <Button title="Next team" onPress={nextTeam} style={styles.button} />;
+  const onward = <Button title="Next team" onPress={nextTeam} style={style} />;
 
   return (
-    <Row gap={6}>
+    <Row wrap={wraps} gap={6}>
       {!locked && (
         <>
           <UndoButton />
-          <Button variant="quiet" title="All wrong" onPress={() => markAll(false)} style={styles.button} />
-          <Button variant="quiet" title="All right" onPress={() => markAll(true)} style={styles.button} />
+          <Button variant="quiet" title="All wrong" onPress={() => markAll(false)} style={style} />
+          <Button variant="quiet" title="All right" onPress={() => markAll(true)} style={style} />
         </>
       )}
-      {isDone ? <NextStepButton round={round} otherwise={onward} style={styles.button} /> : onward}
+      {isDone ? <NextStepButton round={round} otherwise={onward} style={style} /> : onward}
     </Row>
   );
 });
 
 const styles = StyleSheet.create({
   button: { flex: 1, paddingHorizontal: 2, paddingVertical: 4 },
+  wrapping: { flexGrow: 1 },
 });
