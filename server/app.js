@@ -1,4 +1,5 @@
 import { readdir } from 'node:fs/promises';
+import { maxHeaderSize } from 'node:http';
 import path from 'node:path';
 import autoload from '@fastify/autoload';
 import compress from '@fastify/compress';
@@ -53,6 +54,8 @@ export async function buildApp({ web, appOrigins, trustProxy, logger = { level: 
     connectionTimeout: 2 * MINUTE,
     requestTimeout: 10 * MINUTE,
     return503OnClosing: false,
+    // A public link with a sentence pasted onto its end still gets a page.
+    routerOptions: { maxParamLength: maxHeaderSize },
   });
   const deps = { ai: null, clock: () => new Date(), ...parts, sign: await loadSigner(parts.db), log: app.log };
 

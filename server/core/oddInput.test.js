@@ -17,7 +17,7 @@ import { snapshotsOf } from '../testing/snapshots.js';
 const { ODD_SEED = 1, ODD_RUNS = 3 } = process.env;
 
 const ai = { ask: async () => MODEL_REPLY };
-const { server, routes } = await withRoutes(() => startTestServer({ ai }));
+const { server, routes } = await withRoutes(() => startTestServer({ ai, logger: { level: 'error' } }));
 
 const account = await seedAccount(server, SMALLEST);
 const { friend, league, draft, live, completed, graphic, slugs } = account;

@@ -83,6 +83,10 @@ test('a huge list, a huge body and broken JSON are each refused with the cause',
   assert.equal(await refusalOf(`${'{"a":'.repeat(100_000)}0${'}'.repeat(100_000)}`), '400 The question is missing');
 });
 
+test('a public link of any length gets the page that says it is not available', async () => {
+  assert.match((await call('GET', `/r/${'a'.repeat(300)}`)).body, /Results not available/);
+});
+
 test('a large answer travels compressed to a client that asks for that', async () => {
   const writer = await server.signIn();
   await writer.post('/questions/import', importForm(manyRows(200)));
