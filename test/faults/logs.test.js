@@ -79,7 +79,8 @@ test('whatever fails, the log says where and why, and holds no token, code, pass
     ...[KEY, MAIL_PASSWORD, new URL(database.url).password, password, host.token, coHost.token],
     ...[pairing.code, pairing.secret, new URL(question.imageUrl, server.url).searchParams.get('signature')],
     ...mail.mails.flatMap(({ text }) => text.match(/\b\d{8}\b/) ?? []),
-    ...stored.map(({ secret }) => secret),
+    // PostgreSQL quotes only the start of a long value.
+    ...stored.map(({ secret }) => secret.slice(0, 40)),
   ];
   assert.deepEqual(
     secrets.filter((secret) => secret && log.includes(secret)),
