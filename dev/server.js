@@ -1,4 +1,5 @@
 // The real server, handed the stand-ins. dev/start.js runs it, and runs it again after each edit.
+import { readFile } from 'node:fs/promises';
 import closeWithGrace from 'close-with-grace';
 import { createAiClient } from '../server/ai/aiClient.js';
 import { startServer } from '../server/start.js';
@@ -20,6 +21,10 @@ async function redirectsToExpo(app) {
   for (const path of ['/', '/tv', '/app', '/app/*']) {
     app.get(path, (request, reply) => reply.redirect(APP_URL + (appPaths[path] ?? request.url)));
   }
+  // The public pages may load nothing from another origin.
+  app.get('/app/favicon.ico', async (request, reply) =>
+    reply.type('image/png').send(await readFile('assets/favicon.png')),
+  );
 }
 
 await seedOnce({ databaseUrl: DATABASE_URL, publicUrl: PUBLIC_URL });

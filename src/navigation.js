@@ -64,7 +64,7 @@ const linkingFor = (serverUrl) => ({
   config: { path: 'app', initialRouteName: 'Home', screens: PATHS },
   // The tallyho:// scheme and Expo's own server have no /app in their addresses.
   getStateFromPath: (path, options) => getStateFromPath(path.replace(/^\/?(app\b\/?)?/, '/app/'), options),
-  // Without its slash, Home would fall outside the service worker's scope and not open offline.
+  // With its slash, Home's address needs no redirect.
   getPathFromState: (state, options) => getPathFromState(state, options).replace(/^\/app$/, '/app/'),
 });
 
