@@ -59,11 +59,18 @@ const Stack = createNativeStackNavigator();
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.backdrop[0] } };
 const documentTitle = { formatter: (options) => [options?.title, 'Tallyho'].filter(Boolean).join(' · ') };
 
-const linkingFor = (serverUrl) => ({
+/** Home lies under a linked screen, unless that screen is shown to someone who is signed out and so has no Home. */
+function stateAt(path, options, isSignedIn) {
+  // The tallyho:// scheme and Expo's own server have no /app in their addresses.
+  const state = getStateFromPath(path.replace(/^\/?(app\b\/?)?/, '/app/'), options);
+  const route = state?.routes.at(-1);
+  return isSignedIn || !route || route.name in SIGNED_IN ? state : { routes: [route] };
+}
+
+const linkingFor = (serverUrl, isSignedIn) => ({
   prefixes: [createURL('/'), serverUrl],
   config: { path: 'app', initialRouteName: 'Home', screens: PATHS },
-  // The tallyho:// scheme and Expo's own server have no /app in their addresses.
-  getStateFromPath: (path, options) => getStateFromPath(path.replace(/^\/?(app\b\/?)?/, '/app/'), options),
+  getStateFromPath: (path, options) => stateAt(path, options, isSignedIn),
   // With its slash, Home's address needs no redirect.
   getPathFromState: (state, options) => getPathFromState(state, options).replace(/^\/app$/, '/app/'),
 });
@@ -76,8 +83,8 @@ const whileFetching = (
 
 export function Navigation() {
   const { api } = useServices();
-  const user = useUser();
-  const linking = useMemo(() => linkingFor(api.urlOf('')), [api]);
+  const isSignedIn = Boolean(useUser());
+  const linking = useMemo(() => linkingFor(api.urlOf(''), isSignedIn), [api, isSignedIn]);
   return (
     <NavigationContainer theme={theme} linking={linking} documentTitle={documentTitle}>
       <Stack.Navigator
@@ -86,7 +93,7 @@ export function Navigation() {
         // A link opened while signed out is followed after signing in.
         UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
       >
-        {Object.entries({ ...(user ? SIGNED_IN : SIGNED_OUT), ...ANYONE }).map(([name, { title, component }]) => (
+        {Object.entries({ ...(isSignedIn ? SIGNED_IN : SIGNED_OUT), ...ANYONE }).map(([name, { title, component }]) => (
           <Stack.Screen key={name} name={name} component={component} options={{ title }} />
         ))}
       </Stack.Navigator>
