@@ -1,16 +1,15 @@
 // Exports the web app to dist/, with its service worker and compressed copies for the server to send as they are.
 import { execSync } from 'node:child_process';
 import { readFile, readdir, writeFile } from 'node:fs/promises';
+import { basename } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { writeServiceWorker } from './serviceWorker.js';
 
-// Quality 11 saves a few percent more and takes thirty times as long.
-const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
-
-async function compress(file) {
+async function compress(file, quality) {
   const bytes = await readFile(file);
-  await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes, BROTLI));
+  const params = { [constants.BROTLI_PARAM_QUALITY]: quality };
+  await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes, { params }));
   await writeFile(`${file}.gz`, await promisify(gzip)(bytes));
 }
 
@@ -22,5 +21,8 @@ execSync('npx expo export --platform web', {
 
 await writeServiceWorker('dist');
 
-const files = await readdir('dist', { recursive: true });
-await Promise.all(files.filter((file) => /\.(js|ttf|wasm)$/.test(file)).map((file) => compress(`dist/${file}`)));
+// Brotli's best quality saves another 8% but is very slow, so it is kept for the scripts that Home waits for.
+const page = await readFile('dist/index.html', 'utf8');
+const qualityOf = (file) => (page.includes(basename(file)) ? 11 : 9);
+const files = (await readdir('dist', { recursive: true })).filter((file) => /\.(js|ttf|wasm)$/.test(file));
+await Promise.all(files.map((file) => compress(`dist/${file}`, qualityOf(file))));
