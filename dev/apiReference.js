@@ -1,9 +1,7 @@
 // `npm run docs`: writes the routes' part of docs/api.md from their schemas.
 import { readFile, writeFile } from 'node:fs/promises';
 import { z } from 'zod';
-import { startServer } from '../server/start.js';
-import { createTestDatabase } from '../server/testing/database.js';
-import { withRoutes } from '../server/testing/routes.js';
+import { listRoutes } from '../server/testing/routes.js';
 
 const PAGE = new URL('../docs/api.md', import.meta.url);
 const MARKER = '<!-- `npm run docs` writes the rest. -->';
@@ -29,12 +27,7 @@ function describe({ name, access, schema }) {
   return `- **\`${name}\`** (${CALLERS[access]}). ${schema.summary}.${input('Query', schema.querystring)}${input('Body', schema.body)}`;
 }
 
-const database = await createTestDatabase();
-const settings = { databaseUrl: database.url, publicUrl: 'http://localhost', host: '127.0.0.1', port: 0 };
-const { server, routes } = await withRoutes(() => startServer(settings));
-await server.app.close();
-await database.drop();
-
+const routes = await listRoutes();
 routes.sort((a, b) => a.url.localeCompare(b.url, 'en'));
 const rootOf = ({ url }) => url.split('/')[1];
 const sections = [...new Set(routes.map(rootOf))].map(
