@@ -107,14 +107,20 @@ test('many questions are filed at once, and are found by what they were given', 
   const changes = { category: 'Iberia', status: 'verified', addTags: ['rivers'], removeTags: ['old'] };
   await host.post('/questions/bulk-edit', { ids: [made[0].id, made[1].id], ...changes });
   const { items } = await host.get('/questions?search=iberia&status=verified');
-  assert.deepEqual(items.map(({ tags }) => tags), [['rivers'], ['wet', 'rivers']]);
+  assert.deepEqual(
+    items.map(({ tags }) => tags),
+    [['rivers'], ['wet', 'rivers']],
+  );
 });
 
 test("one question that is in play, or another owner's, stops a change to many", async () => {
   const [host, stranger] = [await server.signIn(), await server.signIn()];
   const [free, theirs] = [await host.post('/questions', RIVER), await stranger.post('/questions', RIVER)];
   const inPlay = (await planNight(host)).rounds[0].questionIds[0];
-  for (const [other, refusal] of [[inPlay, 409], [theirs.id, 404]]) {
+  for (const [other, refusal] of [
+    [inPlay, 409],
+    [theirs.id, 404],
+  ]) {
     const ids = [free.id, other];
     assert.equal((await host.send('POST', '/questions/bulk-edit', { ids, status: 'flagged' })).status, refusal);
     assert.equal((await host.send('POST', '/questions/bulk-delete', { ids })).status, refusal);

@@ -9,7 +9,13 @@ const host = await server.signIn();
 const BANK = [
   { prompt: 'Who wrote the Minute Waltz?', answer: 'Frédéric Chopin', category: 'Music', tags: ['piano', 'classic'] },
   { prompt: 'What is 50% of 12?', answer: '6', alternatives: ['Half a dozen'], type: 'bet', difficulty: 1 },
-  { prompt: 'Name the city', answer: 'Zürich', type: 'cascading', clues: ['Bahnhofstraße', 'Swiss'], status: 'flagged' },
+  {
+    prompt: 'Name the city',
+    answer: 'Zürich',
+    type: 'cascading',
+    clues: ['Bahnhofstraße', 'Swiss'],
+    status: 'flagged',
+  },
   { prompt: 'What’s a piano’s lowest note?', answer: 'A', category: 'Music', tags: ['piano'], difficulty: 5 },
 ];
 for (const question of BANK) await host.post('/questions', question);
@@ -53,8 +59,14 @@ test('every page counts all that match', async () => {
 
 test('the categories and tags in use are counted', async () => {
   assert.deepEqual(await host.get('/questions/facets'), {
-    categories: [{ name: 'General', count: 2 }, { name: 'Music', count: 2 }],
-    tags: [{ name: 'piano', count: 2 }, { name: 'classic', count: 1 }],
+    categories: [
+      { name: 'General', count: 2 },
+      { name: 'Music', count: 2 },
+    ],
+    tags: [
+      { name: 'piano', count: 2 },
+      { name: 'classic', count: 1 },
+    ],
   });
 });
 
