@@ -1,6 +1,7 @@
 import { findEntry, placeOf } from '@tallyho/rules/cells';
 import { teamsMissing } from '@tallyho/rules/marking';
 import { isRoundDone } from '@tallyho/rules/markingOrder';
+import { voidedIdsOf } from '@tallyho/rules/presentation';
 import { isTieBreakDue } from '@tallyho/rules/tieBreak';
 import { createContext, use, useLayoutEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
@@ -47,7 +48,7 @@ export const useEntry = (cell) => useBoard((state) => findEntry(entriesOf(state,
 
 export function useVoidedIds() {
   const entries = useTeamEntries(null);
-  return useMemo(() => entries.filter((entry) => entry.voided).map((entry) => entry.questionId), [entries]);
+  return useMemo(() => voidedIdsOf(entries), [entries]);
 }
 
 /** A team's score in a round, or null while it has no mark there. */
