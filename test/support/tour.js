@@ -73,7 +73,7 @@ export const STOPS = [
     modals: [['Unpublish']],
   },
   { screen: 'Leagues', path: () => 'leagues', shows: 'Anchor League' },
-  { screen: 'League', part: 'race', path: ({ league }) => `leagues/${league.id}?tab=race`, shows: 'Corner Table' },
+  { screen: 'League', part: 'race', path: ({ league }) => `leagues/${league.id}?tab=race`, shows: /^Start$/ },
   {
     screen: 'League',
     part: 'table',
