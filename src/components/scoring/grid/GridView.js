@@ -1,6 +1,7 @@
 import { takesNumber } from '@tallyho/rules/cells';
 import { useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { CursorContext, useNewCursor } from '../../../hooks/useCellCursor.js';
 import { useLayout } from '../../../hooks/useLayout.js';
 import { useBoardEvent, useIsLocked, useVoidedIds } from '../../../hooks/useScoreboard.js';
@@ -12,7 +13,7 @@ import { FrozenPanes, revealCell } from './FrozenPanes.js';
 import { GridFooter } from './GridFooter.js';
 import { GridHeader } from './GridHeader.js';
 import { GridRow } from './GridRow.js';
-import { columnsNear, gridLayout, stretchAt } from './gridLayout.js';
+import { columnsNear, gridLayout, stretchAt, stretchOf } from './gridLayout.js';
 
 const SCROLLBAR_WIDTH = 16;
 
@@ -41,7 +42,9 @@ export function GridView({ round }) {
   );
 
   const [stretch, setStretch] = useState(0);
-  const columns = useMemo(() => columnsNear(layout, stretch), [layout, stretch]);
+  // Quick typing outruns the scrolling, and a key must never land on the cell before.
+  const cursorStretch = useStore(cursor.store, ({ cell }) => stretchOf(layout, cell?.question?.id));
+  const columns = useMemo(() => columnsNear(layout, [stretch, cursorStretch]), [layout, stretch, cursorStretch]);
 
   const rowOf = (teamId) =>
     Math.max(

@@ -27,10 +27,13 @@ export function gridLayout({ event, round, voidedIds, room, compact }) {
 /** How far across a grid is scrolled, in steps coarse enough that a round of usual length is never drawn again. */
 export const stretchAt = (scrolled) => Math.max(0, Math.floor(scrolled / STRETCH));
 
-/** The columns in and around a stretch, and always the first, since the cursor jumps to it. */
-export const columnsNear = ({ columns, room }, stretch) =>
-  columns.filter(
-    ({ left }) => left === 0 || (left > (stretch - 0.5) * STRETCH && left < (stretch + 1.25) * STRETCH + room),
+export const stretchOf = ({ columns }, questionId) =>
+  stretchAt(columns.find(({ question }) => question.id === questionId)?.left ?? 0);
+
+/** The columns in and around any of these stretches. */
+export const columnsNear = ({ columns, room }, stretches) =>
+  columns.filter(({ left }) =>
+    stretches.some((stretch) => left > (stretch - 0.5) * STRETCH && left < (stretch + 1.25) * STRETCH + room),
   );
 
 export const gridStyles = StyleSheet.create({
