@@ -63,11 +63,16 @@ export function sheetEdits(event, round, teamId, entries, correct) {
     .filter((edit) => !readEdit(edit, index).problem);
 }
 
-/** The questions that marking a whole sheet can leave behind: those with a wager or clue, while they have no verdict. */
-export const awaitingVerdict = (round, teamId, entries) =>
-  round.questions
-    .filter(({ type }) => type === 'bet' || type === 'cascading')
+/**
+ * The questions that marking a whole sheet can leave behind: those with a wager or clue, while they count and have no
+ * verdict. `entries` are the team's, and `voids` the event's.
+ */
+export function awaitingVerdict(round, teamId, entries, voids) {
+  if (findEntry(entries, placeOf({ teamId, round }))) return [];
+  return round.questions
+    .filter(({ id, type }) => (type === 'bet' || type === 'cascading') && !isVoided(voids, id))
     .filter((question) => verdictOf(findEntry(entries, placeOf({ teamId, round, question }))) === null);
+}
 
 /** The edit that puts back what `edit` is about to replace. */
 export function reverseOf(edit, entries) {

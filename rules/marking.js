@@ -1,4 +1,5 @@
 // How far the marking of a night has come, read from its ranking rows.
+import { awaitingVerdict } from './cells.js';
 
 /** The teams with no mark in a round. */
 export const teamsMissing = (rankings, roundIndex) => rankings.filter((row) => row.roundScores[roundIndex] === null);
@@ -20,3 +21,18 @@ export const wastedJokers = (event, rankings) =>
     .filter((round, index) => !isRoundMarked(rankings, index))
     .map((round) => ({ round, teams: rankings.filter((row) => row.jokerRoundId === round.id) }))
     .filter(({ teams }) => teams.length > 0);
+
+/** `{round, teams}` for each round in which a marked sheet has a Bet with no verdict, and so a wager neither won nor lost. */
+export function unsettledBets(event, rankings, entries) {
+  const voids = entries.filter((entry) => entry.kind === 'void');
+  const sheets = new Map(rankings.map(({ teamId }) => [teamId, []]));
+  for (const entry of entries) sheets.get(entry.teamId)?.push(entry);
+  const hasOpenBet = (round, { teamId }) =>
+    awaitingVerdict(round, teamId, sheets.get(teamId), voids).some(({ type }) => type === 'bet');
+  return event.rounds
+    .map((round, index) => ({
+      round,
+      teams: rankings.filter((row) => row.roundScores[index] !== null && hasOpenBet(round, row)),
+    }))
+    .filter(({ teams }) => teams.length > 0);
+}

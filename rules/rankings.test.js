@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { markingGaps, unmarkedTeams, wastedJokers } from './marking.js';
+import { markingGaps, unmarkedTeams, unsettledBets, wastedJokers } from './marking.js';
 import { rankEvent } from './rankings.js';
 import { formatRank } from './ranks.js';
 import { answer, entriesOf, roundTotal, smallEvent } from './testing/scoredNight.js';
@@ -66,6 +66,21 @@ test('gaps in the marking, absent teams and jokers on unmarked rounds are found'
     unmarkedTeams(rows).map((team) => team.name),
     ['E'],
   );
+});
+
+test('a Bet with no verdict is found on a marked sheet, unless a total or a void replaces it', () => {
+  const edits = [
+    ...['A', 'B', 'C'].map((team) => answer(team, 'clues', { correct: false })),
+    answer('A', 'bet', { wager: 5 }),
+    answer('B', 'bet', { wager: 5, correct: false }),
+    roundTotal('C', 'r2', 3),
+  ];
+  const found = (made) =>
+    unsettledBets(smallEvent(), rank(made), entriesOf(smallEvent(), made)).flatMap(({ teams }) =>
+      teams.map((team) => team.name),
+    );
+  assert.deepEqual(found(edits), ['A']);
+  assert.deepEqual(found([...edits, { kind: 'void', questionId: 'bet', voided: true }]), []);
 });
 
 test('a rank is one more than the number of teams that did better', () => {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { needsConditions, unmetConditions } from '@tallyho/rules/eventStates';
-import { markingGaps, unmarkedTeams, wastedJokers } from '@tallyho/rules/marking';
+import { markingGaps, unmarkedTeams, unsettledBets, wastedJokers } from '@tallyho/rules/marking';
 import { rankEvent } from '@tallyho/rules/rankings';
 import { useRef, useState } from 'react';
 import {
@@ -17,9 +17,13 @@ import { useAsk, useToast } from './useOverlays.js';
 
 const STILL_PENDING = 'This device still has changes to send. Try again once it is back online.';
 
-function acceptGaps(ask, event, rankings, confirm) {
-  const found = { gaps: markingGaps(event, rankings), jokers: wastedJokers(event, rankings) };
-  return found.gaps.length + found.jokers.length === 0 || ask(gapsQuestion(found, confirm));
+function acceptGaps(ask, { event, rankings, entries }, confirm) {
+  const found = {
+    gaps: markingGaps(event, rankings),
+    bets: unsettledBets(event, rankings, entries),
+    jokers: wastedJokers(event, rankings),
+  };
+  return Object.values(found).flat().length === 0 || ask(gapsQuestion(found, confirm));
 }
 
 /** Gives those of the teams that did not play, or null if the host backs out. */
@@ -55,7 +59,7 @@ export function useStatusSteps(eventId) {
     if (!(await flush())) throw new Error(STILL_PENDING);
     await night.refresh();
     const settled = night.store.getState();
-    return { event: settled.event, rankings: rankEvent(settled.event, settled.entries) };
+    return { ...settled, rankings: rankEvent(settled.event, settled.entries) };
   }
 
   async function start() {
@@ -70,16 +74,15 @@ export function useStatusSteps(eventId) {
   }
 
   async function closeScoring() {
-    const settled = await settle();
-    if (await acceptGaps(ask, settled.event, settled.rankings, 'Close scoring')) await send('scoringClosed');
+    if (await acceptGaps(ask, await settle(), 'Close scoring')) await send('scoringClosed');
   }
 
   async function complete() {
-    const { event: settled, rankings } = await settle();
+    const { rankings, ...settled } = await settle();
     const unmarked = unmarkedTeams(rankings);
     const absent = await askWhoWasAbsent(ask, unmarked);
     const marked = rankings.filter((row) => !unmarked.includes(row));
-    if (!absent || !(await acceptGaps(ask, settled, marked, 'Complete'))) return;
+    if (!absent || !(await acceptGaps(ask, { ...settled, rankings: marked }, 'Complete'))) return;
     await send('completed', { noShowTeamIds: absent.map((team) => team.teamId) });
     navigation.navigate('Share', { eventId });
   }

@@ -1,12 +1,20 @@
 import { nameTeams } from '../../utils/eventText.js';
 import { Notice, Stack } from '../base/index.js';
 
-/** Takes the results of `markingGaps` and `wastedJokers`. */
-export function MarkingGaps({ gaps, jokers }) {
+/** Takes the results of `markingGaps`, `unsettledBets` and `wastedJokers`. */
+export function MarkingGaps({ gaps, bets, jokers }) {
   return (
     <Stack gap={6}>
       {gaps.map(({ round, teams }) => (
         <Notice key={round.id} tone="warning" text={`${round.title}: no marks for ${nameTeams(teams)}`} />
+      ))}
+      {bets.map(({ round, teams }) => (
+        <Notice
+          key={round.id}
+          tone="warning"
+          icon="poker-chip"
+          text={`${round.title}: a Bet is not marked for ${nameTeams(teams)}`}
+        />
       ))}
       {jokers.map(({ round, teams }) => (
         <Notice

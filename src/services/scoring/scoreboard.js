@@ -4,7 +4,7 @@
  * Its state is `{event, entries, rankings, entriesByTeam, rowsByTeam, save, lockedBecause, correcting, fixes}` from the
  * night, with the other `scorers`, the `teamId` in hand, the actions that are `undoable` and the open `modal`.
  */
-import { awaitingVerdict, findEntry, isVoided, placeOf, reverseOf, stands } from '@tallyho/rules/cells';
+import { awaitingVerdict, reverseOf, stands } from '@tallyho/rules/cells';
 import { indexEvent, readEdit } from '@tallyho/rules/edits';
 import { teamAfter } from '@tallyho/rules/markingOrder';
 import { createStore } from 'zustand/vanilla';
@@ -23,9 +23,7 @@ export const scorerOn = (state, teamId, round) =>
 /** The questions that still await a verdict, on a sheet that is being marked answer by answer. */
 export function unfinishedOn(state, teamId, round) {
   if (roundScoreOf(state, teamId, round) === null) return [];
-  const entries = entriesOf(state, teamId);
-  const counts = ({ id }) => !isVoided(entriesOf(state), id) && !findEntry(entries, placeOf({ teamId, round }));
-  return awaitingVerdict(round, teamId, entries).filter(counts);
+  return awaitingVerdict(round, teamId, entriesOf(state, teamId), entriesOf(state));
 }
 
 /** A team whose entries have not changed keeps the same list, so its row is not drawn again. */
