@@ -36,6 +36,7 @@ export function VerdictCell({ cell, label, verdict }) {
       onPress={() => cursor.press(cell)}
       onLongPress={() => cursor.clear(cell)}
       style={[cellStyles.box, isRight && styles.right, isWrong && styles.wrong]}
+      pressedStyle={styles.pressed}
       {...focus}
     >
       {sign && <Icon {...sign} />}
@@ -46,4 +47,6 @@ export function VerdictCell({ cell, label, verdict }) {
 const styles = StyleSheet.create({
   right: { borderColor: colors.primary, backgroundColor: colors.primary },
   wrong: { borderColor: colors.danger, backgroundColor: colors.dangerTint },
+  // Fading or scaling would give the cell a layer of its own, and a browser would sort all its layers again.
+  pressed: { borderColor: colors.accent },
 });
