@@ -1,5 +1,9 @@
 /** Trims, collapses runs of spaces and settles on one Unicode spelling. */
-export const tidy = (text) => text.normalize('NFC').trim().replace(/\s+/g, ' ');
+export const tidy = (text) =>
+  text
+    .normalize('NFC')
+    .trim()
+    .replace(/\s{2,}|[^\S ]/g, ' ');
 
 /** Equal for two names that count as the same. Going through upper case makes ß and ss, or σ and ς, agree. */
 export const nameKey = (name) => tidy(name.normalize('NFKC').toUpperCase().toLowerCase());

@@ -3,13 +3,20 @@ import { MINUTE, SECOND } from '@tallyho/rules/time';
 import { Piscina } from 'piscina';
 import { Refusal, tooLarge, unavailable } from '../core/errors.js';
 
-const readers = new Piscina({
-  filename: new URL('readerThread.js', import.meta.url).href,
-  minThreads: 0,
-  maxThreads: 2,
-  idleTimeout: 15 * SECOND,
-  resourceLimits: { maxOldGenerationSizeMb: 768, maxYoungGenerationSizeMb: 16 },
-});
+const LARGE_FILE = 1024 * 1024;
+
+const readerPool = (idleTimeout) =>
+  new Piscina({
+    filename: new URL('readerThread.js', import.meta.url).href,
+    minThreads: 0,
+    maxThreads: 1,
+    idleTimeout,
+    resourceLimits: { maxOldGenerationSizeMb: 768, maxYoungGenerationSizeMb: 16 },
+  });
+
+// A small file's thread waits for the next preview. A large file's ends at once, to give its memory back.
+const smallFiles = readerPool(15 * SECOND);
+const largeFiles = readerPool(0);
 
 function refuseOverload(error) {
   if (error.name === 'AbortError') throw unavailable('Reading that file took too long. Try again, or split it.');
@@ -18,6 +25,7 @@ function refuseOverload(error) {
 
 /** `readFile` on another thread, so that no live room waits for it. */
 export async function readOffThread(upload) {
+  const readers = upload.bytes.length > LARGE_FILE ? largeFiles : smallFiles;
   const { refusal, reading, packs } = await readers
     .run(upload, { signal: AbortSignal.timeout(MINUTE) })
     .catch(refuseOverload);

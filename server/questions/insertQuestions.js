@@ -1,4 +1,5 @@
 // Adding to a bank, one question or a whole file's. Work goes in batches, so that live rooms are served in between.
+import { setImmediate as serveOthers } from 'node:timers/promises';
 import { LIMITS } from '@tallyho/rules/limits';
 import { repeatKey } from '@tallyho/rules/questions';
 import { countOf } from '@tallyho/rules/text';
@@ -28,26 +29,28 @@ async function refuseOverflow(db, ownerId, adding) {
   throw conflict('bank_full', `A bank holds at most ${countOf(LIMITS.questionsPerAccount, 'question')}, and ${left}`);
 }
 
+function insertRows(db, rows, { ownerId, importId }) {
+  const common = [sql`${ownerId}::uuid`.as('ownerId'), sql`${importId}::uuid`.as('importId')];
+  return db
+    .insertInto('questions')
+    .columns([...WRITTEN_COLUMNS, 'ownerId', 'importId'])
+    .expression(db.selectFrom(rowsAsTable(rows)).selectAll().select(common))
+    .execute();
+}
+
 /** Saves questions inside the caller's transaction, and gives their ids in order. `onProgress` gets the count so far. */
 export async function insertQuestions(db, ownerId, questions, { importId = null, onProgress } = {}) {
   await lockBank(db, ownerId);
   await refuseOverflow(db, ownerId, questions.length);
   const ids = [];
+  let writing;
   for (const batch of batchesOf(questions)) {
-    const rows = batch.map(questionRow);
-    await db
-      .insertInto('questions')
-      .columns([...WRITTEN_COLUMNS, 'ownerId', 'importId'])
-      .expression(
-        db
-          .selectFrom(rowsAsTable(rows))
-          .selectAll()
-          .select([sql`${ownerId}::uuid`.as('ownerId'), sql`${importId}::uuid`.as('importId')]),
-      )
-      .execute();
+    // Each batch is laid out while PostgreSQL writes the one before.
+    const [rows] = await Promise.all([serveOthers().then(() => batch.map(questionRow)), writing]);
     ids.push(...rows.map((row) => row.id));
-    onProgress?.(ids.length);
+    writing = insertRows(db, rows, { ownerId, importId }).then(() => onProgress?.(ids.length));
   }
+  await writing;
   // Until PostgreSQL next counts by itself, it would plan searches for the small bank that this was.
   if (questions.length > BATCH_SIZE) await sql`analyze (skip_locked) questions (owner_id)`.execute(db);
   return ids;
