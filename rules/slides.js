@@ -36,7 +36,7 @@ function asRow({ rank, shared, total, movement = 0, separatedBy = null, ...team 
 
 const headingOf = (event, round) => (round ? { number: event.rounds.indexOf(round) + 1, title: round.title } : null);
 
-export const questionNumber = ({ round, question }) => round.questions.indexOf(question) + 1;
+export const questionNumber = ({ round, question }) => round.questions.findIndex(({ id }) => id === question.id) + 1;
 
 /** The fields of a question slide that come from the question itself. */
 export function questionFace(question, { points, cluesGiven = Infinity, revealed }) {

@@ -1,12 +1,11 @@
 // How the Scoring screen words cells, answers and scores.
 import { formatPoints } from '@tallyho/rules/points';
 import { optionLetter } from '@tallyho/rules/questions';
-
-export const questionNumber = (round, questionId) => round.questionIds.indexOf(questionId) + 1;
+import { questionNumber } from '@tallyho/rules/slides';
 
 /** "Alpha, question 3" or "Alpha, round total". */
 export const cellName = (teamName, { round, question }) =>
-  `${teamName}, ${question ? `question ${questionNumber(round, question.id)}` : 'round total'}`;
+  `${teamName}, ${question ? `question ${questionNumber({ round, question })}` : 'round total'}`;
 
 /** What the question types that take a number beside their verdict call it. */
 export const NUMBER_NAMES = { bet: 'Wager', cascading: 'Clue' };
@@ -28,7 +27,8 @@ export const enteredText = (teamCount, missingCount) => `${teamCount - missingCo
 
 /** "Still to mark: Q9, Q10", or nothing for no questions. */
 export const unfinishedText = (round, questions) =>
-  questions.length > 0 && `Still to mark: ${questions.map(({ id }) => `Q${questionNumber(round, id)}`).join(', ')}`;
+  questions.length > 0 &&
+  `Still to mark: ${questions.map((question) => `Q${questionNumber({ round, question })}`).join(', ')}`;
 
 export const scoreText = (score) => (score === null ? '–' : formatPoints(score));
 

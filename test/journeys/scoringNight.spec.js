@@ -93,9 +93,9 @@ test('two browsers score one round together, until the co-host is revoked', asyn
   const event = await planNight(host, { teams: ['Alpha', 'Bravo', 'Charlie'], rounds, status: 'scheduled' });
   const friend = await server.signIn();
   const { invitation, device } = await coHostDevice(host, friend, event);
-  const helper = await open(scoringPath(event, 'sheet'), device);
-  await expect(shown(helper, 'The host has not gone live yet')).toBeVisible();
-  await button(helper, 'All right').tap();
+  const coHost = await open(scoringPath(event, 'sheet'), device);
+  await expect(shown(coHost, 'The host has not gone live yet')).toBeVisible();
+  await button(coHost, 'All right').tap();
 
   const page = await open(scoringPath(event, 'sheet'), { as: host });
   await button(page, 'Go live').tap();
@@ -105,19 +105,19 @@ test('two browsers score one round together, until the co-host is revoked', asyn
   await page.getByRole('button', { name: `Alpha ${friend.user.displayName} is marking` }).tap();
   await expect(shown(page, `${friend.user.displayName} has this sheet open`)).toBeVisible();
 
-  await button(helper, 'Next team').tap();
-  await cell(helper, 'Bravo', 2).tap();
+  await button(coHost, 'Next team').tap();
+  await cell(coHost, 'Bravo', 2).tap();
   await expect(shown(page, 'Missing: Charlie')).toBeVisible();
   await button(page, 'Next team').tap();
   await cell(page, 'Charlie', 1).tap();
-  await expect(shown(helper, '3 of 3 entered')).toBeVisible();
-  await button(helper, 'More').tap();
-  await expect(helper.getByRole('dialog')).toContainText('Jokers');
-  await expect(shown(helper, /Close scoring|late team|No-shows/)).toHaveCount(0);
+  await expect(shown(coHost, '3 of 3 entered')).toBeVisible();
+  await button(coHost, 'More').tap();
+  await expect(coHost.getByRole('dialog')).toContainText('Jokers');
+  await expect(shown(coHost, /Close scoring|late team|No-shows/)).toHaveCount(0);
 
   await host.delete(`/events/${event.id}/invitations/${invitation.id}`);
-  await expect(shown(helper, 'You are no longer a co-host of this event')).toBeVisible();
-  await expect(helper.getByRole('checkbox')).toHaveCount(0);
+  await expect(shown(coHost, 'You are no longer a co-host of this event')).toBeVisible();
+  await expect(coHost.getByRole('checkbox')).toHaveCount(0);
   await cell(page, 'Charlie', 2).tap();
   await expectSavedTotals(host, event, { Alpha: 4, Bravo: 1, Charlie: 2 });
 });

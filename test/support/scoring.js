@@ -55,7 +55,7 @@ export function expectSavedTotals(host, event, totals) {
 }
 
 /** How many times the page itself saw a finger or a key go down during `work`. */
-export async function countTaps(page, work) {
+async function countTaps(page, work) {
   const counter = await page.evaluateHandle(() => {
     const seen = { taps: 0 };
     for (const type of ['pointerdown', 'keydown']) addEventListener(type, () => (seen.taps += 1), true);

@@ -1,8 +1,9 @@
 import { basePoints, cascadingPoints } from '@tallyho/rules/points';
+import { questionNumber } from '@tallyho/rules/slides';
 import { countOf } from '@tallyho/rules/text';
 import { useState } from 'react';
 import { useBoard, useBoardEvent, useIsLocked, useScoreboard, useVoidedIds } from '../../hooks/useScoreboard.js';
-import { answerText, questionNumber } from '../../utils/scoreWords.js';
+import { answerText } from '../../utils/scoreWords.js';
 import { AppText, Button, MenuModal, ModalFrame, Notice, Stack } from '../base/index.js';
 import { CorrectionModal } from '../rounds/CorrectionModal.js';
 import { AcceptedAnswer } from './AcceptedAnswer.js';
@@ -32,7 +33,7 @@ function VoidSwitch({ round, question }) {
       entries.filter((entry) => entry.kind === 'roundTotal' && entry.roundId === round.id && entry.points !== null)
         .length,
   );
-  const label = `${voided ? 'counting' : 'voiding'} question ${questionNumber(round, question.id)}`;
+  const label = `${voided ? 'counting' : 'voiding'} question ${questionNumber({ round, question })}`;
   const toggle = () => board.record([{ kind: 'void', questionId: question.id, voided: voided ? null : true }], label);
   const untouched = typedTotals > 0 ? ` It does not change the ${countOf(typedTotals, 'typed total')}.` : '';
   return (
@@ -57,7 +58,7 @@ export function QuestionModal({ questionId, onClose }) {
   const question = round.questions.find(({ id }) => id === questionId);
   const [correcting, setCorrecting] = useState(false);
   return (
-    <ModalFrame title={`Question ${questionNumber(round, questionId)}`} onClose={onClose}>
+    <ModalFrame title={`Question ${questionNumber({ round, question })}`} onClose={onClose}>
       <QuestionFacts round={round} question={question} />
       {event.role === 'owner' && event.status === 'live' && (
         <Button

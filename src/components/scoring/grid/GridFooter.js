@@ -1,7 +1,7 @@
+import { questionNumber } from '@tallyho/rules/slides';
 import { useCursorState } from '../../../hooks/useCellCursor.js';
 import { useLayout } from '../../../hooks/useLayout.js';
 import { useIsRoundDone } from '../../../hooks/useScoreboard.js';
-import { questionNumber } from '../../../utils/scoreWords.js';
 import { AppText, Row, Stack } from '../../base/index.js';
 import { AcceptedAnswer } from '../AcceptedAnswer.js';
 import { NextStepButton } from '../NextStepButton.js';
@@ -17,7 +17,7 @@ function AnswerInHand({ round }) {
   return (
     <>
       {question && (
-        <AcceptedAnswer question={question} lead={`Q${questionNumber(round, questionId)}: `} numberOfLines={2} />
+        <AcceptedAnswer question={question} lead={`Q${questionNumber({ round, question })}: `} numberOfLines={2} />
       )}
       {!question?.correction && (
         <AppText variant="caption" numberOfLines={question ? 1 : 2}>
