@@ -41,7 +41,9 @@ test('a round is marked in all three views, ranked, completed and shared', async
 
   await tap('Bravo', 'History');
   expectShown('Ranked 3 of 3', 'Wrong · Wager 7');
-  await tap('Close', 'More', 'Close scoring', 'Complete');
+  await tap('Close', 'More', 'Close scoring');
+  expectShown('Science: a Bet is not marked for Alpha');
+  await tap('Close scoring', 'Complete', 'Complete');
   await wait();
   await tap('Share');
   expectShown('Published', 'Hardest');
