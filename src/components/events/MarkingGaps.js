@@ -2,7 +2,7 @@ import { nameTeams } from '../../utils/eventText.js';
 import { Notice, Stack } from '../base/index.js';
 
 /** Takes the results of `markingGaps`, `unsettledBets` and `wastedJokers`. */
-export function MarkingGaps({ gaps, bets, jokers }) {
+export function MarkingGaps({ gaps, bets = [], jokers = [] }) {
   return (
     <Stack gap={6}>
       {gaps.map(({ round, teams }) => (

@@ -17,7 +17,7 @@ function sheetsQuestion({ missing, noShows }, event) {
     icon: 'clipboard-alert-outline',
     title: `${countOf(count, 'sheet is', 'sheets are')} not marked`,
     message: `The standings would count ${count === 1 ? 'it' : 'them'} as 0.`,
-    body: <MarkingGaps gaps={missing} jokers={[]} />,
+    body: <MarkingGaps gaps={missing} />,
     choices: [
       { label: 'Go to scoring', value: 'scoring' },
       canRemove && { label: 'Remove no-shows', value: 'noShows', variant: 'quiet' },
