@@ -3,6 +3,7 @@ import { canChangeRounds } from './eventStates.js';
 import { LIMITS } from './limits.js';
 import { QUESTION_POINTS, pointsProblem } from './points.js';
 import { missing, problemsOf, tooLong } from './problems.js';
+import { formatCount } from './text.js';
 
 export const SCORING_MODE_LABELS = { checkbox: 'Checkbox', manual: 'Manual' };
 export const SCORING_MODES = Object.keys(SCORING_MODE_LABELS);
@@ -57,7 +58,7 @@ export function limitPassed(event, { rounds = 0, questions = 0, teams = 0 } = {}
       [teamCount, LIMITS.teamsPerEvent, 'teams'],
       [questionCount * teamCount, LIMITS.cellsPerEvent, 'cells to mark (teams × questions)'],
     ].find(([count, most]) => count > most) ?? [];
-  return limit && `An event can have at most ${limit.toLocaleString('en')} ${unit}`;
+  return limit && `An event can have at most ${formatCount(limit)} ${unit}`;
 }
 
 /** Problems for the fields that differ in `changed` but are settled in `event`. */

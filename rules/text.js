@@ -23,7 +23,7 @@ export const characterCount = (text) => [...text].length;
 
 export const compareNames = new Intl.Collator('en', { sensitivity: 'accent', numeric: true }).compare;
 
-const formatCount = new Intl.NumberFormat('en').format;
+export const formatCount = new Intl.NumberFormat('en').format;
 
 /** "1 team", "1,200 teams". */
 export const countOf = (count, one, many = `${one}s`) => `${formatCount(count)} ${count === 1 ? one : many}`;

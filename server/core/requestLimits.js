@@ -1,5 +1,6 @@
 import rateLimit from '@fastify/rate-limit';
 import { LIMITS } from '@tallyho/rules/limits';
+import { formatCount } from '@tallyho/rules/text';
 import { MINUTE } from '@tallyho/rules/time';
 import { tooOften } from './errors.js';
 
@@ -20,6 +21,6 @@ export async function limitRequests(app) {
     const { isExceeded, max, ttlInSeconds } = await (request.caller ? byToken : byAddress)(request);
     if (!isExceeded) return;
     reply.header('retry-after', ttlInSeconds);
-    throw tooOften(`That is more than ${max.toLocaleString('en')} requests a minute. Wait a moment.`);
+    throw tooOften(`That is more than ${formatCount(max)} requests a minute. Wait a moment.`);
   });
 }

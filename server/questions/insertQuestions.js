@@ -2,7 +2,7 @@
 import { setImmediate as serveOthers } from 'node:timers/promises';
 import { LIMITS } from '@tallyho/rules/limits';
 import { repeatKey } from '@tallyho/rules/questions';
-import { countOf } from '@tallyho/rules/text';
+import { countOf, formatCount } from '@tallyho/rules/text';
 import { sql } from 'kysely';
 import { conflict } from '../core/errors.js';
 import { WRITTEN_COLUMNS, promptHash, questionRow, questionsAsking, rowsAsTable } from './questionRows.js';
@@ -25,7 +25,7 @@ async function refuseOverflow(db, ownerId, adding) {
     .executeTakeFirst();
   const room = LIMITS.questionsPerAccount - held;
   if (adding <= room) return;
-  const left = room > 0 ? `yours has room for ${room.toLocaleString('en')} more` : 'yours is full';
+  const left = room > 0 ? `yours has room for ${formatCount(room)} more` : 'yours is full';
   throw conflict('bank_full', `A bank holds at most ${countOf(LIMITS.questionsPerAccount, 'question')}, and ${left}`);
 }
 

@@ -1,9 +1,10 @@
+import { formatCount } from '@tallyho/rules/text';
 import { StyleSheet } from 'react-native';
 import { colors, radii } from '../../theme.js';
 import { AppText, Row, Stack } from '../base/index.js';
 
 function Count({ count, label, color }) {
-  const figure = count.toLocaleString('en');
+  const figure = formatCount(count);
   return (
     <Stack gap={0} accessible role="group" aria-label={`${figure} ${label}`} style={styles.count}>
       <AppText variant="title" color={count > 0 ? color : colors.textSecondary}>

@@ -1,5 +1,5 @@
 import { LIMITS } from '@tallyho/rules/limits';
-import { countOf } from '@tallyho/rules/text';
+import { countOf, formatCount } from '@tallyho/rules/text';
 import { useState } from 'react';
 import { useImportPreview, useImportProgress, useRunImport } from '../../hooks/useImports.js';
 import { useLayout } from '../../hooks/useLayout.js';
@@ -31,7 +31,7 @@ function Saving({ importId, total }) {
   const saved = useImportProgress(importId);
   return (
     <Card>
-      <AppText variant="strong">{`Importing ${saved.toLocaleString('en')} of ${countOf(total, 'question')}`}</AppText>
+      <AppText variant="strong">{`Importing ${formatCount(saved)} of ${countOf(total, 'question')}`}</AppText>
       <ProgressBar label="Importing" done={saved} total={total} />
     </Card>
   );
