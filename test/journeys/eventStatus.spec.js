@@ -1,13 +1,8 @@
 import { planNight, sendEdits, stamped, sums, teamIdOf, totalEdit } from '../../server/testing/nights.js';
-import { button, expect, expectAccessible, field, shown, test } from '../support/journey.js';
+import { button, chooseFromMore, expect, expectAccessible, field, shown, test } from '../support/journey.js';
 
 const expectStatus = (page, name) => expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
 const openTab = (page, name) => page.getByRole('tab', { name }).click();
-
-async function fromMore(page, action) {
-  await button(page, 'More').click();
-  await button(page, action).click();
-}
 
 async function checkIn(page, name) {
   await field(page, 'Team name').fill(name);
@@ -93,7 +88,7 @@ test('an event goes through every status, with what a host should be asked on th
   await button(dialog, 'Close scoring').click();
   await expectStatus(page, 'Scoring closed');
 
-  await fromMore(page, 'Reopen');
+  await chooseFromMore(page, /^Reopen$/);
   await expectStatus(page, 'Live');
   await button(page, 'Close scoring').click();
   await button(dialog, 'Close scoring').click();
@@ -106,14 +101,14 @@ test('an event goes through every status, with what a host should be asked on th
   await page.goBack();
   await expectStatus(page, 'Completed');
   await expect(page.getByRole('listitem')).toHaveText([/Alpha8/, /Bravo2/, /Nil0/]);
-  await fromMore(page, 'Reopen');
+  await chooseFromMore(page, /^Reopen$/);
   await button(page.getByRole('dialog', { name: 'Reopen this event?' }), 'Reopen').click();
   await expectStatus(page, 'Live');
 
-  await fromMore(page, 'Cancel event');
+  await chooseFromMore(page, /^Cancel event$/);
   await button(page.getByRole('dialog', { name: 'Cancel this event?' }), 'Cancel event').click();
   await expectStatus(page, 'Cancelled');
-  await fromMore(page, 'Delete event');
+  await chooseFromMore(page, /^Delete event$/);
   await button(page, 'Delete').click();
   await expect(page).toHaveURL(/\/app\/$/);
   expect((await host.get('/events')).total).toBe(0);

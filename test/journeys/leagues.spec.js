@@ -1,15 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import { createLeague, thursday } from '../../server/testing/leagues.js';
 import { planNight, playNight, sendEdits, totalEdit } from '../../server/testing/nights.js';
-import { LAPTOP, button, expect, expectAccessible, field, shown, test } from '../support/journey.js';
+import { LAPTOP, button, chooseFromMore, expect, expectAccessible, field, shown, test } from '../support/journey.js';
 
 const tableOf = (page) =>
   page.getByRole('button', { name: /, played \d+, points/ }).evaluateAll((rows) => rows.map((row) => row.ariaLabel));
-
-async function chooseFromMenu(page, name) {
-  await button(page, 'More').click();
-  await page.getByRole('dialog').getByRole('button', { name }).click();
-}
 
 test('acceptance 7: completing a night of five teams gives 5 placement points down to 1', async ({ host, open }) => {
   const page = await open('/app/leagues', { as: host });
@@ -80,7 +75,7 @@ test('a season gets its own rule, a public page and a successor', async ({ host,
   await expectAccessible(page);
   await button(dialog, 'Close').click();
 
-  const [download] = await Promise.all([page.waitForEvent('download'), chooseFromMenu(page, 'Export standings')]);
+  const [download] = await Promise.all([page.waitForEvent('download'), chooseFromMore(page, 'Export standings')]);
   expect(download.suggestedFilename()).toBe('Winter-League-standings.csv');
   expect(await readFile(await download.path(), 'utf8')).toContain('1,Bravo,3,2,21.5');
 
@@ -95,11 +90,11 @@ test('a season gets its own rule, a public page and a successor', async ({ host,
   await button(page, 'Save').click();
   await expect(shown(page, 'No results yet')).toBeVisible();
   await expect(shown(page, 'top 2 earn 10 and 6 points')).toBeVisible();
-  await chooseFromMenu(page, 'Delete');
+  await chooseFromMore(page, 'Delete');
   await button(dialog, 'Delete').click();
 
   await expect(shown(page, 'After 3 nights')).toBeVisible();
-  await chooseFromMenu(page, 'Delete');
+  await chooseFromMore(page, 'Delete');
   await button(dialog, 'Archive').click();
   await expect(shown(page, 'League archived')).toBeVisible();
   expect((await host.get('/leagues')).items).toMatchObject([{ id: leagueId, status: 'archived' }]);

@@ -1,8 +1,8 @@
 import path from 'node:path';
 import { planNight } from '../../server/testing/nights.js';
 import { launchOptions } from '../support/chromium.js';
-import { LAPTOP, button, expect, expectAccessible, field, shown, test } from '../support/journey.js';
-import { chooseFromMore, currentSlide, remotePath } from '../support/remote.js';
+import { LAPTOP, button, chooseFromMore, expect, expectAccessible, field, shown, test } from '../support/journey.js';
+import { currentSlide, remotePath } from '../support/remote.js';
 import { slideOn } from '../support/slides.js';
 
 // Chromium's fake camera plays this file, and one JPEG is a film of one frame.

@@ -1,6 +1,6 @@
 import { planNight, sendEdits, sums, totalEdit } from '../../server/testing/nights.js';
-import { TV, button, expect, expectAccessible, field, shown, test } from '../support/journey.js';
-import { chooseFromMore, currentSlide, jumpTo, openRoom, remotePath } from '../support/remote.js';
+import { TV, button, chooseFromMore, expect, expectAccessible, field, shown, test } from '../support/journey.js';
+import { currentSlide, jumpTo, openRoom, remotePath } from '../support/remote.js';
 import { pairPage, slideOn } from '../support/slides.js';
 
 const SCIENCE = {

@@ -1,8 +1,7 @@
 import { answerEdit, planNight, playNight, sendEdits, sums } from '../../server/testing/nights.js';
-import { LAPTOP, button, expect, expectAccessible, field, shown, test } from '../support/journey.js';
+import { LAPTOP, button, chooseFromMore, expect, expectAccessible, field, shown, test } from '../support/journey.js';
 import {
   cell,
-  chooseFromMore,
   coHostDevice,
   expectRankings,
   expectSavedTotals,

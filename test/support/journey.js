@@ -66,6 +66,11 @@ export const field = (scope, label) => scope.getByLabel(label, { exact: true }).
 /** Text on the screen in front. The screens under it stay in the page, hidden. */
 export const shown = (scope, text) => scope.getByText(text).filter({ visible: true });
 
+export async function chooseFromMore(page, name) {
+  await button(page, 'More').click();
+  await page.getByRole('dialog').getByRole('button', { name }).click();
+}
+
 export async function expectAccessible(page) {
   // The default mode opens a second page, which only frames from other origins need.
   const axe = new AxeBuilder({ page }).options({ resultTypes: ['violations'] }).setLegacyMode();

@@ -13,11 +13,6 @@ export async function openRoom(open, host, event, tvUrl = host.url) {
   return { tv, phone };
 }
 
-export async function chooseFromMore(phone, label) {
-  await button(phone, 'More').click();
-  await phone.getByRole('dialog').getByRole('button', { name: label }).click();
-}
-
 export async function jumpTo(phone, section, slide) {
   await button(phone, 'Jump to slide').click();
   await phone.getByRole('radio', { name: section }).click();

@@ -33,11 +33,6 @@ export async function tapKeys(page, ...names) {
   for (const name of names) await key(page, name).tap();
 }
 
-export async function chooseFromMore(page, name) {
-  await button(page, 'More').click();
-  await page.getByRole('dialog').getByRole('button', { name }).click();
-}
-
 /** Waits for the rankings on show to read, row by row, like "2 Alpha on the last round Down 1 place 8". */
 export function expectRankings(page, rows) {
   const wordsOf = (nodes) =>
