@@ -186,6 +186,13 @@ test("a round's picker looks past the event's own questions, and its editor keep
   await field(page, 'Answer').fill('Puccini');
   await save(page);
   expect(await host.get(`/questions/${id}`)).toMatchObject({ ...tosca, answer: 'Puccini' });
+
+  await test.step('the keyboard meets New question before a long bank', async () => {
+    await page.goto('/app/questions');
+    await expect(cards(page).first()).toBeVisible();
+    await button(page, 'Go back').press('Tab');
+    await expect(button(page, 'New question')).toBeFocused();
+  });
 });
 
 test('acceptance 12: deleting a question of a scheduled event is blocked, and the event is listed', async ({

@@ -56,6 +56,32 @@ export const cutOff = (scope) =>
       .map((node) => node.ariaLabel ?? node.textContent);
   }, CONTROLS);
 
+/** The words in `scope` that start on one line and end on another. An address may be too long for any line. */
+export const brokenWords = (scope) =>
+  scope.evaluate((root) => {
+    function isBroken(text, { 0: word, index }) {
+      const range = new Range();
+      range.setStart(text, index);
+      range.setEnd(text, index + word.length);
+      return new Set([...range.getClientRects()].filter(({ width }) => width > 0).map(({ top }) => top)).size > 1;
+    }
+
+    const wordsOf = (text) => [...text.data.matchAll(/\S*[@/]\S*|([\p{L}\p{N}]+)/gu)].filter(([, word]) => word);
+    const brokenIn = (text) => wordsOf(text).filter((word) => isBroken(text, word));
+    return [...root.querySelectorAll('*')]
+      .flatMap((node) => [...node.childNodes].filter((child) => child instanceof Text))
+      .flatMap(brokenIn)
+      .map(([word]) => word);
+  });
+
+/** Sets the browser's font size to twice the usual, as its settings page does, and loads the page again. */
+export async function reloadWithLargeText(page) {
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Page.enable');
+  await devTools.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  await page.reload();
+}
+
 /** Tabs all the way round `scope`. Gives the controls that were never reached, or that showed no ring when they were. */
 export async function missedByKeyboard(scope) {
   const missed = await scope.evaluateHandle((root, controls) => {

@@ -3,10 +3,18 @@ import { NIGHTS } from '../../dev/sampleQuestions.js';
 import { playSampleSeason } from '../../dev/sampleSeason.js';
 import { newEmail } from '../../server/testing/client.js';
 import { answerEdit, planNight, sendEdits } from '../../server/testing/nights.js';
+import { button, field } from './journey.js';
+
+async function pasteRows(page) {
+  await button(page, 'Paste rows').click();
+  await field(page, 'Rows').fill('Round,Question,Answer\nRivers,Through Paris?,Seine\nRivers,Through Rome?,');
+  await button(page, 'Preview').click();
+}
 
 /**
  * A stop has the `screen`'s name in src/navigation.js, its `path` under /app/ given the season, a text that it `shows`
- * once loaded, and its `modals`: for each, the names of the buttons that lead to it.
+ * once loaded, and its `modals`: for each, the names of the buttons that lead to it. One that no address opens has
+ * `enter(page)`, and one that needs a paired TV names its event in `displayOf`.
  */
 export const STOPS = [
   { screen: 'SignIn', path: () => 'sign-in', shows: 'Get a code', signedOut: true },
@@ -64,6 +72,14 @@ export const STOPS = [
     shows: 'Pair a display',
     modals: [['Pair a display'], ['More', 'Standings and breaks']],
   },
+  {
+    screen: 'Remote',
+    part: 'paired',
+    path: ({ presented }) => `events/${presented.id}/remote`,
+    displayOf: ({ presented }) => presented,
+    shows: 'Display connected',
+    modals: [['Jump to slide']],
+  },
   { screen: 'Present', path: ({ live }) => `events/${live.id}/present`, shows: 'Corner Table' },
   { screen: 'Pair', path: () => 'pair/ABC234', shows: 'Which event should it show?' },
   {
@@ -95,6 +111,14 @@ export const STOPS = [
   },
   { screen: 'Import', path: () => 'questions/import', shows: 'Choose a file' },
   {
+    screen: 'Import',
+    part: 'preview',
+    path: () => 'questions/import',
+    enter: pasteRows,
+    shows: 'Rows left out',
+    modals: [['Import as an event']],
+  },
+  {
     screen: 'Settings',
     path: () => 'settings',
     shows: 'Quiz Night',
@@ -116,7 +140,8 @@ export async function prepareTour(host) {
     live,
     teams.map((team) => answerEdit(live, team, 0, 0)),
   );
+  const presented = await planNight(host, { teams, rounds: NIGHTS[0] });
   const publish = async (path) => (await host.post(`${path}/publish`)).url;
   const publicPages = [await publish(`/events/${completed.id}`), await publish(`/leagues/${league.id}`)];
-  return { host, league, scheduled, live, completed, publicPages };
+  return { host, league, scheduled, live, presented, completed, publicPages };
 }

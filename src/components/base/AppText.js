@@ -1,10 +1,19 @@
 import { StyleSheet, Text } from 'react-native';
+import { browserTextScale } from '../../services/device/textScale.js';
 import { colors, fonts } from '../../theme.js';
+
+/** What a phone does to a text when its user wants it larger. */
+function enlarged(style, { allowFontScaling = true, maxFontSizeMultiplier = Infinity }) {
+  if (browserTextScale === 1 || !allowFontScaling) return style;
+  const scale = Math.min(browserTextScale, maxFontSizeMultiplier);
+  const { fontSize, lineHeight } = StyleSheet.flatten(style);
+  return [style, { fontSize: fontSize * scale, lineHeight: lineHeight && lineHeight * scale }];
+}
 
 /** All text goes through here, which gives it Montserrat. `variant` names one of the styles below. */
 export function AppText({ variant = 'body', color, center, style, ...props }) {
   const extras = [color && { color }, center && styles.center, props.numberOfLines > 1 && styles.clamped];
-  return <Text style={[styles[variant], extras, style]} {...props} />;
+  return <Text style={enlarged([styles[variant], extras, style], props)} {...props} />;
 }
 
 const styles = StyleSheet.create({

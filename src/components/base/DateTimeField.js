@@ -1,7 +1,8 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { formatDate } from '@tallyho/rules/dates';
 import dayjs from 'dayjs';
-import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
+import { useLayout } from '../../hooks/useLayout.js';
 import { colors } from '../../theme.js';
 import { AppText } from './AppText.js';
 import { Field, inputStyles } from './Field.js';
@@ -54,7 +55,7 @@ function PhonePicker({ mode, label, value, error, onChange }) {
 /** The platform's own picker. With `mode="date"` the value is YYYY-MM-DD, and with `mode="time"` it is HH:mm. */
 export function DateTimeField({ style, hint, ...props }) {
   const Picker = Platform.OS === 'web' ? BrowserInput : PhonePicker;
-  const hasLargeText = useWindowDimensions().fontScale > 1.2;
+  const { hasLargeText } = useLayout();
   return (
     <Field label={props.label} hint={hint} error={props.error} style={[style, hasLargeText && styles.wholeLine]}>
       <Picker {...props} />

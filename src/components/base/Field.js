@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { browserTextScale } from '../../services/device/textScale.js';
 import { colors, fonts, radii } from '../../theme.js';
 import { AppText } from './AppText.js';
 import { Stack } from './Layout.js';
@@ -34,6 +35,6 @@ export const inputStyles = StyleSheet.create({
     outlineColor: colors.primary,
   },
   // Below 16, Safari zooms the page when the field is focused.
-  text: { fontFamily: fonts.medium, fontSize: 16, color: colors.text },
+  text: { fontFamily: fonts.medium, fontSize: 16 * browserTextScale, color: colors.text },
   invalid: { borderColor: colors.danger, backgroundColor: colors.dangerTint },
 });

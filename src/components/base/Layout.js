@@ -1,5 +1,6 @@
 import { Children } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout.js';
 import { colors } from '../../theme.js';
 
 /** Side by side, centred on one line. `fill` takes the room that is left. */
@@ -13,7 +14,7 @@ export function Stack({ gap = 10, fill, style, ...props }) {
 
 /** Words with their `actions` beside them, or under them where larger text leaves the words less than `least`. */
 export function ActionRow({ least, gap = 0, actions, children }) {
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useLayout();
   return (
     <Row wrap gap={gap} style={styles.toEnd}>
       <View style={[styles.words, { flexBasis: least * fontScale }]}>{children}</View>

@@ -14,6 +14,7 @@ export function PageFrame({ scroll = true, tight, maxWidth = widths.content, foo
   const { isPhone } = useLayout();
   const outlined = !(tight && isPhone);
   const content = [styles.content, outlined && { padding: isPhone ? 12 : 16 }];
+  const foot = Boolean(footer) && <View style={[content, styles.footer]}>{footer}</View>;
   return (
     <Backdrop>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -23,13 +24,19 @@ export function PageFrame({ scroll = true, tight, maxWidth = widths.content, foo
             <View role="main" style={[styles.fill, outlined && styles.panel]}>
               {outlined && <Rings />}
               {scroll ? (
-                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={content}>
-                  {children}
-                </ScrollView>
+                <>
+                  <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={content}>
+                    {children}
+                  </ScrollView>
+                  {foot}
+                </>
               ) : (
-                <View style={[styles.fill, content]}>{children}</View>
+                // Tab and screen readers would never get past an endless list, so they meet its footer first.
+                <View style={styles.footerFirst}>
+                  {foot}
+                  <View style={[styles.fill, content]}>{children}</View>
+                </View>
               )}
-              {Boolean(footer) && <View style={[content, styles.footer]}>{footer}</View>}
             </View>
           </View>
         </SafeAreaView>
@@ -49,5 +56,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.panel,
   },
   content: { flexGrow: 1, gap: 10 },
+  footerFirst: { flex: 1, flexDirection: 'column-reverse' },
   footer: { flexGrow: 0, paddingTop: 8 },
 });

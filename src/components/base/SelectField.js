@@ -23,7 +23,7 @@ export function SelectField({ label, hint, error, options, value, onChange, disa
         onPress={() => setOpen(true)}
         style={[inputStyles.box, styles.box, error && inputStyles.invalid]}
       >
-        <AppText numberOfLines={1} style={[inputStyles.text, styles.text]}>
+        <AppText numberOfLines={2} style={styles.text}>
           {chosen}
         </AppText>
         <Icon name="chevron-down" />
@@ -35,5 +35,5 @@ export function SelectField({ label, hint, error, options, value, onChange, disa
 
 const styles = StyleSheet.create({
   box: { flexDirection: 'row', alignItems: 'center' },
-  text: { flex: 1 },
+  text: { flex: 1, fontSize: 16 },
 });

@@ -1,8 +1,9 @@
 import { tableProblems } from '@tallyho/rules/events';
 import { teamProblems } from '@tallyho/rules/teams';
 import { useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useCheckIn } from '../../hooks/useCheckIn.js';
+import { useLayout } from '../../hooks/useLayout.js';
 import { colors, radii } from '../../theme.js';
 import { IconButton, Notice, Row, Stack, TextField } from '../base/index.js';
 import { TeamOffers } from './TeamOffers.js';
@@ -10,7 +11,7 @@ import { TeamOffers } from './TeamOffers.js';
 /** Finds or creates a team by its name and registers it, and is then ready for the next in the queue. */
 export function CheckInDesk({ event, autoFocus, onCheckedIn }) {
   const { absent, regulars, identify, register } = useCheckIn(event);
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useLayout();
   const [name, setName] = useState('');
   const [tableLabel, setTableLabel] = useState('');
   const [problem, setProblem] = useState(null);

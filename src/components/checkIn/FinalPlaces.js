@@ -4,7 +4,7 @@ import { formatRank } from '@tallyho/rules/ranks';
 import { StyleSheet } from 'react-native';
 import { useNight } from '../../hooks/useNight.js';
 import { colors } from '../../theme.js';
-import { AppText, Card, QueryState } from '../base/index.js';
+import { AppText, Card, CardHeading, QueryState } from '../base/index.js';
 import { TeamLine, TeamList } from './TeamList.js';
 
 export function FinalPlaces({ eventId }) {
@@ -27,9 +27,7 @@ export function FinalPlaces({ eventId }) {
   );
   return (
     <Card>
-      <AppText role="heading" aria-level={2} variant="heading">
-        Final standings
-      </AppText>
+      <CardHeading title="Final standings" />
       <QueryState plain quiet query={query}>
         {() => <TeamList>{rankings.map(lineOf)}</TeamList>}
       </QueryState>

@@ -2,7 +2,7 @@ import { isOver } from '@tallyho/rules/eventStates';
 import { countOf } from '@tallyho/rules/text';
 import { useState } from 'react';
 import { useWithdrawTeam } from '../../hooks/useCheckIn.js';
-import { AppText, Card, EmptyState } from '../base/index.js';
+import { Card, CardHeading, EmptyState } from '../base/index.js';
 import { CheckInDesk } from './CheckInDesk.js';
 import { CheckedInRow } from './CheckedInRow.js';
 import { FinalPlaces } from './FinalPlaces.js';
@@ -30,9 +30,7 @@ export function TeamsTab({ event }) {
         />
       ) : (
         <Card>
-          <AppText role="heading" aria-level={2} variant="heading">
-            {countOf(event.teams.length, 'team')} checked in
-          </AppText>
+          <CardHeading title={`${countOf(event.teams.length, 'team')} checked in`} />
           <TeamList>
             {[...event.teams].reverse().map((team) => (
               <CheckedInRow

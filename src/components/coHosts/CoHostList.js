@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { hues } from '../../theme.js';
-import { AppText, Button, Card, IconDisc, QueryState, Row, Stack } from '../base/index.js';
+import { Button, Card, CardHeading, QueryState } from '../base/index.js';
 import { InvitationRow } from './InvitationRow.js';
 
 const ROWS_AT_FIRST = 3;
@@ -26,15 +26,12 @@ export function CoHostList({ invitations, withEvents, children }) {
 
   return (
     <Card>
-      <Row gap={12}>
-        <IconDisc name="account-multiple-plus" color={hues.indigo} />
-        <Stack fill gap={0}>
-          <AppText role="heading" aria-level={2} variant="heading">
-            Co-hosts
-          </AppText>
-          <AppText variant="caption">A friend marks sheets or drives the slides from their own phone.</AppText>
-        </Stack>
-      </Row>
+      <CardHeading
+        icon="account-multiple-plus"
+        color={hues.indigo}
+        title="Co-hosts"
+        caption="A friend marks sheets or drives the slides from their own phone."
+      />
       <QueryState plain query={invitations}>
         {list}
       </QueryState>

@@ -35,5 +35,5 @@ export function EventCard({ event }) {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, justifyContent: 'center' },
-  league: { flex: 1 },
+  league: { flexShrink: 1 },
 });

@@ -2,7 +2,8 @@ import { formatStart } from '@tallyho/rules/dates';
 import { MAIN_PATH, STATUS_LABELS } from '@tallyho/rules/eventStates';
 import { sizeOf } from '@tallyho/rules/events';
 import { wallClockOf } from '@tallyho/rules/wallClock';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout.js';
 import { colors } from '../../theme.js';
 import { describeSize } from '../../utils/eventText.js';
 import { AppText, Button, Card, Notice, Row, Stack } from '../base/index.js';
@@ -12,7 +13,7 @@ const STEP_TITLES = { scheduled: 'Schedule', live: 'Go live', scoringClosed: 'Cl
 
 /** How far an event has come, and its owner's next step. `steps` is from `useStatusSteps`. */
 export function StatusCard({ event, steps, children }) {
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useLayout();
   const isOwner = event.role === 'owner';
   const stage = MAIN_PATH.indexOf(event.status);
   const next = isOwner && stage >= 0 && MAIN_PATH[stage + 1];

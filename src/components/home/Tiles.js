@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useLayout } from '../../hooks/useLayout.js';
 import { hues, radii } from '../../theme.js';
 import { AppText, Card, Columns, IconDisc, Stack } from '../base/index.js';
@@ -13,7 +13,7 @@ const ICON_BESIDE_WIDTH = 385;
 const FOUR_ACROSS_WIDTH = 1000;
 
 function useTileLayout() {
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useLayout();
   const room = width / fontScale;
   if (room < TWO_ACROSS_WIDTH) return { columns: 1, stacked: false };
   return { columns: room < FOUR_ACROSS_WIDTH ? 2 : 4, stacked: room < ICON_BESIDE_WIDTH };

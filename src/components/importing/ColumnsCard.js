@@ -2,7 +2,7 @@ import { ANSWER_FORMAT_LABELS, ROLE_LABELS, columnName, withRole } from '@tallyh
 import { Fragment, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { choicesOf } from '../../utils/choicesOf.js';
-import { AppText, Card, Chip, Divider, MenuModal, Row, SelectField, Stack } from '../base/index.js';
+import { ActionRow, AppText, Card, Chip, Divider, MenuModal, SelectField } from '../base/index.js';
 
 const ROLES = choicesOf(ROLE_LABELS);
 const ANSWER_FORMATS = choicesOf(ANSWER_FORMAT_LABELS);
@@ -10,25 +10,25 @@ const ANSWER_FORMATS = choicesOf(ANSWER_FORMAT_LABELS);
 function ColumnRow({ name, samples, role, onChange }) {
   const [choosing, setChoosing] = useState(false);
   const asItem = ({ value, label }) => ({ label, selected: value === role, onPress: () => onChange(value) });
+  const roleButton = (
+    <Chip
+      icon="chevron-down"
+      text={ROLE_LABELS[role]}
+      label={`${name}: ${ROLE_LABELS[role]}`}
+      onPress={() => setChoosing(true)}
+      style={styles.role}
+    />
+  );
   return (
-    <Row wrap>
-      <Stack gap={0} style={styles.column}>
-        <AppText variant="strong" numberOfLines={1}>
-          {name}
-        </AppText>
-        <AppText variant="caption" numberOfLines={1}>
-          {samples.join(' · ') || 'Empty'}
-        </AppText>
-      </Stack>
-      <Chip
-        icon="chevron-down"
-        text={ROLE_LABELS[role]}
-        label={`${name}: ${ROLE_LABELS[role]}`}
-        onPress={() => setChoosing(true)}
-        style={styles.role}
-      />
+    <ActionRow least={120} gap={8} actions={roleButton}>
+      <AppText variant="strong" numberOfLines={1}>
+        {name}
+      </AppText>
+      <AppText variant="caption" numberOfLines={1}>
+        {samples.join(' · ') || 'Empty'}
+      </AppText>
       {choosing && <MenuModal title={name} items={ROLES.map(asItem)} onClose={() => setChoosing(false)} />}
-    </Row>
+    </ActionRow>
   );
 }
 
@@ -62,6 +62,5 @@ export function ColumnsCard({ columns, choices, onChange }) {
 
 const styles = StyleSheet.create({
   card: { gap: 6 },
-  column: { flexGrow: 1, flexShrink: 1, flexBasis: 90 },
   role: { minWidth: 146, justifyContent: 'flex-start' },
 });

@@ -3,7 +3,7 @@ import { countOf } from '@tallyho/rules/text';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout.js';
-import { AppText, Button, Card, EmptyState, QueryState, Stack } from '../base/index.js';
+import { Button, Card, CardHeading, EmptyState, QueryState } from '../base/index.js';
 import { StandingsHeader, StandingsRow } from './StandingsRow.js';
 import { TeamNightsModal } from './TeamNightsModal.js';
 
@@ -12,7 +12,7 @@ const NARROW = 360;
 
 /** `standings` is the query of `useStandings`. */
 export function StandingsCard({ league, standings }) {
-  const narrow = useLayout().width < NARROW;
+  const { width, hasLargeText } = useLayout();
   const [rowCount, setRowCount] = useState(ROWS_AT_A_TIME);
   const [openTeamId, setOpenTeamId] = useState(null);
   const { items = [], nightCount } = standings.data ?? {};
@@ -20,9 +20,15 @@ export function StandingsCard({ league, standings }) {
 
   const table = (
     <View>
-      <StandingsHeader />
+      {!hasLargeText && <StandingsHeader />}
       {items.slice(0, rowCount).map((row) => (
-        <StandingsRow key={row.teamId} row={row} narrow={narrow} onOpen={setOpenTeamId} />
+        <StandingsRow
+          key={row.teamId}
+          row={row}
+          narrow={width < NARROW}
+          stacked={hasLargeText}
+          onOpen={setOpenTeamId}
+        />
       ))}
       {items.length > rowCount && (
         <Button variant="quiet" title="Show more teams" onPress={() => setRowCount(rowCount + ROWS_AT_A_TIME)} />
@@ -40,12 +46,10 @@ export function StandingsCard({ league, standings }) {
 
   return (
     <Card>
-      <Stack gap={2}>
-        <AppText role="heading" aria-level={2} variant="heading">
-          {nightCount > 0 ? `After ${countOf(nightCount, 'night')}` : 'Standings'}
-        </AppText>
-        <AppText variant="caption">{ruleSentence(league)}</AppText>
-      </Stack>
+      <CardHeading
+        title={nightCount > 0 ? `After ${countOf(nightCount, 'night')}` : 'Standings'}
+        caption={ruleSentence(league)}
+      />
       <QueryState plain quiet query={standings}>
         {() => (items.length > 0 ? table : empty)}
       </QueryState>

@@ -19,12 +19,7 @@ export function StandingsHeader() {
   return (
     <Row aria-hidden gap={10} style={styles.header}>
       {['Rank', 'Team', 'Played', 'Points'].map((heading) => (
-        <AppText
-          key={heading}
-          variant="overline"
-          maxFontSizeMultiplier={1.15}
-          style={[styles.heading, heading === 'Team' && styles.name]}
-        >
+        <AppText key={heading} variant="overline" style={[styles.heading, heading === 'Team' && styles.name]}>
           {heading}
         </AppText>
       ))}
@@ -32,8 +27,21 @@ export function StandingsHeader() {
   );
 }
 
-/** `narrow` leaves the shield out, to keep room for the name. */
-export const StandingsRow = memo(function StandingsRow({ row, narrow, onOpen }) {
+function Movement({ places }) {
+  const color = places > 0 ? colors.primary : colors.danger;
+  if (places === 0) return null;
+  return (
+    <Row gap={0}>
+      <Icon name={places > 0 ? 'arrow-up-bold' : 'arrow-down-bold'} size={13} color={color} />
+      <AppText variant="label" color={color}>
+        {Math.abs(places)}
+      </AppText>
+    </Row>
+  );
+}
+
+/** To keep room for the name, `narrow` leaves the shield out, and `stacked` puts the figures under it. */
+export const StandingsRow = memo(function StandingsRow({ row, narrow, stacked, onOpen }) {
   const { name, colour, movement, eventsPlayed, points } = row;
   const spoken = [
     `${formatRank(row)}. ${name}`,
@@ -41,7 +49,6 @@ export const StandingsRow = memo(function StandingsRow({ row, narrow, onOpen }) 
     `points ${formatPoints(points)}`,
     formatMovement(movement),
   ];
-  const trend = movement > 0 ? colors.primary : colors.danger;
   return (
     <Tappable label={spoken.filter(Boolean).join(', ')} onPress={() => onOpen(row.teamId)} style={styles.row}>
       <RankDisc row={row} />
@@ -49,20 +56,15 @@ export const StandingsRow = memo(function StandingsRow({ row, narrow, onOpen }) 
       <AppText variant="strong" numberOfLines={3} style={styles.name}>
         {name}
       </AppText>
-      {movement !== 0 && (
-        <Row gap={0}>
-          <Icon name={movement > 0 ? 'arrow-up-bold' : 'arrow-down-bold'} size={13} color={trend} />
-          <AppText variant="label" color={trend}>
-            {Math.abs(movement)}
-          </AppText>
-        </Row>
-      )}
-      <AppText color={colors.textSecondary} style={styles.played}>
-        {eventsPlayed}
-      </AppText>
-      <AppText variant="heading" color={colors.primary} style={styles.points}>
-        {formatPoints(points)}
-      </AppText>
+      <Row gap={6} style={stacked && styles.ownLine}>
+        <Movement places={movement} />
+        <AppText color={colors.textSecondary} style={styles.played}>
+          {stacked ? `Played ${eventsPlayed}` : eventsPlayed}
+        </AppText>
+        <AppText variant="heading" color={colors.primary} style={styles.points}>
+          {formatPoints(points)}
+        </AppText>
+      </Row>
     </Tappable>
   );
 });
@@ -74,14 +76,24 @@ const styles = StyleSheet.create({
     minHeight: 50,
     paddingVertical: 6,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     gap: 6,
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  rank: { minWidth: 30, minHeight: 30, borderRadius: 15, alignItems: 'center', justifyContent: 'center' },
+  rank: {
+    minWidth: 30,
+    minHeight: 30,
+    paddingHorizontal: 4,
+    borderRadius: 999,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   rankText: { fontFamily: fonts.black, fontSize: 14 },
   name: { flex: 1, minWidth: 0, textAlign: 'left' },
+  ownLine: { width: '100%', justifyContent: 'flex-end', gap: 14 },
   played: { minWidth: 24, textAlign: 'right' },
   points: { minWidth: 52, textAlign: 'right' },
 });
