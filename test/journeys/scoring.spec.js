@@ -101,6 +101,35 @@ test('manual mode takes halves and minus points, and refuses the rest beside the
   await expect(page.getByRole('tab', { name: 'Sheet', selected: true })).toBeVisible();
 });
 
+test('only a tap marks: no scroll, pinch or cancelled touch does, and a long press unmarks', async ({ host, open }) => {
+  const event = await planNight(host, { teams: numberedTeams(30) });
+  const page = await open(scoringPath(event, 'grid'), { as: host });
+  const tick = cell(page, 'Team 6', 1);
+  const devTools = await page.context().newCDPSession(page);
+  const touch = (type, ...touchPoints) => devTools.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const { x, y } = await tick.boundingBox();
+  const finger = (lift = 0, id = 0) => ({ id, x: x + 20, y: y + 20 - lift });
+
+  await tick.tap();
+  await expect(tick).toBeChecked();
+  await touch('touchStart', finger());
+  await expect(tick).not.toBeChecked();
+  await touch('touchEnd');
+
+  await touch('touchStart', finger());
+  await touch('touchCancel');
+  await touch('touchStart', finger(), finger(100, 1));
+  await touch('touchEnd');
+  await touch('touchStart', finger());
+  for (const lift of [20, 40]) await touch('touchMove', finger(lift));
+  await touch('touchEnd');
+
+  // As a screen reader does.
+  await cell(page, 'Team 7', 1).dispatchEvent('click');
+  await expectSavedTotals(host, event, { 'Team 6': 0, 'Team 7': 1 });
+  expect((await host.get(`/events/${event.id}/history`)).total).toBe(3);
+});
+
 test('the grid works by keyboard, as a spreadsheet does', async ({ host, open }) => {
   const event = await planNight(host, { rounds: [roundOf([...sums(2), BET, CASCADING], { pointsPerQuestion: 4 })] });
   const page = await open(scoringPath(event, 'grid'), { as: host, on: LAPTOP });

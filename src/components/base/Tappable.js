@@ -1,7 +1,11 @@
 import { Platform, Pressable, StyleSheet } from 'react-native';
+import { takeLift } from '../../services/device/taps.js';
 
-/** Anything that can be tapped: it has a role, and shows that it is pressed or disabled. */
-export function Tappable({ role = 'button', label, disabled, style, pressedStyle = styles.pressed, ...props }) {
+/**
+ * Anything that can be tapped: it has a role, and shows that it is pressed or disabled. An `eager` one, for what a
+ * thumb taps all night, answers sooner in a phone's browser and takes no focus there.
+ */
+export function Tappable({ role = 'button', label, disabled, eager, style, pressedStyle = styles.pressed, ...props }) {
   // react-native-web answers Space only on buttons, but it is the key for checkboxes, radios and tabs too.
   function pressOnSpace(event) {
     if (event.key !== ' ' || disabled) return;
@@ -17,6 +21,7 @@ export function Tappable({ role = 'button', label, disabled, style, pressedStyle
       aria-selected={Platform.OS === 'web' ? undefined : props['aria-pressed']}
       disabled={disabled}
       onKeyDown={Platform.OS === 'web' && role !== 'button' ? pressOnSpace : undefined}
+      onPressOut={eager && !disabled ? (event) => takeLift(event) && props.onPress(event) : undefined}
       style={({ pressed }) => [style, pressed && pressedStyle, disabled && styles.disabled]}
       {...props}
     />

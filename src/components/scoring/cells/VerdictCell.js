@@ -1,24 +1,18 @@
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useCursor } from '../../../hooks/useCellCursor.js';
-import { colors, widths } from '../../../theme.js';
+import { colors } from '../../../theme.js';
 import { Icon, Tappable } from '../../base/index.js';
 import { cellStyles } from './cellStyles.js';
 import { useCellFocus } from './useCellFocus.js';
 
 const VERDICT_SIGNS = {
-  true: { name: 'check-bold', color: colors.white },
+  true: { name: 'check-bold', size: 20, color: colors.white },
   false: { name: 'close-thick', size: 20, color: colors.danger },
 };
 const IDLE_SIGNS = {
   right: { name: 'check', size: 20, color: colors.textSecondary },
   wrong: { name: 'close', size: 20, color: colors.textSecondary },
 };
-
-// A browser follows a tap with mouse events and a change of focus. They delay the paint, and a thumb needs neither.
-function skipMouseEvents(event) {
-  const isThumb = event.pointerType === 'touch' && window.innerWidth < widths.phone;
-  if (isThumb && !document.activeElement.matches(':focus-visible')) event.preventDefault();
-}
 
 /** A tick that turns from right to wrong and back, or one half of a Bet's pair. A long press unmarks the answer. */
 export function VerdictCell({ cell, label, verdict }) {
@@ -29,10 +23,10 @@ export function VerdictCell({ cell, label, verdict }) {
   const sign = isRight || isWrong ? VERDICT_SIGNS[verdict] : IDLE_SIGNS[cell.part];
   return (
     <Tappable
+      eager
       role={cell.part === 'tick' ? 'checkbox' : 'radio'}
       label={label}
       aria-checked={cell.part === 'wrong' ? isWrong : isRight}
-      onPointerDown={Platform.OS === 'web' ? skipMouseEvents : undefined}
       onPress={() => cursor.press(cell)}
       onLongPress={() => cursor.clear(cell)}
       style={[cellStyles.box, isRight && styles.right, isWrong && styles.wrong]}
