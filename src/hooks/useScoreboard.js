@@ -60,8 +60,6 @@ export const useSheetFacts = (teamId, round) => ({
   openedBy: useBoard((state) => scorerOn(state, teamId, round)?.name),
 });
 
-export const useIsEntered = (teamId, round) => useBoard((state) => roundScoreOf(state, teamId, round) !== null);
-
 export const useIsAllEntered = (round) => useBoard(({ rankings }) => teamsMissing(rankings, round.index).length === 0);
 
 export const useIsRoundDone = (round) => useBoard(({ rankings }) => isRoundDone(rankings, round.index));

@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { TOUCH } from '../theme.js';
+import { useLayout } from './useLayout.js';
 
 const TWO_LINES = 38;
 const SPACING = 7;
 
 /** Rows of one known height let a list draw only those in sight. `windowing` is for a FlatList under `headerRows`. */
 export function useTeamRows(headerRows = 0) {
-  const { fontScale, height } = useWindowDimensions();
+  const { fontScale, height } = useLayout();
   return useMemo(() => {
     const rowHeight = Math.max(TOUCH, Math.round(TWO_LINES * fontScale)) + SPACING;
     const windowing = {

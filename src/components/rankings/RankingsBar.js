@@ -1,40 +1,33 @@
 import { isMark } from '@tallyho/rules/entries';
 import { formatPoints } from '@tallyho/rules/points';
 import { formatRank } from '@tallyho/rules/ranks';
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLayout } from '../../hooks/useLayout.js';
 import { useBoard, useIsTieBreakDue, useScoreboard } from '../../hooks/useScoreboard.js';
 import { colors, fonts, radii } from '../../theme.js';
 import { AppText, Button, Card, Icon, Row, Stack } from '../base/index.js';
+import { BoardText } from '../scoring/BoardText.js';
 
 const ROOM_FOR_TITLE = 360;
 
-/** Takes plain values, so that a standing that has not changed is not drawn again. */
-const Standing = memo(function Standing({ rank, name, total }) {
-  return (
-    <Row gap={5}>
-      <AppText style={[styles.figure, styles.rank]}>{rank}</AppText>
-      <AppText numberOfLines={1} style={styles.name}>
-        {name}
-      </AppText>
-      <AppText style={styles.figure}>{formatPoints(total)}</AppText>
-    </Row>
-  );
-});
+const leader = (state) => state.rankings[0];
+const teamInHand = (state) => state.rowsByTeam.get(state.teamId) ?? leader(state);
+
+const Standing = ({ rowOf }) => (
+  <Row gap={5}>
+    <BoardText select={(state) => formatRank(rowOf(state))} style={[styles.figure, styles.rank]} />
+    <BoardText select={(state) => rowOf(state).name} numberOfLines={1} style={styles.name} />
+    <BoardText select={(state) => formatPoints(rowOf(state).total)} style={styles.figure} />
+  </Row>
+);
 
 function LeaderAndTeamInHand() {
-  const leader = useBoard((state) => state.rankings[0]);
-  const inHand = useBoard((state) => state.rowsByTeam.get(state.teamId));
+  const isLeading = useBoard((state) => teamInHand(state) === leader(state));
   const hasMarks = useBoard((state) => state.entries.some(isMark));
-  const rows = inHand && inHand !== leader ? [leader, inHand] : [leader];
   return (
     <Stack fill gap={0}>
-      {hasMarks ? (
-        rows.map((row, line) => <Standing key={line} rank={formatRank(row)} name={row.name} total={row.total} />)
-      ) : (
-        <AppText variant="caption">No marks yet</AppText>
-      )}
+      {hasMarks ? <Standing rowOf={leader} /> : <AppText variant="caption">No marks yet</AppText>}
+      {hasMarks && !isLeading && <Standing rowOf={teamInHand} />}
     </Stack>
   );
 }

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../../hooks/useLayout.js';
 import { useBoardEvent, useIsLocked } from '../../hooks/useScoreboard.js';
@@ -23,7 +23,7 @@ function ViewChoice({ place: { round, view, setView }, style }) {
 /** The banner never moves the marks: a tall phone folds its two rows into one for it, and a short one keeps its place. */
 function PhoneRoundBar({ place, takesMarks }) {
   const { round, setRound } = place;
-  const { height, fontScale } = useWindowDimensions();
+  const { height, fontScale } = useLayout();
   const { top, bottom } = useSafeAreaInsets();
   const [bannerHeight, setBannerHeight] = useState(0);
   const isTall = height - top - bottom >= ROOM_FOR_TWO_ROWS * fontScale;

@@ -1,4 +1,5 @@
 import { questionNumber } from '@tallyho/rules/slides';
+import { memo, useDeferredValue } from 'react';
 import { useCursorState } from '../../../hooks/useCellCursor.js';
 import { useLayout } from '../../../hooks/useLayout.js';
 import { useIsRoundDone } from '../../../hooks/useScoreboard.js';
@@ -10,10 +11,8 @@ import { UndoButton } from '../UndoButton.js';
 const TOUCH_HINT = 'Tap again for wrong. Hold to unmark.';
 const KEY_HINT = 'Arrows and Enter move · Space ticks · 1 is right, 0 is wrong · Delete unmarks';
 
-function AnswerInHand({ round }) {
+const AnswerAndHint = memo(function AnswerAndHint({ round, question }) {
   const { isWide } = useLayout();
-  const questionId = useCursorState(({ cell }) => cell?.question.id);
-  const question = round.questions.find(({ id }) => id === questionId);
   return (
     <>
       {question && (
@@ -26,6 +25,12 @@ function AnswerInHand({ round }) {
       )}
     </>
   );
+});
+
+/** Deferred, since the mark that moved the cursor is drawn first. */
+function AnswerInHand({ round }) {
+  const questionId = useDeferredValue(useCursorState(({ cell }) => cell?.question.id));
+  return <AnswerAndHint round={round} question={round.questions.find(({ id }) => id === questionId)} />;
 }
 
 /** Undo, the answer to the question in hand, and the way on once every sheet is in. */

@@ -1,10 +1,12 @@
 import { findEntry, placeOf, takesNumber } from '@tallyho/rules/cells';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useRoundScore, useScoreboard, useSheetFacts, useTeamEntries } from '../../../hooks/useScoreboard.js';
+import { useEntry, useScoreboard, useSheetFacts, useTeamEntries } from '../../../hooks/useScoreboard.js';
+import { roundScoreOf } from '../../../services/scoring/scoreboard.js';
 import { TOUCH, cardShadow, colors, fonts, radii } from '../../../theme.js';
 import { scoreText } from '../../../utils/scoreWords.js';
 import { AppText, Tappable } from '../../base/index.js';
+import { BoardText } from '../BoardText.js';
 import { ReplacedByTotal } from '../ReplacedByTotal.js';
 import { TeamName, sheetNotes } from '../TeamName.js';
 import { AnswerCells } from '../cells/AnswerCells.js';
@@ -28,6 +30,21 @@ const GridAnswer = memo(function GridAnswer({ team, round, column, before, entry
     </View>
   );
 });
+
+function GridAnswers({ team, round, columns }) {
+  const { teamId } = team;
+  const entries = useTeamEntries(teamId).filter((entry) => entry.roundId === round.id);
+  return columns.map((column, place) => (
+    <GridAnswer
+      key={column.question.id}
+      team={team}
+      round={round}
+      column={column}
+      before={columns[place - 1]}
+      entry={findEntry(entries, placeOf({ teamId, round, question: column.question }))}
+    />
+  ));
+}
 
 /** Refusals hang under their cells, above the names, and move nothing. */
 const Refusals = memo(function Refusals({ teamId, round, columns, nameWidth }) {
@@ -55,30 +72,19 @@ const NameButton = memo(function NameButton({ team, round, compact }) {
 export const GridRow = memo(function GridRow({ team, round, layout, columns, height }) {
   const { teamId } = team;
   const { nameWidth, room, compact } = layout;
-  const entries = useTeamEntries(teamId);
-  const score = scoreText(useRoundScore(teamId, round));
-  const total = findEntry(entries, placeOf({ teamId, round }));
+  const total = useEntry({ teamId, round });
+  const score = (state) => scoreText(roundScoreOf(state, teamId, round));
   return (
     <View role="group" aria-label={team.name} style={[gridStyles.row, { height }]}>
       <Frozen style={{ width: total ? room - (compact ? 0 : SCORE_WIDTH) : nameWidth }}>
         <View style={[styles.name, { width: nameWidth }]}>
           <NameButton team={team} round={round} compact={compact} />
-          {compact && <AppText style={styles.compactScore}>{score}</AppText>}
+          {compact && <BoardText select={score} style={styles.compactScore} />}
         </View>
         {total && <ReplacedByTotal team={team} round={round} total={total} style={styles.replaced} />}
       </Frozen>
-      {!total &&
-        columns.map((column, place) => (
-          <GridAnswer
-            key={column.question.id}
-            team={team}
-            round={round}
-            column={column}
-            before={columns[place - 1]}
-            entry={findEntry(entries, placeOf({ teamId, round, question: column.question }))}
-          />
-        ))}
-      {!compact && <AppText style={[gridStyles.score, styles.score]}>{score}</AppText>}
+      {!total && <GridAnswers team={team} round={round} columns={columns} />}
+      {!compact && <BoardText select={score} style={[gridStyles.score, styles.score]} />}
       <Refusals teamId={teamId} round={round} columns={columns} nameWidth={nameWidth} />
     </View>
   );

@@ -1,35 +1,29 @@
 import { sheetEdits } from '@tallyho/rules/cells';
-import { teamAfter } from '@tallyho/rules/markingOrder';
+import { teamsMissing } from '@tallyho/rules/marking';
+import { isRoundDone, teamAfter } from '@tallyho/rules/markingOrder';
 import { memo } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import {
-  useBoardEvent,
-  useIsAllEntered,
-  useIsEntered,
-  useIsLocked,
-  useIsRoundDone,
-  useScoreboard,
-} from '../../../hooks/useScoreboard.js';
+import { StyleSheet } from 'react-native';
+import { useLayout } from '../../../hooks/useLayout.js';
+import { useBoard, useBoardEvent, useIsLocked, useScoreboard } from '../../../hooks/useScoreboard.js';
+import { roundScoreOf } from '../../../services/scoring/scoreboard.js';
 import { Button, Row } from '../../base/index.js';
 import { NextStepButton } from '../NextStepButton.js';
 import { UndoButton } from '../UndoButton.js';
 
-const LARGE_TEXT = 1.3;
+/** A team that seems to have gone is still offered once, since it may only be late. */
+const isLastSheet = (state, teamId, round) =>
+  roundScoreOf(state, teamId, round) === null
+    ? isRoundDone(state.rankings, round.index)
+    : teamsMissing(state.rankings, round.index).length === 0;
 
 export const SheetActions = memo(function SheetActions({ team, round, onPickTeam }) {
   const { teamId } = team;
   const board = useScoreboard();
   const event = useBoardEvent();
   const locked = useIsLocked();
-  const wraps = useWindowDimensions().fontScale > LARGE_TEXT;
+  const wraps = useLayout().hasLargeText;
   const style = wraps ? styles.wrapping : styles.button;
-  const [isAllIn, isRoundDone, isEntered] = [
-    useIsAllEntered(round),
-    useIsRoundDone(round),
-    useIsEntered(teamId, round),
-  ];
-  // A team that seems to have gone is still offered, since it may only be late.
-  const isDone = isAllIn || (isRoundDone && !isEntered);
+  const isDone = useBoard((state) => isLastSheet(state, teamId, round));
 
   function markAll(correct) {
     const entries = [...board.entriesOf(), ...board.entriesOf(teamId)];

@@ -1,7 +1,6 @@
-import { verdictOf } from '@tallyho/rules/cells';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useBoardEvent, useEntry, useScoreboard } from '../../../hooks/useScoreboard.js';
+import { useBoardEvent, useEntry, useScoreboard, useUnfinished } from '../../../hooks/useScoreboard.js';
 import { TOUCH, colors } from '../../../theme.js';
 import { NUMBER_NAMES } from '../../../utils/scoreWords.js';
 import { AppText, Badge, QuestionTypeIcon, Row, Stack, Tappable } from '../../base/index.js';
@@ -16,14 +15,15 @@ function MarkedCells({ team, round, question, parts }) {
   return <AnswerCells team={team} round={round} question={question} parts={parts} entry={entry} />;
 }
 
-/** Names the number that a Bet or Cascading answer takes. Once the sheet is `begun`, it asks for what is lacking. */
-function NumberHint({ team, round, question, begun }) {
+/** Names the number that a Bet or Cascading answer takes. Once the sheet is begun, it asks for what is lacking. */
+function NumberHint({ team, round, question }) {
   const entry = useEntry({ teamId: team.teamId, round, question });
+  const isLacking = useUnfinished(team.teamId, round).includes(question);
   const name = NUMBER_NAMES[question.type];
   return (
     <Row gap={4}>
       <QuestionTypeIcon type={question.type} size={15} />
-      {begun && verdictOf(entry) === null ? (
+      {isLacking ? (
         <Badge text={entry ? 'Right?' : `${name}?`} />
       ) : (
         <AppText variant="caption" style={styles.hint}>
@@ -35,7 +35,7 @@ function NumberHint({ team, round, question, begun }) {
 }
 
 /** One answer on a team's sheet. */
-export const SheetRow = memo(function SheetRow({ number, voided, begun, ...answer }) {
+export const SheetRow = memo(function SheetRow({ number, voided, ...answer }) {
   const { team, question } = answer;
   const board = useScoreboard();
   const parts = sheetParts(useBoardEvent(), question);
@@ -52,7 +52,7 @@ export const SheetRow = memo(function SheetRow({ number, voided, begun, ...answe
           </AppText>
           <Stack fill gap={0}>
             <AcceptedAnswer question={question} />
-            {!voided && question.type in NUMBER_NAMES && <NumberHint {...answer} begun={begun} />}
+            {!voided && question.type in NUMBER_NAMES && <NumberHint {...answer} />}
           </Stack>
         </Tappable>
         {voided ? (

@@ -3,9 +3,8 @@ import { useCallback, useLayoutEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { CursorContext, useCursor, useNewCursor } from '../../../hooks/useCellCursor.js';
 import { useLayout } from '../../../hooks/useLayout.js';
-import { useBoard, useEntry, useIsEntered, useScoreboard, useVoidedIds } from '../../../hooks/useScoreboard.js';
+import { useBoard, useEntry, useScoreboard, useVoidedIds } from '../../../hooks/useScoreboard.js';
 import { colors } from '../../../theme.js';
-import { NUMBER_NAMES } from '../../../utils/scoreWords.js';
 import { Stack } from '../../base/index.js';
 import { ReplacedByTotal } from '../ReplacedByTotal.js';
 import { TeamList } from '../TeamList.js';
@@ -23,7 +22,6 @@ function Answers({ team, round }) {
   const voidedIds = useVoidedIds();
   const list = useRef(null);
   const total = useEntry({ teamId, round });
-  const begun = useIsEntered(teamId, round) && !total;
 
   useLayoutEffect(() => list.current.scrollToOffset({ offset: 0, animated: false }), [teamId]);
 
@@ -52,7 +50,6 @@ function Answers({ team, round }) {
             question={question}
             number={index + 1}
             voided={voidedIds.includes(question.id)}
-            begun={begun && question.type in NUMBER_NAMES}
           />
         )}
         initialNumToRender={20}
