@@ -1,3 +1,7 @@
+import { execSync } from 'node:child_process';
+
+execSync('node scripts/icons.js');
+
 // These ship as ES modules, so Babel must see them too.
 const UNTRANSPILED = [
   '(jest-)?react-native',
@@ -17,7 +21,7 @@ const project = (platform) => ({
   // The entry that Metro takes. In the compiled one, Babel cannot find the worklets.
   moduleNameMapper: { '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src' },
   transform: {
-    // The preset's own, plus the `import()` of lazy screens, which Jest cannot run as it is.
+    // The preset's own, plus the `import()` of large libraries, which Jest cannot run as it is.
     '\\.[jt]sx?$': [
       'babel-jest',
       { caller: { name: 'metro', bundler: 'jest', platform }, plugins: ['@babel/plugin-transform-dynamic-import'] },

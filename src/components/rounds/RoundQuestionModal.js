@@ -42,11 +42,11 @@ export function RoundQuestionModal({ event, round, question, repeat, edits, edit
   });
   const destinations = event.rounds.filter((other) => other.id !== round.id).map(asDestination);
 
-  const moveButton = (direction, to) => (
+  const moveButton = (direction, icon, to) => (
     <Button
       fill
       variant="quiet"
-      icon={`arrow-${direction}`}
+      icon={icon}
       title={`Move ${direction}`}
       disabled={!round.questions[to]}
       onPress={() => edits.moveQuestion({ ...place, position: to })}
@@ -59,8 +59,8 @@ export function RoundQuestionModal({ event, round, question, repeat, edits, edit
       {editable && (
         <>
           <Row wrap>
-            {moveButton('up', position - 1)}
-            {moveButton('down', position + 1)}
+            {moveButton('up', 'arrow-up', position - 1)}
+            {moveButton('down', 'arrow-down', position + 1)}
           </Row>
           <View>
             {destinations.length > 0 && (
