@@ -1,55 +1,45 @@
 import { DefaultTheme, NavigationContainer, getPathFromState, getStateFromPath } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createURL } from 'expo-linking';
-import { Suspense, lazy, useMemo } from 'react';
-import { Backdrop } from './components/base/Backdrop.js';
-import { Loading } from './components/base/QueryState.js';
-import { useServices, useUser } from './hooks/useServices.js';
+import { useMemo } from 'react';
+import { useIsSignedIn, useServices } from './hooks/useServices.js';
+import DisplayScreen from './screens/DisplayScreen.js';
+import EventScreen from './screens/EventScreen.js';
+import EventsScreen from './screens/EventsScreen.js';
 import HomeScreen from './screens/HomeScreen.js';
+import ImportScreen from './screens/ImportScreen.js';
+import LeagueScreen from './screens/LeagueScreen.js';
+import LeaguesScreen from './screens/LeaguesScreen.js';
+import PairScreen from './screens/PairScreen.js';
+import PresentScreen from './screens/PresentScreen.js';
+import QuestionsScreen from './screens/QuestionsScreen.js';
+import RemoteScreen from './screens/RemoteScreen.js';
+import ScoringScreen from './screens/ScoringScreen.js';
+import SettingsScreen from './screens/SettingsScreen.js';
+import ShareScreen from './screens/ShareScreen.js';
 import SignInScreen from './screens/SignInScreen.js';
+import TeamsScreen from './screens/TeamsScreen.js';
 import { colors } from './theme.js';
 
-/** Each screen's path under /app/, and its name in the browser's tab. Browsers fetch the lazy ones after Home. */
+/** Each screen's path under /app/, and its name in the browser's tab. Its code first runs as it opens. */
 const SIGNED_IN = {
-  Home: { path: '', title: 'Home', component: HomeScreen },
-  Events: { path: 'events', title: 'Events', component: lazy(() => import('./screens/EventsScreen.js')) },
-  Event: { path: 'events/:eventId', title: 'Event', component: lazy(() => import('./screens/EventScreen.js')) },
-  Scoring: {
-    path: 'events/:eventId/scoring',
-    title: 'Scoring',
-    component: lazy(() => import('./screens/ScoringScreen.js')),
-  },
-  Remote: {
-    path: 'events/:eventId/remote',
-    title: 'Remote',
-    component: lazy(() => import('./screens/RemoteScreen.js')),
-  },
-  Present: {
-    path: 'events/:eventId/present',
-    title: 'Presenting',
-    component: lazy(() => import('./screens/PresentScreen.js')),
-  },
-  Share: {
-    path: 'events/:eventId/share',
-    title: 'Share results',
-    component: lazy(() => import('./screens/ShareScreen.js')),
-  },
-  Pair: { path: 'pair/:code', title: 'Pair a display', component: lazy(() => import('./screens/PairScreen.js')) },
-  Leagues: { path: 'leagues', title: 'Leagues', component: lazy(() => import('./screens/LeaguesScreen.js')) },
-  League: { path: 'leagues/:leagueId', title: 'League', component: lazy(() => import('./screens/LeagueScreen.js')) },
-  Teams: { path: 'teams', title: 'Teams', component: lazy(() => import('./screens/TeamsScreen.js')) },
-  Questions: { path: 'questions', title: 'Questions', component: lazy(() => import('./screens/QuestionsScreen.js')) },
-  Import: {
-    path: 'questions/import',
-    title: 'Import questions',
-    component: lazy(() => import('./screens/ImportScreen.js')),
-  },
-  Settings: { path: 'settings', title: 'Settings', component: lazy(() => import('./screens/SettingsScreen.js')) },
+  Home: { path: '', title: 'Home', getComponent: () => HomeScreen },
+  Events: { path: 'events', title: 'Events', getComponent: () => EventsScreen },
+  Event: { path: 'events/:eventId', title: 'Event', getComponent: () => EventScreen },
+  Scoring: { path: 'events/:eventId/scoring', title: 'Scoring', getComponent: () => ScoringScreen },
+  Remote: { path: 'events/:eventId/remote', title: 'Remote', getComponent: () => RemoteScreen },
+  Present: { path: 'events/:eventId/present', title: 'Presenting', getComponent: () => PresentScreen },
+  Share: { path: 'events/:eventId/share', title: 'Share results', getComponent: () => ShareScreen },
+  Pair: { path: 'pair/:code', title: 'Pair a display', getComponent: () => PairScreen },
+  Leagues: { path: 'leagues', title: 'Leagues', getComponent: () => LeaguesScreen },
+  League: { path: 'leagues/:leagueId', title: 'League', getComponent: () => LeagueScreen },
+  Teams: { path: 'teams', title: 'Teams', getComponent: () => TeamsScreen },
+  Questions: { path: 'questions', title: 'Questions', getComponent: () => QuestionsScreen },
+  Import: { path: 'questions/import', title: 'Import questions', getComponent: () => ImportScreen },
+  Settings: { path: 'settings', title: 'Settings', getComponent: () => SettingsScreen },
 };
-const SIGNED_OUT = { SignIn: { path: 'sign-in', title: 'Sign in', component: SignInScreen } };
-const ANYONE = {
-  Display: { path: 'tv', title: 'Display', component: lazy(() => import('./screens/DisplayScreen.js')) },
-};
+const SIGNED_OUT = { SignIn: { path: 'sign-in', title: 'Sign in', getComponent: () => SignInScreen } };
+const ANYONE = { Display: { path: 'tv', title: 'Display', getComponent: () => DisplayScreen } };
 
 const PATHS = Object.fromEntries(
   Object.entries({ ...SIGNED_IN, ...SIGNED_OUT, ...ANYONE }).map(([name, { path }]) => [name, path]),
@@ -64,7 +54,10 @@ function stateAt(path, options, isSignedIn) {
   // The tallyho:// scheme and Expo's own server have no /app in their addresses.
   const state = getStateFromPath(path.replace(/^\/?(app\b\/?)?/, '/app/'), options);
   const route = state?.routes.at(-1);
-  return isSignedIn || !route || route.name in SIGNED_IN ? state : { routes: [route] };
+  if (!route) return state;
+  if (!isSignedIn && !(route.name in SIGNED_IN)) return { routes: [route] };
+  // With a key of its own, Home is not drawn and loaded afresh under each address that is opened.
+  return { ...state, routes: state.routes.map((each) => (each.name === 'Home' ? { ...each, key: 'Home' } : each)) };
 }
 
 const linkingFor = (serverUrl, isSignedIn) => ({
@@ -75,27 +68,22 @@ const linkingFor = (serverUrl, isSignedIn) => ({
   getPathFromState: (state, options) => getPathFromState(state, options).replace(/^\/app$/, '/app/'),
 });
 
-const whileFetching = (
-  <Backdrop>
-    <Loading onBackdrop />
-  </Backdrop>
-);
-
 export function Navigation() {
   const { api } = useServices();
-  const isSignedIn = Boolean(useUser());
+  const isSignedIn = useIsSignedIn();
   const linking = useMemo(() => linkingFor(api.urlOf(''), isSignedIn), [api, isSignedIn]);
   return (
     <NavigationContainer theme={theme} linking={linking} documentTitle={documentTitle}>
       <Stack.Navigator
         screenOptions={{ headerShown: false, animation: 'fade_from_bottom' }}
-        screenLayout={({ children }) => <Suspense fallback={whileFetching}>{children}</Suspense>}
         // A link opened while signed out is followed after signing in.
         UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
       >
-        {Object.entries({ ...(isSignedIn ? SIGNED_IN : SIGNED_OUT), ...ANYONE }).map(([name, { title, component }]) => (
-          <Stack.Screen key={name} name={name} component={component} options={{ title }} />
-        ))}
+        {Object.entries({ ...(isSignedIn ? SIGNED_IN : SIGNED_OUT), ...ANYONE }).map(
+          ([name, { title, getComponent }]) => (
+            <Stack.Screen key={name} name={name} getComponent={getComponent} options={{ title }} />
+          ),
+        )}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { eventService } from '../services/eventService.js';
 import { usePagedList } from './usePagedList.js';
@@ -16,6 +17,12 @@ export const useVenues = () => useQuery({ queryKey: ['venues'], queryFn: useServ
 export function useRepeats(eventId, { enabled } = {}) {
   const { repeats } = useService(eventService);
   return useQuery({ queryKey: ['events', eventId, 'repeats'], queryFn: () => repeats(eventId), enabled });
+}
+
+/** An event's rankings as the server has them, for a screen that has no use for the marks. */
+export function useRankings(eventId) {
+  const { rankings } = useService(eventService);
+  return useQuery({ queryKey: ['rankings', eventId], queryFn: () => rankings(eventId), enabled: useIsFocused() });
 }
 
 export const useCreateEvent = () => useMutation({ mutationFn: useService(eventService).create });

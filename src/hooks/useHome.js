@@ -1,9 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
-import { roundToMark } from '@tallyho/rules/markingOrder';
+import { useFocusEffect } from '@react-navigation/native';
 import { SECOND } from '@tallyho/rules/time';
-import { focusManager, useQuery } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
-import { rankingService } from '../services/rankingService.js';
+import { focusManager } from '@tanstack/react-query';
+import { useCallback, useEffect, useRef } from 'react';
 import { coHostings, ownEvents } from '../utils/homeEvents.js';
 import { useFreshUser } from './useAccount.js';
 import { useEvents } from './useEvents.js';
@@ -16,15 +14,17 @@ const refetch = (query) => query.refetch({ cancelRefetch: false });
 
 /** Home stays mounted under other screens. It reloads when it comes to the front, and there keeps an eye on `watched`. */
 function useReloadInFront(queries, watched) {
-  const inFront = useIsFocused();
-  const reloadAll = useEffectEvent(() => queries.forEach(refetch));
-  const reloadWatched = useEffectEvent(() => focusManager.isFocused() && watched.forEach(refetch));
+  const latest = useRef(null);
   useEffect(() => {
-    if (!inFront) return;
-    reloadAll();
-    const timer = setInterval(() => reloadWatched(), 15 * SECOND);
-    return () => clearInterval(timer);
-  }, [inFront]);
+    latest.current = { queries, watched };
+  });
+  useFocusEffect(
+    useCallback(() => {
+      latest.current.queries.forEach(refetch);
+      const timer = setInterval(() => focusManager.isFocused() && latest.current.watched.forEach(refetch), 15 * SECOND);
+      return () => clearInterval(timer);
+    }, []),
+  );
 }
 
 /** All that Home shows. `query` stands for the server's lists together, and has data once they have all answered. */
@@ -51,20 +51,9 @@ export function useHome() {
     query: {
       data: answered ? { ownsNothing: events.data.total + leagues.data.total === 0 } : undefined,
       error,
-      isFetching: lists.some((list) => list.isFetching),
+      // Read only when it is shown, since reading it redraws Home at the start and end of every request.
+      isFetching: Boolean(error) && lists.some((list) => list.isFetching),
       refetch: () => lists.forEach(refetch),
     },
   };
 }
-
-function useRankings(eventId, select) {
-  const { list } = useService(rankingService);
-  return useQuery({ queryKey: ['rankings', eventId], queryFn: () => list(eventId), select, enabled: useIsFocused() });
-}
-
-/** A query of the teams in the first three places of an event. */
-export const usePodium = (eventId) => useRankings(eventId, ({ items }) => items.filter(({ rank }) => rank <= 3));
-
-/** The number of the round that a live night's marking has reached, once the server has told. */
-export const useRoundInPlay = ({ id, status }) =>
-  useRankings(id, ({ items }) => status === 'live' && items.length > 0 && roundToMark(items) + 1).data;

@@ -6,15 +6,10 @@ import { questionService } from '../services/questionService.js';
 import { usePagedList } from './usePagedList.js';
 import { useService } from './useServices.js';
 
-const SEARCH_PAUSE = 150;
 const WRITING_PAUSE = 400;
 
-/** Takes the filters of `GET /questions` as they are typed. While `isCatchingUp`, it has the last results. */
-export function useQuestions({ search: typed, ...filters }) {
-  const [search] = useDebounce(typed, SEARCH_PAUSE);
-  const query = usePagedList('questions', { search, ...filters }, useService(questionService).list);
-  return { ...query, isCatchingUp: search !== typed || query.isPlaceholderData };
-}
+/** Takes the filters of `GET /questions`. */
+export const useQuestions = (filters) => usePagedList('questions', filters, useService(questionService).list);
 
 /** A mutation that takes filters, and gives as many of their questions as one request can change. */
 export const useMatchingQuestions = () =>

@@ -35,3 +35,5 @@ export function useService(makeService) {
 export const useSession = (select) => useStore(useServices().session.store, select);
 
 export const useUser = () => useSession((session) => session.user);
+
+export const useIsSignedIn = () => useSession((session) => Boolean(session.user));

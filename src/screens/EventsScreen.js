@@ -1,7 +1,6 @@
 import { countOf } from '@tallyho/rules/text';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useDebounce } from 'use-debounce';
 import { Button, CardList, EmptyState, PageFrame, Row, SearchField } from '../components/base/index.js';
 import { EventCard } from '../components/events/EventCard.js';
 import { EventFilters } from '../components/events/EventFilters.js';
@@ -13,34 +12,33 @@ import { useLayout } from '../hooks/useLayout.js';
 export default function EventsScreen({ route, navigation }) {
   const { status, leagueId } = route.params ?? {};
   const { isWide } = useLayout();
-  const [typed, setTyped] = useState('');
-  const [search] = useDebounce(typed, 150);
+  const [search, setSearch] = useState('');
   const events = useEvents({ status, leagueId, search });
   const [adding, setAdding] = useState(false);
 
   function clearFilters() {
-    setTyped('');
+    setSearch('');
     navigation.setParams({ status: undefined, leagueId: undefined });
   }
 
-  const empty =
-    status || leagueId || search ? (
-      <EmptyState icon="calendar-search" title="No events match">
-        <Button variant="quiet" title="Show all events" onPress={clearFilters} />
-      </EmptyState>
-    ) : (
-      <EmptyState icon="calendar-plus" title="No events yet" message="Tap New event to plan your first quiz night." />
-    );
+  const empty = Object.values(events.data?.filters ?? {}).some(Boolean) ? (
+    <EmptyState icon="calendar-search" title="No events match">
+      <Button variant="quiet" title="Show all events" onPress={clearFilters} />
+    </EmptyState>
+  ) : (
+    <EmptyState icon="calendar-plus" title="No events yet" message="Tap New event to plan your first quiz night." />
+  );
 
   return (
     <PageFrame title="Events" badge={events.data && countOf(events.data.total, 'event')} scroll={false}>
       <Row wrap>
-        <SearchField label="Search events" value={typed} onChange={setTyped} style={styles.search} />
+        <SearchField label="Search events" value={search} onChange={setSearch} style={styles.search} />
         <Button variant="accent" icon="plus" title="New event" onPress={() => setAdding(true)} style={styles.add} />
       </Row>
       <EventFilters status={status} leagueId={leagueId} onChange={navigation.setParams} />
       <CardList
         query={events}
+        rowHeight={120}
         columns={isWide ? 2 : 1}
         renderItem={(event) => <EventCard event={event} />}
         empty={empty}

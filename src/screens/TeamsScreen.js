@@ -1,7 +1,6 @@
 import { countOf } from '@tallyho/rules/text';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useDebounce } from 'use-debounce';
 import { Button, CardList, EmptyState, PageFrame, Row, SearchField, SegmentedTabs } from '../components/base/index.js';
 import { MergeTeamModal } from '../components/teams/MergeTeamModal.js';
 import { TeamCard } from '../components/teams/TeamCard.js';
@@ -38,8 +37,7 @@ function NoTeams({ search, archived }) {
 
 export default function TeamsScreen() {
   const { isWide } = useLayout();
-  const [typed, setTyped] = useState('');
-  const [search] = useDebounce(typed, 150);
+  const [search, setSearch] = useState('');
   const [archived, setArchived] = useState(false);
   const [modal, setModal] = useState({});
   const teams = useTeams({ search, archived });
@@ -49,17 +47,16 @@ export default function TeamsScreen() {
   return (
     <PageFrame title="Teams" badge={teams.data && countOf(teams.data.total, 'team')} scroll={false}>
       <Row wrap gap={10}>
-        <SearchField label="Search teams" value={typed} onChange={setTyped} style={styles.search} />
+        <SearchField label="Search teams" value={search} onChange={setSearch} style={styles.search} />
         <SegmentedTabs tabs={SHELVES} value={archived} onChange={setArchived} style={styles.tabs} />
         <Button fill variant="accent" icon="plus" title="New team" onPress={() => edit()} />
       </Row>
       <CardList
         query={teams}
+        rowHeight={85}
         columns={isWide ? 2 : 1}
-        renderItem={(team) => (
-          <TeamCard team={team} onEdit={() => edit(team)} onMore={() => setModal({ name: 'menu', team })} />
-        )}
-        empty={<NoTeams search={search} archived={archived} />}
+        renderItem={(team) => <TeamCard team={team} onOpen={setModal} />}
+        empty={<NoTeams {...teams.data?.filters} />}
       />
       {modal.name === 'form' && <TeamFormModal key={modal.team?.id} team={modal.team} onFound={edit} onClose={close} />}
       {modal.name === 'menu' && (

@@ -5,6 +5,7 @@ export const eventService = (api) => ({
   remove: (eventId) => api.delete(`/events/${eventId}`),
   copy: (eventId, fields) => api.post(`/events/${eventId}/copies`, fields),
   repeats: (eventId) => api.get(`/events/${eventId}/repeats`),
+  rankings: (eventId) => api.get(`/events/${eventId}/rankings`),
   venues: () => api.get('/venues'),
   changeStatus: (eventId, step) => api.post(`/events/${eventId}/status`, step),
   addTeam: (eventId, team) => api.post(`/events/${eventId}/teams`, team),

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { writeServiceWorker } from '../../scripts/serviceWorker.js';
 import { webApp } from '../../server/core/webApp.js';
 import { startServer } from '../../server/start.js';
+import { planNight } from '../../server/testing/nights.js';
 import { button, expect, shown, test } from '../support/journey.js';
 
 /** Turns a build into the next one: every script gets a new address, and none of the old ones answers any more. */
@@ -20,6 +21,7 @@ async function deploy(folder) {
 const newScripts = (page) => page.locator('script[src*="/next/"]');
 
 test('a second load fetches no script, and a deploy breaks no open window', async ({ server, host, open }) => {
+  await planNight(host, { status: 'draft' });
   const folder = await mkdtemp(path.join(tmpdir(), 'tallyho-build-'));
   await cp('dist', folder, { recursive: true, filter: (file) => !/\.(br|gz)$/.test(file) });
   const address = { databaseUrl: server.settings.DATABASE_URL, host: '127.0.0.1', port: 0, publicUrl: server.url };
@@ -42,8 +44,9 @@ test('a second load fetches no script, and a deploy breaks no open window', asyn
     await secondWindow.goto('/app/teams');
     const newBuildWaits = () => page.evaluate(async () => Boolean((await navigator.serviceWorker.ready).waiting));
     await expect.poll(newBuildWaits).toBe(true);
-    await page.getByRole('button', { name: /^Teams/ }).click();
-    await expect(button(page, 'New team').first()).toBeVisible();
+    // The script that drags rows is fetched only now.
+    await shown(page, 'Thursday Quiz').click();
+    await expect(page.getByLabel('Drag to reorder').first()).toBeVisible();
     await expect(newScripts(page)).toHaveCount(0);
 
     await page.close();

@@ -1,8 +1,16 @@
 import { FlatList, StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout.js';
 import { Loading, QueryState } from './QueryState.js';
 
-/** A windowed list for a query of `{items}`, which fetches more as it scrolls. Its parent must not scroll. */
-export function CardList({ query, renderItem, empty, columns = 1, plain, ...props }) {
+// The least that the top bar and a list's tools take of the window's height.
+const ABOVE_A_LIST = 200;
+
+/**
+ * A windowed list for a query of `{items}`, which fetches more as it scrolls. Its parent must not scroll. It first draws
+ * as many rows of about `rowHeight` as are in sight.
+ */
+export function CardList({ query, renderItem, empty, columns = 1, rowHeight = 60, plain, ...props }) {
+  const { height } = useLayout();
   const fetchMore = () => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage();
   return (
     <QueryState query={query} plain={plain}>
@@ -18,6 +26,7 @@ export function CardList({ query, renderItem, empty, columns = 1, plain, ...prop
           )}
           ListEmptyComponent={<View style={styles.cell}>{empty}</View>}
           ListFooterComponent={query.isFetchingNextPage ? <Loading onBackdrop={!plain} /> : null}
+          initialNumToRender={Math.ceil(Math.max(1, height - ABOVE_A_LIST) / rowHeight)}
           onEndReached={fetchMore}
           onEndReachedThreshold={4}
           keyboardShouldPersistTaps="handled"

@@ -1,4 +1,4 @@
-import { Children } from 'react';
+import { Children, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout.js';
 import { colors } from '../../theme.js';
@@ -34,6 +34,11 @@ export function Columns({ count, gap = 10, children }) {
       ))}
     </View>
   );
+}
+
+/** Draws its first `count` children at once and the rest soon after, so a long list opens as quickly as a short one. */
+export function TopFirst({ count = 8, children }) {
+  return Children.toArray(children).slice(0, useDeferredValue(Infinity, count));
 }
 
 export const Divider = () => <View style={styles.divider} />;

@@ -2,13 +2,13 @@ import { formatPoints } from '@tallyho/rules/points';
 import { SEPARATION_LABELS } from '@tallyho/rules/rankings';
 import { formatRank } from '@tallyho/rules/ranks';
 import { StyleSheet } from 'react-native';
-import { useNight } from '../../hooks/useNight.js';
+import { useRankings } from '../../hooks/useEvents.js';
 import { colors } from '../../theme.js';
 import { AppText, Card, CardHeading, QueryState } from '../base/index.js';
 import { TeamLine, TeamList } from './TeamList.js';
 
 export function FinalPlaces({ eventId }) {
-  const { query, rankings } = useNight(eventId);
+  const rankings = useRankings(eventId);
   const lineOf = (row) => (
     <TeamLine
       key={row.teamId}
@@ -28,8 +28,8 @@ export function FinalPlaces({ eventId }) {
   return (
     <Card>
       <CardHeading title="Final standings" />
-      <QueryState plain quiet query={query}>
-        {() => <TeamList>{rankings.map(lineOf)}</TeamList>}
+      <QueryState plain quiet query={rankings}>
+        {({ items }) => <TeamList>{items.map(lineOf)}</TeamList>}
       </QueryState>
     </Card>
   );

@@ -1,15 +1,12 @@
-import { Children, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../theme.js';
-import { AppText, Row, Stack, TeamShield } from '../base/index.js';
+import { AppText, Row, Stack, TeamShield, TopFirst } from '../base/index.js';
 
-const FIRST_SCREENFUL = 8;
-
-/** A list of `TeamLine`s. Its top is drawn at once and the rest follows, so 200 teams open as quickly as 8. */
-export function TeamList({ children }) {
-  const count = useDeferredValue(Infinity, FIRST_SCREENFUL);
-  return <View role="list">{Children.toArray(children).slice(0, count)}</View>;
-}
+export const TeamList = ({ children }) => (
+  <View role="list">
+    <TopFirst>{children}</TopFirst>
+  </View>
+);
 
 /** A team's line in a list, with anything `before` its shield and its children after its name. */
 export function TeamLine({ team, note, before, children }) {

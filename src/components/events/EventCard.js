@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatStart } from '@tallyho/rules/dates';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors } from '../../theme.js';
 import { describeSize } from '../../utils/eventText.js';
@@ -7,7 +8,7 @@ import { AppText, Card, Icon, Row, Stack } from '../base/index.js';
 import { EventStatusBadge } from './EventStatusBadge.js';
 
 /** An item of `useEvents`, which opens its event. */
-export function EventCard({ event }) {
+export const EventCard = memo(function EventCard({ event, withLeague = true }) {
   const navigation = useNavigation();
   return (
     <Card onPress={() => navigation.navigate('Event', { eventId: event.id })} style={styles.card}>
@@ -15,7 +16,7 @@ export function EventCard({ event }) {
         <Stack fill gap={2}>
           <Row wrap>
             <EventStatusBadge status={event.status} />
-            {Boolean(event.leagueName) && (
+            {withLeague && Boolean(event.leagueName) && (
               <AppText variant="label" numberOfLines={1} style={styles.league}>
                 {event.leagueName}
               </AppText>
@@ -31,7 +32,7 @@ export function EventCard({ event }) {
       </Row>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, justifyContent: 'center' },

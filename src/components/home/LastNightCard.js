@@ -4,7 +4,7 @@ import { formatPoints } from '@tallyho/rules/points';
 import { formatRank } from '@tallyho/rules/ranks';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { usePodium } from '../../hooks/useHome.js';
+import { useRankings } from '../../hooks/useEvents.js';
 import { TOUCH, colors, radii } from '../../theme.js';
 import { AppText, Button, Card, Icon, Row, Stack, Tappable, TeamShield } from '../base/index.js';
 import { RepeatEventModal } from '../events/RepeatEventModal.js';
@@ -12,7 +12,9 @@ import { RepeatEventModal } from '../events/RepeatEventModal.js';
 // Shared places can put any number of teams on a podium.
 const MOST_ROWS = 5;
 
-function Podium({ rows }) {
+function Podium({ eventId }) {
+  const rows = useRankings(eventId).data?.items.filter(({ rank }) => rank <= 3);
+  if (!rows) return null;
   return (
     <Stack gap={0}>
       {rows.slice(0, MOST_ROWS).map((row) => (
@@ -38,7 +40,6 @@ function Podium({ rows }) {
 
 export function LastNightCard({ event }) {
   const { navigate } = useNavigation();
-  const podium = usePodium(event.id).data;
   const [repeating, setRepeating] = useState(false);
   const open = (screen) => navigate(screen, { eventId: event.id });
   return (
@@ -54,7 +55,7 @@ export function LastNightCard({ event }) {
           <Icon name="chevron-right" color={colors.textSecondary} />
         </Row>
       </Tappable>
-      {podium && <Podium rows={podium} />}
+      <Podium eventId={event.id} />
       <Row wrap>
         <Button fill variant="quiet" icon="share-variant" title="Share results" onPress={() => open('Share')} />
         <Button fill icon="calendar-refresh" title="Same again next week" onPress={() => setRepeating(true)} />

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLayout } from '../../hooks/useLayout.js';
 import { hues, radii } from '../../theme.js';
@@ -11,6 +11,19 @@ import { LeagueFormModal } from '../leagues/LeagueFormModal.js';
 const TWO_ACROSS_WIDTH = 260;
 const ICON_BESIDE_WIDTH = 385;
 const FOUR_ACROSS_WIDTH = 1000;
+
+const TILES = [
+  { icon: 'calendar-plus', color: hues.blue, title: 'New event', caption: 'Plan a quiz night', creates: 'event' },
+  { icon: 'trophy', color: hues.yellow, title: 'New league', caption: 'Start a season', creates: 'league' },
+  {
+    icon: 'help-box-multiple',
+    color: hues.purple,
+    title: 'Questions',
+    caption: 'Write, import, check',
+    screen: 'Questions',
+  },
+  { icon: 'account-group', color: hues.cyan, title: 'Teams', caption: 'Your regulars', screen: 'Teams' },
+];
 
 function useTileLayout() {
   const { width, fontScale } = useLayout();
@@ -35,7 +48,7 @@ function Tile({ icon, color, title, caption, onPress }) {
   );
 }
 
-export function Tiles() {
+export const Tiles = memo(function Tiles() {
   const { navigate } = useNavigation();
   const { columns } = useTileLayout();
   const [creating, setCreating] = useState(null);
@@ -43,40 +56,15 @@ export function Tiles() {
   return (
     <>
       <Columns count={columns}>
-        <Tile
-          icon="calendar-plus"
-          color={hues.blue}
-          title="New event"
-          caption="Plan a quiz night"
-          onPress={() => setCreating('event')}
-        />
-        <Tile
-          icon="trophy"
-          color={hues.yellow}
-          title="New league"
-          caption="Start a season"
-          onPress={() => setCreating('league')}
-        />
-        <Tile
-          icon="help-box-multiple"
-          color={hues.purple}
-          title="Questions"
-          caption="Write, import, check"
-          onPress={() => navigate('Questions')}
-        />
-        <Tile
-          icon="account-group"
-          color={hues.cyan}
-          title="Teams"
-          caption="Your regulars"
-          onPress={() => navigate('Teams')}
-        />
+        {TILES.map(({ creates, screen, ...tile }) => (
+          <Tile key={tile.title} {...tile} onPress={() => (screen ? navigate(screen) : setCreating(creates))} />
+        ))}
       </Columns>
       {creating === 'event' && <EventFormModal onClose={close} />}
       {creating === 'league' && <LeagueFormModal onClose={close} />}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, alignItems: 'center', gap: 12, borderRadius: radii.tile },

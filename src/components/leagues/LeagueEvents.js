@@ -2,7 +2,7 @@ import { isOutsideSeason } from '@tallyho/rules/events';
 import { wallClockOf } from '@tallyho/rules/wallClock';
 import { useState } from 'react';
 import { useEvents } from '../../hooks/useEvents.js';
-import { Button, EmptyState, Notice, QueryState, Stack } from '../base/index.js';
+import { Button, EmptyState, Notice, QueryState, Stack, TopFirst } from '../base/index.js';
 import { EventCard } from '../events/EventCard.js';
 import { EventFormModal } from '../events/EventFormModal.js';
 
@@ -10,7 +10,7 @@ function LeagueEvent({ league, event }) {
   const isStray = event.status !== 'cancelled' && isOutsideSeason(wallClockOf(event).date, league);
   return (
     <Stack gap={4}>
-      <EventCard event={{ ...event, leagueName: null }} />
+      <EventCard event={event} withLeague={false} />
       <Notice
         tone="warning"
         icon="arrow-up"
@@ -37,9 +37,15 @@ export function LeagueEvents({ league }) {
       )}
       <QueryState quiet query={events}>
         {({ items }) =>
-          items.length === 0
-            ? empty
-            : items.map((event) => <LeagueEvent key={event.id} league={league} event={event} />)
+          items.length === 0 ? (
+            empty
+          ) : (
+            <TopFirst count={3}>
+              {items.map((event) => (
+                <LeagueEvent key={event.id} league={league} event={event} />
+              ))}
+            </TopFirst>
+          )
         }
       </QueryState>
       {events.hasNextPage && (

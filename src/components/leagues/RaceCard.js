@@ -1,6 +1,6 @@
-import { Suspense, lazy } from 'react';
+import { Suspense, lazy, useDeferredValue } from 'react';
 import { useSeasonRace } from '../../hooks/useLeagues.js';
-import { Card, CardHeading, Loading, QueryState } from '../base/index.js';
+import { Card, CardHeading, Loading } from '../base/index.js';
 
 // The chart library is large, and the table should not wait for it.
 const RaceChart = lazy(() => import('./RaceChart.js'));
@@ -8,6 +8,8 @@ const RaceChart = lazy(() => import('./RaceChart.js'));
 export function RaceCard({ leagueId }) {
   const race = useSeasonRace(leagueId);
   const isEmpty = race.data?.teams.length === 0;
+  // A deferred render waits for the library unseen, where a fallback would be held on show for 300 ms.
+  const isWanted = useDeferredValue(true, false);
   return (
     <Card>
       <CardHeading
@@ -16,9 +18,7 @@ export function RaceCard({ leagueId }) {
           isEmpty ? 'The chart starts with the first completed night.' : "The top teams' points after each night"
         }
       />
-      <QueryState plain quiet query={race}>
-        {(data) => <Suspense fallback={<Loading />}>{!isEmpty && <RaceChart race={data} />}</Suspense>}
-      </QueryState>
+      <Suspense fallback={<Loading />}>{isWanted ? <RaceChart race={race} /> : <Loading />}</Suspense>
     </Card>
   );
 }

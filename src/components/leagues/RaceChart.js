@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
 import { colors, fonts, hues } from '../../theme.js';
-import { AppText, Row, Stack } from '../base/index.js';
+import { AppText, QueryState, Row, Stack } from '../base/index.js';
 
 const HEIGHT = 240;
 
@@ -20,7 +20,7 @@ const THEME = {
   typography: { fontFamily: fonts.medium, axisLabelSize: 11 },
 };
 
-export default function RaceChart({ race: { nightCounts, teams } }) {
+function Lines({ nightCounts, teams }) {
   const [width, setWidth] = useState(0);
   const data = ['Start', ...nightCounts.map(String)].map((night, step) => ({
     night,
@@ -65,6 +65,15 @@ export default function RaceChart({ race: { nightCounts, teams } }) {
         </Row>
       ))}
     </Stack>
+  );
+}
+
+/** `race` is the query of `useSeasonRace`. */
+export default function RaceChart({ race }) {
+  return (
+    <QueryState plain quiet query={race}>
+      {(data) => data.teams.length > 0 && <Lines {...data} />}
+    </QueryState>
   );
 }
 

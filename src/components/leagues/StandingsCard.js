@@ -3,7 +3,7 @@ import { countOf } from '@tallyho/rules/text';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout.js';
-import { Button, Card, CardHeading, EmptyState, QueryState } from '../base/index.js';
+import { Button, Card, CardHeading, EmptyState, QueryState, TopFirst } from '../base/index.js';
 import { StandingsHeader, StandingsRow } from './StandingsRow.js';
 import { TeamNightsModal } from './TeamNightsModal.js';
 
@@ -21,15 +21,17 @@ export function StandingsCard({ league, standings }) {
   const table = (
     <View>
       {!hasLargeText && <StandingsHeader />}
-      {items.slice(0, rowCount).map((row) => (
-        <StandingsRow
-          key={row.teamId}
-          row={row}
-          narrow={width < NARROW}
-          stacked={hasLargeText}
-          onOpen={setOpenTeamId}
-        />
-      ))}
+      <TopFirst>
+        {items.slice(0, rowCount).map((row) => (
+          <StandingsRow
+            key={row.teamId}
+            row={row}
+            narrow={width < NARROW}
+            stacked={hasLargeText}
+            onOpen={setOpenTeamId}
+          />
+        ))}
+      </TopFirst>
       {items.length > rowCount && (
         <Button variant="quiet" title="Show more teams" onPress={() => setRowCount(rowCount + ROWS_AT_A_TIME)} />
       )}

@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { Button, CardList, EmptyState, Loading } from '../base/index.js';
+import { Button, CardList, EmptyState } from '../base/index.js';
 import { isNarrowed } from './BankSearch.js';
 
 /** The questions that a search found, from the top whenever it changes. `empty` is for a bank with none to show. */
@@ -14,13 +14,13 @@ export function BankList({ query, filters, onClearFilters, empty, plain, ...prop
       <Button variant="quiet" title="Show all questions" onPress={onClearFilters} />
     </EmptyState>
   );
-  const nothingAtAll = query.isCatchingUp ? <Loading onBackdrop={!plain} /> : empty;
   return (
     <CardList
       ref={list}
       query={query}
       plain={plain}
-      empty={isNarrowed(filters) ? noMatches : nothingAtAll}
+      rowHeight={130}
+      empty={query.data && isNarrowed(query.data.filters) ? noMatches : empty}
       {...props}
     />
   );

@@ -42,7 +42,10 @@ function useQuestionsExcept(filters, excludeIds) {
     if (needsMore && !isFetching) fetchNextPage();
   }, [needsMore, isFetching, fetchNextPage, data]);
   const isKnown = data && !(needsMore && items.length === 0);
-  return { ...query, data: isKnown ? { items, total: data.total - (data.items.length - items.length) } : undefined };
+  return {
+    ...query,
+    data: isKnown ? { ...data, items, total: data.total - (data.items.length - items.length) } : undefined,
+  };
 }
 
 /** Chooses questions from the bank. It waits for `onPick(questions)` and shows its failure, and closes itself. */

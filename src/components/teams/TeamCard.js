@@ -1,8 +1,10 @@
 import { countOf } from '@tallyho/rules/text';
-import { ActionRow, AppText, Card, IconButton, Row, Stack, TeamShield } from '../base/index.js';
+import { memo } from 'react';
 import { colors } from '../../theme.js';
+import { ActionRow, AppText, Card, IconButton, Row, Stack, TeamShield } from '../base/index.js';
 
-export function TeamCard({ team, onEdit, onMore }) {
+/** `onOpen` gets `{name, team}`, where `name` is `form` or `menu`. */
+export const TeamCard = memo(function TeamCard({ team, onOpen }) {
   const { name, colour, captainNickname, eventsPlayed } = team;
   const facts = [
     captainNickname && `Captain ${captainNickname}`,
@@ -10,8 +12,13 @@ export function TeamCard({ team, onEdit, onMore }) {
   ];
   const actions = (
     <>
-      <IconButton icon="pencil" color={colors.primary} label={`Edit ${name}`} onPress={onEdit} />
-      <IconButton icon="dots-horizontal" label={`More for ${name}`} onPress={onMore} />
+      <IconButton
+        icon="pencil"
+        color={colors.primary}
+        label={`Edit ${name}`}
+        onPress={() => onOpen({ name: 'form', team })}
+      />
+      <IconButton icon="dots-horizontal" label={`More for ${name}`} onPress={() => onOpen({ name: 'menu', team })} />
     </>
   );
   return (
@@ -27,4 +34,4 @@ export function TeamCard({ team, onEdit, onMore }) {
       </ActionRow>
     </Card>
   );
-}
+});

@@ -1,3 +1,0 @@
-export const rankingService = (api) => ({
-  list: (eventId) => api.get(`/events/${eventId}/rankings`),
-});
