@@ -7,7 +7,7 @@ import { useFreshUser } from './useAccount.js';
 import { useEvents } from './useEvents.js';
 import { useReceivedInvitations } from './useInvitations.js';
 import { useLeagues } from './useLeagues.js';
-import { useService, useSession } from './useServices.js';
+import { useSession } from './useServices.js';
 import { useStoredEvents } from './useStored.js';
 
 const refetch = (query) => query.refetch({ cancelRefetch: false });

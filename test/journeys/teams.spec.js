@@ -3,7 +3,8 @@ import { button, expect, expectAccessible, field, shown, test } from '../support
 
 test('a new team is checked against those there are, then found, archived and restored', async ({ host, open }) => {
   await host.post('/teams', { name: 'Quizzly Bears' });
-  const page = await open('/app/teams', { as: host });
+  const page = await open('/app/', { as: host });
+  await button(page, 'Teams').click();
   await button(page, 'New team').click();
   await field(page, 'Team name').fill('The Quizzly Bears!');
   await expect(button(page.getByRole('dialog'), 'Quizzly Bears')).toBeVisible();
@@ -13,6 +14,15 @@ test('a new team is checked against those there are, then found, archived and re
   await button(page, 'Save').click();
   await expect(shown(page, 'You already have a team called quizzly bears')).toBeVisible();
   await expectAccessible(page);
+
+  await test.step("the browser's Back and Reload ask before what was typed is lost", async () => {
+    await page.evaluate(() => history.back());
+    await button(page, 'Keep editing').click();
+    await expect(page).toHaveURL('/app/teams');
+    const asked = page.waitForEvent('dialog');
+    await page.evaluate(() => void setTimeout(() => location.reload()));
+    await (await asked).dismiss();
+  });
 
   await field(page, 'Team name').fill('Café Society');
   await button(page, 'Save').click();
@@ -29,6 +39,13 @@ test('a new team is checked against those there are, then found, archived and re
   await button(page, 'More for Café Society').click();
   await button(page, 'Restore').click();
   await expect.poll(async () => (await host.get('/teams')).total).toBe(2);
+
+  await button(page, 'New team').click();
+  await field(page, 'Team name').fill('Second Thoughts');
+  await page.evaluate(() => history.back());
+  await button(page, 'Discard').click();
+  await expect(page).toHaveURL('/app/');
+  await expect(button(page, 'New league')).toBeVisible();
 });
 
 test('a blocked delete leads to a merge, in which the owner picks the round that counts', async ({ host, open }) => {

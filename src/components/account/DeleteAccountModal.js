@@ -2,7 +2,7 @@ import { countOf } from '@tallyho/rules/text';
 import { useDeleteAccount, useHoldings } from '../../hooks/useAccount.js';
 import { useToast } from '../../hooks/useOverlays.js';
 import { useProofForm } from '../../hooks/useProofForm.js';
-import { AppText, Button, ModalFrame, Notice, QueryState, Row, Stack } from '../base/index.js';
+import { AppText, FormFooter, ModalFrame, Notice, QueryState, Stack } from '../base/index.js';
 import { ProofFields } from './ProofFields.js';
 
 const losses = ({ events, leagues, teams, questions, images, publicPages }) =>
@@ -24,13 +24,7 @@ export function DeleteAccountModal({ user, onClose }) {
     save: (proof) => deleteAccount.mutateAsync(proof).then(() => toast('Your account has been deleted')),
   });
   const footer = (
-    <>
-      <Notice text={form.error} />
-      <Row>
-        <Button fill variant="quiet" title="Keep it" onPress={onClose} />
-        <Button fill variant="danger" title="Delete for ever" busy={form.saving} onPress={form.submit} />
-      </Row>
-    </>
+    <FormFooter form={form} variant="danger" title="Delete for ever" cancelTitle="Keep it" onCancel={onClose} />
   );
   return (
     <ModalFrame title="Delete your account?" footer={footer} onClose={onClose}>

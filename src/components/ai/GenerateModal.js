@@ -3,12 +3,11 @@ import { QUESTION_DEFAULTS } from '@tallyho/rules/questions';
 import { countOf } from '@tallyho/rules/text';
 import { useState } from 'react';
 import { useGenerateDrafts } from '../../hooks/useAi.js';
-import { useAsk } from '../../hooks/useOverlays.js';
+import { useGuardedClose } from '../../hooks/useGuardedClose.js';
 import { useRecordForm } from '../../hooks/useRecordForm.js';
-import { AppText, Button, ModalFrame, Notice, Row } from '../base/index.js';
-import { QuestionFormModal } from '../questions/QuestionFormModal.js';
+import { Button, FormFooter, ModalFrame, Notice, Row } from '../base/index.js';
 import { BriefFields } from './BriefFields.js';
-import { DraftCard } from './DraftCard.js';
+import { DraftList } from './DraftList.js';
 import { useDrafts } from './useDrafts.js';
 
 const briefOf = (values) => ({ ...values, count: Number(values.count) });
@@ -20,41 +19,10 @@ const discardQuestion = (drafts) => ({
   cancel: 'Go back',
 });
 
-function DraftList({ drafts, isShort }) {
-  const [editing, setEditing] = useState(null);
-  return (
-    <>
-      <AppText variant="caption">
-        AI can be wrong, so the drafts that you keep are saved as unverified.
-        {isShort && ' There are fewer than you asked for: repeats and faulty ones are left out.'}
-      </AppText>
-      {drafts.all.map((draft) => (
-        <DraftCard
-          key={draft.id}
-          question={draft.question}
-          kept={draft.kept}
-          busy={drafts.busy}
-          onKeep={() => drafts.keep([draft])}
-          onEdit={() => setEditing(draft)}
-          onDiscard={() => drafts.discard(draft.id)}
-        />
-      ))}
-      {editing && (
-        <QuestionFormModal
-          question={editing.question}
-          onSaved={(saved) => drafts.markKept(editing.id, saved)}
-          onClose={() => setEditing(null)}
-        />
-      )}
-    </>
-  );
-}
-
 /** Takes a brief, then shows its drafts to be kept, edited or discarded one by one. It waits for `onKept(question)`. */
 export function GenerateModal({ topic = '', onKept, onClose }) {
   const generate = useGenerateDrafts();
   const drafts = useDrafts(onKept);
-  const ask = useAsk();
   const { undecided } = drafts;
   const isReviewing = drafts.all.length > 0;
 
@@ -68,9 +36,8 @@ export function GenerateModal({ topic = '', onKept, onClose }) {
     },
   });
 
-  async function close() {
-    if (undecided.length === 0 || (await ask(discardQuestion(undecided)))) onClose();
-  }
+  const unsaved = isReviewing ? undecided.length > 0 : form.dirty && !generate.data;
+  const close = useGuardedClose(unsaved, onClose, isReviewing ? discardQuestion(undecided) : undefined);
 
   const footer = isReviewing ? (
     <Row wrap>
@@ -83,12 +50,13 @@ export function GenerateModal({ topic = '', onKept, onClose }) {
     </Row>
   ) : (
     <>
-      <Notice text={form.error} />
       <Notice tone="info" icon="timer-sand" text={generate.isPending && 'Writing drafts. This can take a minute.'} />
-      <Row wrap>
-        <Button fill variant="quiet" title="Cancel" onPress={generate.isPending ? generate.cancel : onClose} />
-        <Button fill icon="creation" title="Generate" busy={form.saving} onPress={form.submit} />
-      </Row>
+      <FormFooter
+        form={form}
+        icon="creation"
+        title="Generate"
+        onCancel={generate.isPending ? generate.cancel : onClose}
+      />
     </>
   );
 

@@ -2,7 +2,8 @@ import { acceptedCheck } from '@tallyho/rules/ai';
 import { countOf } from '@tallyho/rules/text';
 import { Fragment, useEffect, useState } from 'react';
 import { useVerifyQuestions } from '../../hooks/useAi.js';
-import { useAsk, useAttempt } from '../../hooks/useOverlays.js';
+import { useGuardedClose } from '../../hooks/useGuardedClose.js';
+import { useAttempt } from '../../hooks/useOverlays.js';
 import { useUpdateQuestion } from '../../hooks/useQuestions.js';
 import { AppText, Badge, Button, Divider, ModalFrame, Notice, ProgressBar, Row, Stack } from '../base/index.js';
 import { QuestionHeading, QuestionStatusBadge } from '../questions/QuestionSummary.js';
@@ -20,7 +21,6 @@ export function VerifyRoundModal({ questions: given, onClose }) {
   const [outcomes, setOutcomes] = useState({});
   const update = useUpdateQuestion();
   const attempt = useAttempt();
-  const ask = useAsk();
   useEffect(() => verify(questions), [verify, questions]);
 
   const unchecked = questions.filter(({ id }) => !checks[id]);
@@ -33,14 +33,11 @@ export function VerifyRoundModal({ questions: given, onClose }) {
       for (const { id } of chosen) decide(id, (await update.mutateAsync({ id, ...acceptedCheck(checks[id]) })).status);
     });
 
-  async function close() {
-    const leaving = {
-      title: `Ignore ${countOf(undecided.length, 'verdict')}?`,
-      confirm: 'Ignore and close',
-      cancel: 'Go back',
-    };
-    if (undecided.length === 0 || (await ask(leaving))) onClose();
-  }
+  const close = useGuardedClose(undecided.length > 0, onClose, {
+    title: `Ignore ${countOf(undecided.length, 'verdict')}?`,
+    confirm: 'Ignore and close',
+    cancel: 'Go back',
+  });
 
   const footer = (
     <>

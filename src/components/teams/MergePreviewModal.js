@@ -1,7 +1,7 @@
 import { useToast } from '../../hooks/useOverlays.js';
 import { useRecordForm } from '../../hooks/useRecordForm.js';
 import { useMergePreview, useMergeTeams } from '../../hooks/useTeams.js';
-import { AppText, Button, ModalFrame, Notice, QueryState, Row } from '../base/index.js';
+import { AppText, FormFooter, ModalFrame, Notice, QueryState } from '../base/index.js';
 import { MergedEvent } from './MergedEvent.js';
 
 export function MergePreviewModal({ duplicate, survivor, onMerged, onClose }) {
@@ -17,22 +17,7 @@ export function MergePreviewModal({ duplicate, survivor, onMerged, onClose }) {
     },
   });
 
-  const footer = (
-    <>
-      <Notice text={form.error} />
-      <Row>
-        <Button fill variant="quiet" title="Cancel" onPress={onClose} />
-        <Button
-          fill
-          icon="call-merge"
-          title="Merge"
-          disabled={!preview.data}
-          busy={form.saving}
-          onPress={form.submit}
-        />
-      </Row>
-    </>
-  );
+  const footer = <FormFooter form={form} icon="call-merge" title="Merge" disabled={!preview.data} onCancel={onClose} />;
   return (
     <ModalFrame title="What will move" footer={footer} onClose={onClose}>
       <AppText>

@@ -1,0 +1,15 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { askBeforeUnload } from '../services/device/unloading.js';
+import { useAsk } from './useOverlays.js';
+
+const DISCARD = { title: 'Discard your changes?', danger: true, confirm: 'Discard', cancel: 'Keep editing' };
+
+/** Gives a modal's `close`, which asks first while there is `unsaved` work. So do a browser's Back and Reload. */
+export function useGuardedClose(unsaved, onClose, question = DISCARD) {
+  const navigation = useNavigation();
+  const ask = useAsk();
+  usePreventRemove(unsaved, async ({ data }) => (await ask(question)) && navigation.dispatch(data.action));
+  useEffect(() => (unsaved ? askBeforeUnload() : undefined), [unsaved]);
+  return async () => (!unsaved || (await ask(question))) && onClose();
+}
