@@ -1,6 +1,7 @@
 import { promptKey } from '@tallyho/rules/questions';
+import { searchKey } from '@tallyho/rules/text';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useDebounce } from 'use-debounce';
 import { questionService } from '../services/questionService.js';
 import { usePagedList } from './usePagedList.js';
@@ -31,6 +32,14 @@ export function useQuestion(id) {
 /** `{categories, tags}` in use, each a list of `{name, count}` with the most used first. */
 export const useQuestionFacets = () =>
   useQuery({ queryKey: ['questions', 'facets'], queryFn: useService(questionService).facets });
+
+/** The names in use of a `facet`, `categories` or `tags`, that hold what was typed. The most used come first. */
+export function useNamesInUse(facet, typed) {
+  const inUse = useQuestionFacets().data?.[facet];
+  const keyed = useMemo(() => (inUse ?? []).map(({ name }) => ({ name, key: searchKey(name) })), [inUse]);
+  const wanted = searchKey(typed);
+  return keyed.filter(({ key }) => key.includes(wanted)).map(({ name }) => name);
+}
 
 /** A question of the bank, other than `ownId`, that has the prompt being typed. */
 export function useRepeatOf(typed, ownId) {

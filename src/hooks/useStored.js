@@ -26,10 +26,7 @@ export function useStoredEvents() {
 export function useStoredTeams() {
   const { records, loadTeams } = useOfflineAccount();
   const fetched = useQuery({ queryKey: ['activeTeams'], queryFn: loadTeams, select: asList });
-  const stored = useQuery({
-    queryKey: ['storedTeams'],
-    queryFn: async () => (await records.loadTeams()) ?? [],
-    select: asList,
-  });
-  return { data: fetched.data ?? stored.data, error: null, refetch: fetched.refetch, isFetching: fetched.isFetching };
+  const stored = useQuery({ queryKey: ['storedTeams'], queryFn: async () => (await records.loadTeams()) ?? null }).data;
+  const data = fetched.data ?? (stored ? asList(stored) : undefined);
+  return { data, error: data ? null : fetched.error, refetch: fetched.refetch, isFetching: fetched.isFetching };
 }

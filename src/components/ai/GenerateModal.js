@@ -1,7 +1,6 @@
 import { briefProblems } from '@tallyho/rules/ai';
 import { QUESTION_DEFAULTS } from '@tallyho/rules/questions';
 import { countOf } from '@tallyho/rules/text';
-import { useState } from 'react';
 import { useGenerateDrafts } from '../../hooks/useAi.js';
 import { useGuardedClose } from '../../hooks/useGuardedClose.js';
 import { useRecordForm } from '../../hooks/useRecordForm.js';

@@ -5,6 +5,14 @@ import { Icon } from './Icon.js';
 import { Stack } from './Layout.js';
 import { Tappable } from './Tappable.js';
 
+export const TickBox = ({ ticked }) => (
+  <Icon
+    name={ticked ? 'checkbox-marked' : 'checkbox-blank-outline'}
+    size={28}
+    color={ticked ? colors.primary : colors.textSecondary}
+  />
+);
+
 /** A yes or no, tappable along its whole row. */
 export function CheckField({ label, hint, value, onChange, disabled }) {
   return (
@@ -16,11 +24,7 @@ export function CheckField({ label, hint, value, onChange, disabled }) {
       onPress={() => onChange(!value)}
       style={styles.row}
     >
-      <Icon
-        name={value ? 'checkbox-marked' : 'checkbox-blank-outline'}
-        size={28}
-        color={value ? colors.primary : colors.textSecondary}
-      />
+      <TickBox ticked={value} />
       <Stack fill gap={0}>
         <AppText variant="strong">{label}</AppText>
         {Boolean(hint) && <AppText variant="caption">{hint}</AppText>}

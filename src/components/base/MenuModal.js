@@ -40,6 +40,16 @@ export function MenuModal({ title, items, onClose }) {
   );
 }
 
+/** A menu of `options` (`{value, label, hint?}`), with a tick beside the one that is chosen. */
+export function ChoiceMenu({ options, value, onChange, ...menu }) {
+  const asItem = ({ value: offered, ...item }) => ({
+    ...item,
+    selected: offered === value,
+    onPress: () => onChange(offered),
+  });
+  return <MenuModal items={options.map(asItem)} {...menu} />;
+}
+
 const styles = StyleSheet.create({
   row: { minHeight: 52, paddingVertical: 6, flexDirection: 'row', alignItems: 'center', gap: 12 },
 });

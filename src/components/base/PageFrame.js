@@ -5,6 +5,23 @@ import { colors, radii, widths } from '../../theme.js';
 import { Backdrop, Rings } from './Backdrop.js';
 import { TopBar } from './TopBar.js';
 
+/** The backdrop, with its children kept clear of the system's bars and the keyboard. */
+export const SafeBackdrop = ({ children }) => (
+  <Backdrop>
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <SafeAreaView style={styles.fill}>{children}</SafeAreaView>
+    </KeyboardAvoidingView>
+  </Backdrop>
+);
+
+/** A screen's main part, outlined unless it is `bare`. */
+export const Panel = ({ bare, ringSize, style, children }) => (
+  <View role="main" style={[!bare && styles.panel, style]}>
+    {!bare && <Rings size={ringSize} />}
+    {children}
+  </View>
+);
+
 /**
  * The frame of every screen: backdrop, top bar (which takes the other props) and outlined panel. Turn `scroll` off
  * where the content scrolls by itself. `tight` drops the panel on phones, for screens that need every pixel.
@@ -16,32 +33,27 @@ export function PageFrame({ scroll = true, tight, maxWidth = widths.content, foo
   const content = [styles.content, outlined && { padding: isPhone ? 12 : 16 }];
   const foot = Boolean(footer) && <View style={[content, styles.footer]}>{footer}</View>;
   return (
-    <Backdrop>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <SafeAreaView style={styles.fill}>
-          <View style={[styles.page, { maxWidth }]}>
-            <TopBar {...topBar} />
-            <View role="main" style={[styles.fill, outlined && styles.panel]}>
-              {outlined && <Rings />}
-              {scroll ? (
-                <>
-                  <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={content}>
-                    {children}
-                  </ScrollView>
-                  {foot}
-                </>
-              ) : (
-                // Tab and screen readers would never get past an endless list, so they meet its footer first.
-                <View style={styles.footerFirst}>
-                  {foot}
-                  <View style={[styles.fill, content]}>{children}</View>
-                </View>
-              )}
+    <SafeBackdrop>
+      <View style={[styles.page, { maxWidth }]}>
+        <TopBar {...topBar} />
+        <Panel bare={!outlined} style={styles.fill}>
+          {scroll ? (
+            <>
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={content}>
+                {children}
+              </ScrollView>
+              {foot}
+            </>
+          ) : (
+            // Tab and screen readers would never get past an endless list, so they meet its footer first.
+            <View style={styles.footerFirst}>
+              {foot}
+              <View style={[styles.fill, content]}>{children}</View>
             </View>
-          </View>
-        </SafeAreaView>
-      </KeyboardAvoidingView>
-    </Backdrop>
+          )}
+        </Panel>
+      </View>
+    </SafeBackdrop>
   );
 }
 

@@ -3,18 +3,13 @@ import { StyleSheet } from 'react-native';
 import { AppText } from './AppText.js';
 import { Field, inputStyles } from './Field.js';
 import { Icon } from './Icon.js';
-import { MenuModal } from './MenuModal.js';
+import { ChoiceMenu } from './MenuModal.js';
 import { Tappable } from './Tappable.js';
 
 /** One choice among more `options` (`{value, label, hint?}`) than chips would fit. */
-export function SelectField({ label, hint, error, options, value, onChange, disabled, style }) {
+export function SelectField({ label, hint, error, disabled, style, ...choice }) {
   const [open, setOpen] = useState(false);
-  const chosen = options.find((option) => option.value === value)?.label ?? 'Choose';
-  const asItem = ({ value: offered, ...item }) => ({
-    ...item,
-    selected: offered === value,
-    onPress: () => onChange(offered),
-  });
+  const chosen = choice.options.find(({ value }) => value === choice.value)?.label ?? 'Choose';
   return (
     <Field label={label} hint={hint} error={error} style={style}>
       <Tappable
@@ -28,7 +23,7 @@ export function SelectField({ label, hint, error, options, value, onChange, disa
         </AppText>
         <Icon name="chevron-down" />
       </Tappable>
-      {open && <MenuModal title={label} items={options.map(asItem)} onClose={() => setOpen(false)} />}
+      {open && <ChoiceMenu title={label} {...choice} onClose={() => setOpen(false)} />}
     </Field>
   );
 }

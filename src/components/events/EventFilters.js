@@ -2,7 +2,7 @@ import { STATUS_LABELS } from '@tallyho/rules/eventStates';
 import { useState } from 'react';
 import { useLeagues } from '../../hooks/useLeagues.js';
 import { choicesOf } from '../../utils/choicesOf.js';
-import { Chip, MenuModal, Row } from '../base/index.js';
+import { Chip, ChoiceMenu, Row } from '../base/index.js';
 
 const STATUSES = choicesOf(STATUS_LABELS);
 
@@ -10,15 +10,12 @@ function FilterChip({ title, all, icon, options, value, onChange }) {
   const [open, setOpen] = useState(false);
   const choices = [{ value: undefined, label: all }, ...options];
   const text = choices.find((choice) => choice.value === value)?.label ?? title;
-  const asItem = (choice) => ({
-    label: choice.label,
-    selected: choice.value === value,
-    onPress: () => onChange(choice.value),
-  });
   return (
     <>
       <Chip onBackdrop icon={icon} text={text} selected={Boolean(value)} onPress={() => setOpen(true)} />
-      {open && <MenuModal title={title} items={choices.map(asItem)} onClose={() => setOpen(false)} />}
+      {open && (
+        <ChoiceMenu title={title} options={choices} value={value} onChange={onChange} onClose={() => setOpen(false)} />
+      )}
     </>
   );
 }

@@ -2,14 +2,13 @@ import { ANSWER_FORMAT_LABELS, ROLE_LABELS, columnName, withRole } from '@tallyh
 import { Fragment, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { choicesOf } from '../../utils/choicesOf.js';
-import { ActionRow, AppText, Card, Chip, Divider, MenuModal, SelectField } from '../base/index.js';
+import { ActionRow, AppText, Card, CardHeading, Chip, ChoiceMenu, Divider, SelectField } from '../base/index.js';
 
 const ROLES = choicesOf(ROLE_LABELS);
 const ANSWER_FORMATS = choicesOf(ANSWER_FORMAT_LABELS);
 
 function ColumnRow({ name, samples, role, onChange }) {
   const [choosing, setChoosing] = useState(false);
-  const asItem = ({ value, label }) => ({ label, selected: value === role, onPress: () => onChange(value) });
   const roleButton = (
     <Chip
       icon="chevron-down"
@@ -27,7 +26,9 @@ function ColumnRow({ name, samples, role, onChange }) {
       <AppText variant="caption" numberOfLines={1}>
         {samples.join(' · ') || 'Empty'}
       </AppText>
-      {choosing && <MenuModal title={name} items={ROLES.map(asItem)} onClose={() => setChoosing(false)} />}
+      {choosing && (
+        <ChoiceMenu title={name} options={ROLES} value={role} onChange={onChange} onClose={() => setChoosing(false)} />
+      )}
     </ActionRow>
   );
 }
@@ -36,7 +37,7 @@ function ColumnRow({ name, samples, role, onChange }) {
 export function ColumnsCard({ columns, choices, onChange }) {
   return (
     <Card style={styles.card}>
-      <AppText variant="heading">Columns</AppText>
+      <CardHeading title="Columns" />
       {columns.map(({ heading, samples }, column) => (
         <Fragment key={column}>
           <Divider />

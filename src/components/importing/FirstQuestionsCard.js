@@ -1,5 +1,5 @@
 import { alsoAccept, filingOf, listedLines } from '../../utils/questionText.js';
-import { AppText, Card, Divider, Stack } from '../base/index.js';
+import { AppText, Card, CardHeading, Divider, Stack } from '../base/index.js';
 import { QuestionHeading } from '../questions/QuestionSummary.js';
 
 const detailsOf = (question) =>
@@ -9,7 +9,7 @@ export function FirstQuestionsCard({ questions }) {
   if (questions.length === 0) return null;
   return (
     <Card>
-      <AppText variant="heading">The first questions, as they will be saved</AppText>
+      <CardHeading title="The first questions, as they will be saved" />
       {questions.map((question, place) => (
         <Stack key={place}>
           <Divider />

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { colors } from '../../theme.js';
-import { AppText, Button, Card, Stack } from '../base/index.js';
+import { AppText, Button, Card, CardHeading, Stack } from '../base/index.js';
 
 const SHOWN_PER_TAP = 50;
 
@@ -15,8 +15,7 @@ export function ProblemsCard({ problems }) {
   if (problems.length === 0) return null;
   return (
     <Card>
-      <AppText variant="heading">Rows left out</AppText>
-      <AppText variant="caption">Mend them and import the file again. Only what is new is added.</AppText>
+      <CardHeading title="Rows left out" caption="Mend them and import the file again. Only what is new is added." />
       {rowsByCause(problems.slice(0, shown)).map(([cause, rows]) => (
         <Stack key={cause} gap={2}>
           <AppText variant="strong" color={colors.danger}>

@@ -1,12 +1,12 @@
 import { View } from 'react-native';
-import { AppText, Card, MenuRow, Notice } from '../base/index.js';
+import { AppText, Card, CardHeading, MenuRow, Notice } from '../base/index.js';
 import { ImportCounts } from './ImportCounts.js';
 
 /** What a file would bring, and any doubt about it. `onReply` gets the `{columns, answerFormat?}` that settle it. */
 export function SummaryCard({ name, report: { counts, doubt, replies, notes }, onReply }) {
   return (
     <Card>
-      <AppText variant="heading">{name}</AppText>
+      <CardHeading title={name} />
       <ImportCounts counts={counts} />
       {counts.repeats > 0 && (
         <AppText variant="caption">A repeat is in your bank already, or earlier in the file.</AppText>

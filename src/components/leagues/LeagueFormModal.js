@@ -4,10 +4,11 @@ import { useState } from 'react';
 import { useLayout } from '../../hooks/useLayout.js';
 import { useCreateLeague, useUpdateLeague } from '../../hooks/useLeagues.js';
 import { useRecordForm } from '../../hooks/useRecordForm.js';
+import { choicesOf } from '../../utils/choicesOf.js';
 import { Button, ChoiceField, Columns, DateTimeField, FormModal, Notice, TextField } from '../base/index.js';
 import { formValuesOf, leagueOf } from './leagueForm.js';
 
-const RULES = Object.entries(RULE_LABELS).map(([value, label]) => ({ value, label }));
+const RULES = choicesOf(RULE_LABELS);
 const FINE_POINTS = ['placePoints', 'bestOf', 'attendancePoints'];
 
 /** Edits `league`, or creates one, starting from `initial`, and opens it. */

@@ -1,8 +1,8 @@
 import { countOf } from '@tallyho/rules/text';
 import { useState } from 'react';
+import { useNamesInUse } from '../../hooks/useQuestions.js';
 import { Button, CheckField, Chip, ChoiceField, Field, ModalFrame, Row, SearchField } from '../base/index.js';
 import { DIFFICULTY_CHOICES, STATUS_CHOICES, TYPE_CHOICES } from './choices.js';
-import { useNamesInUse } from './Suggestions.js';
 
 const NAMES_SHOWN = 12;
 const ANY = { value: undefined, label: 'Any' };

@@ -1,10 +1,9 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TOUCH, colors } from '../../theme.js';
-import { Card, IconButton, Tappable } from '../base/index.js';
+import { Card, IconButton, Tappable, TickBox } from '../base/index.js';
 import { onEnter } from './onEnter.js';
 import { QuestionSummary } from './QuestionSummary.js';
-import { TickBox } from './TickBox.js';
 
 /** Tapping it opens the question or, while `selecting`, ticks it. */
 export const QuestionCard = memo(function QuestionCard({

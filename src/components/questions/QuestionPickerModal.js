@@ -4,12 +4,11 @@ import { StyleSheet } from 'react-native';
 import { useQuestions } from '../../hooks/useQuestions.js';
 import { useRecordForm } from '../../hooks/useRecordForm.js';
 import { colors, radii } from '../../theme.js';
-import { EmptyState, FormModal, Stack, Tappable } from '../base/index.js';
+import { EmptyState, FormModal, Stack, Tappable, TickBox } from '../base/index.js';
 import { BankList } from './BankList.js';
 import { BankSearch } from './BankSearch.js';
 import { onEnter } from './onEnter.js';
 import { QuestionSummary } from './QuestionSummary.js';
-import { TickBox } from './TickBox.js';
 import { useSelection } from './useSelection.js';
 
 const SCREENFUL = 20;

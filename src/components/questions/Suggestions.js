@@ -1,17 +1,7 @@
-import { searchKey } from '@tallyho/rules/text';
-import { useMemo } from 'react';
-import { useQuestionFacets } from '../../hooks/useQuestions.js';
+import { useNamesInUse } from '../../hooks/useQuestions.js';
 import { Chip, Row } from '../base/index.js';
 
 const SUGGESTIONS = 5;
-
-/** The names in use of a `facet`, `categories` or `tags`, that hold what was typed. The most used come first. */
-export function useNamesInUse(facet, typed) {
-  const inUse = useQuestionFacets().data?.[facet];
-  const keyed = useMemo(() => (inUse ?? []).map(({ name }) => ({ name, key: searchKey(name) })), [inUse]);
-  const wanted = searchKey(typed);
-  return keyed.filter(({ key }) => key.includes(wanted)).map(({ name }) => name);
-}
 
 export function Suggestions({ facet, typed, except, icon, onPick }) {
   const names = useNamesInUse(facet, typed).filter((name) => !except.includes(name));
