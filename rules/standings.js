@@ -1,6 +1,6 @@
 /**
- * Season: `{league, nights, teams}`. `nights` are the league's completed events, oldest first. Each team is
- * `{teamId, name, colour, results}`, with a `{night, rank, total}` for each night it played, `night` being an index.
+ * Season: `{league, nights, teams}`. `nights` are the league's completed events, oldest first, each with its `results`:
+ * `{teamId, rank, total}` for every team that played. `teams` are `{teamId, name, colour}`, and need not all have played.
  *
  * Standings row: `{rank, shared, teamId, name, colour, eventsPlayed, wins, points, movement}`. `movement` counts the
  * places gained on the latest night, and is 0 for a team that is new to the table.
@@ -17,94 +17,78 @@ function nightPoints({ rankingRule, placePoints }, { rank, total }, teamCount) {
   return placePoints ? (placePoints[rank - 1] ?? 0) : teamCount - rank + 1;
 }
 
-/** How many teams played each night. */
-function teamCountsOf({ nights, teams }) {
-  const counts = nights.map(() => 0);
-  for (const { results } of teams) for (const { night } of results) counts[night] += 1;
-  return counts;
+/** Adds a night's points to those that count. Once there are `bestOf` they stay in order, and a better one ousts the least. */
+function countNight(counted, points, bestOf) {
+  if (counted.length !== bestOf) {
+    if (counted.push(points) === bestOf) counted.sort((a, b) => a - b);
+    return;
+  }
+  for (let at = 0; at < bestOf && counted[at] < points; at += 1)
+    counted[at] = Math.min(points, counted[at + 1] ?? points);
 }
 
-/** Gives `tally(results, nightCount)`: a team's `{eventsPlayed, wins, points}` after the season's first nights. */
-function tallyFor(season) {
-  const { league } = season;
-  const teamCounts = teamCountsOf(season);
-  // A typed array sorts several times as fast as one that needs a comparison.
-  const earned = new Float64Array(season.nights.length);
-  return (results, nightCount) => {
-    let eventsPlayed = 0;
-    let wins = 0;
+/** The table of the season's `teams` after each of these rising numbers of nights, from one pass over the results. */
+function tablesAfter({ league, nights, teams }, nightCounts) {
+  const records = new Map(teams.map((team) => [team.teamId, { team, eventsPlayed: 0, wins: 0, counted: [] }]));
+
+  function addNight({ results }) {
     for (const result of results) {
-      if (result.night >= nightCount) continue;
-      earned[eventsPlayed] = nightPoints(league, result, teamCounts[result.night]);
-      eventsPlayed += 1;
-      if (result.rank === 1) wins += 1;
+      const record = records.get(result.teamId);
+      if (!record) continue;
+      record.eventsPlayed += 1;
+      if (result.rank === 1) record.wins += 1;
+      countNight(record.counted, nightPoints(league, result, results.length), league.bestOf);
     }
-    const played = earned.subarray(0, eventsPlayed);
-    const counted = league.bestOf ? played.sort().subarray(-league.bestOf) : played;
-    const points = counted.reduce((sum, value) => sum + value, league.attendancePoints * eventsPlayed);
-    return { eventsPlayed, wins, points };
-  };
-}
+  }
 
-function tableAfter(teams, tally, nightCount) {
-  const rows = teams.map(({ results, ...team }) => ({ ...team, ...tally(results, nightCount) }));
-  return withRanks(
-    rows.filter((row) => row.eventsPlayed > 0),
-    (a, b) => b.points - a.points,
-  );
+  function asRow({ team: { teamId, name, colour }, eventsPlayed, wins, counted }) {
+    const points = counted.reduce((sum, value) => sum + value, league.attendancePoints * eventsPlayed);
+    return { teamId, name, colour, eventsPlayed, wins, points };
+  }
+
+  return nightCounts.map((nightCount, step) => {
+    nights.slice(nightCounts[step - 1], nightCount).forEach(addNight);
+    const rows = [...records.values()].filter(({ eventsPlayed }) => eventsPlayed > 0).map(asRow);
+    return withRanks(rows, (a, b) => b.points - a.points);
+  });
 }
 
 /** The teams that have played in a season, in order. */
 export function rankLeague(season) {
-  const { nights, teams } = season;
-  const tally = tallyFor(season);
-  const earlierRanks = new Map(tableAfter(teams, tally, nights.length - 1).map((row) => [row.teamId, row.rank]));
-  return tableAfter(teams, tally, nights.length).map((row) => ({
-    ...row,
-    movement: (earlierRanks.get(row.teamId) ?? row.rank) - row.rank,
-  }));
+  const [earlier, table] = tablesAfter(season, [season.nights.length - 1, season.nights.length]);
+  const earlierRanks = new Map(earlier.map((row) => [row.teamId, row.rank]));
+  return table.map((row) => ({ movement: (earlierRanks.get(row.teamId) ?? row.rank) - row.rank, ...row }));
 }
 
 /**
- * The nights that a team played, latest first: each night's fields with its result, its `teamCount`, the league
- * `points` that it is worth and whether it is `counted`.
+ * The nights that a team played, latest first: each night's fields with its index as `night`, the team's `rank`,
+ * `shared` and `total`, the `teamCount`, the league `points` that it is worth and whether it is `counted`.
  */
-export function nightsOfTeam(season, teamId) {
-  const { league, nights, teams } = season;
-  const teamCounts = teamCountsOf(season);
-  const results = teams.find((team) => team.teamId === teamId)?.results ?? [];
-  const ranks = new Map(results.map(({ night, rank }) => [night, rank]));
-  const levelResults = teams
-    .filter((team) => team.teamId !== teamId)
-    .flatMap((rival) => rival.results.filter(({ night, rank }) => ranks.get(night) === rank));
-  const sharedNights = new Set(levelResults.map(({ night }) => night));
-  return results
-    .map((result) => ({
-      ...nights[result.night],
-      ...result,
-      teamCount: teamCounts[result.night],
-      points: nightPoints(league, result, teamCounts[result.night]),
-      shared: sharedNights.has(result.night),
-    }))
+export function nightsOfTeam({ league, nights }, teamId) {
+  return nights
+    .flatMap(({ results, ...fields }, night) => {
+      const result = results.find((own) => own.teamId === teamId);
+      if (!result) return [];
+      const { rank, total } = result;
+      const shared = results.some((other) => other !== result && other.rank === rank);
+      const teamCount = results.length;
+      return { night, rank, shared, total, teamCount, points: nightPoints(league, result, teamCount), ...fields };
+    })
     .sort((a, b) => b.points - a.points || a.night - b.night)
-    .map((night, place) => ({ ...night, counted: place < (league.bestOf ?? Infinity) }))
+    .map((night, place) => ({ counted: place < (league.bestOf ?? Infinity), ...night }))
     .sort((a, b) => b.night - a.night);
 }
 
 /** How the top teams' `points` grew: one figure for each of `nightCounts`, which skip evenly through a long season. */
 export function seasonRace(season) {
-  const { nights, teams } = season;
-  const tally = tallyFor(season);
+  const { nights } = season;
   const steps = Math.min(RACE_STEPS, nights.length);
   const nightCounts = Array.from({ length: steps }, (_, step) => Math.round(((step + 1) * nights.length) / steps));
-  const leaders = tableAfter(teams, tally, nights.length).slice(0, RACE_TEAMS);
-  return {
-    nightCounts,
-    teams: leaders.map(({ teamId, name, colour }) => {
-      const { results } = teams.find((team) => team.teamId === teamId);
-      return { teamId, name, colour, points: nightCounts.map((count) => tally(results, count).points) };
-    }),
-  };
+  const leaders = rankLeague(season).slice(0, RACE_TEAMS);
+  const tables = tablesAfter({ ...season, teams: leaders }, nightCounts);
+  const pointsOf = (teamId) => tables.map((table) => table.find((row) => row.teamId === teamId)?.points ?? 0);
+  const teams = leaders.map(({ teamId, name, colour }) => ({ teamId, name, colour, points: pointsOf(teamId) }));
+  return { nightCounts, teams };
 }
 
 /** Who tops a table: `{names, points}`, or null while it is empty. */

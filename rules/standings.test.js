@@ -4,19 +4,16 @@ import { formatLead, leadOf, nightsOfTeam, rankLeague, seasonRace } from './stan
 
 /** Each night is `{[team]: total}`. */
 function seasonOf(rule, nights) {
-  const resultOf = (name, totals, night) => ({
-    night,
-    total: totals[name],
-    rank: 1 + Object.values(totals).filter((total) => total > totals[name]).length,
-  });
+  const resultsOf = (totals) =>
+    Object.entries(totals).map(([teamId, total]) => ({
+      teamId,
+      total,
+      rank: 1 + Object.values(totals).filter((other) => other > total).length,
+    }));
   return {
     league: { rankingRule: 'placementPoints', attendancePoints: 0, ...rule },
-    nights: nights.map((totals, night) => ({ title: `Night ${night + 1}` })),
-    teams: [...new Set(nights.flatMap(Object.keys))].map((name) => ({
-      teamId: name,
-      name,
-      results: nights.flatMap((totals, night) => (name in totals ? resultOf(name, totals, night) : [])),
-    })),
+    nights: nights.map((totals, night) => ({ title: `Night ${night + 1}`, results: resultsOf(totals) })),
+    teams: [...'ABCDEF'].map((name) => ({ teamId: name, name })),
   };
 }
 

@@ -1,49 +1,67 @@
+import { setImmediate as serveOthers } from 'node:timers/promises';
 import { sql } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import { notFound } from '../core/errors.js';
 
-// One statement, so that a night completed or reopened meanwhile is wholly in or wholly out. Results travel as a few
-// lists a team: a row apiece would take several times as long to read. "offset 0" makes PostgreSQL look each night up,
-// where it would otherwise scan and sort every account's results.
-const selectSeasons = (leagueIds) => sql`
-  select leagues.*, season.*, season_stamp(leagues.id) as stamp
-  from leagues, lateral (
-    with nights as (
-      select id, title, starts_at, time_zone,
-        case when published_at is not null then public_slug end as public_slug,
-        row_number() over (order by starts_at, created_at, id)::int - 1 as night
-      from events
-      where league_id = leagues.id and status = 'completed'
-    ), played as (
-      select team_id,
-        string_agg(night::text, ',') as nights, string_agg(rank::text, ',') as ranks, string_agg(total::text, ',') as totals
-      from nights, lateral (select * from event_results where event_id = nights.id offset 0) results
-      group by team_id
-    )
-    select
-      (select json_agg(json_build_object(
-         'id', id, 'title', title, 'startsAt', starts_at, 'timeZone', time_zone, 'publicSlug', public_slug
-       ) order by night) from nights) as nights,
-      (select json_agg(json_build_object(
-         'teamId', id, 'name', name, 'colour', colour, 'nights', nights, 'ranks', ranks, 'totals', totals
-       )) from played join teams on teams.id = team_id) as teams
-  ) season
-  where leagues.id = any(${leagueIds}::uuid[])`;
+// About 10 MB.
+const CACHED_RESULTS = 150_000;
 
-function asTeam({ teamId, name, colour, ...lists }) {
-  const [nights, ranks, totals] = [lists.nights, lists.ranks, lists.totals].map((list) => JSON.parse(`[${list}]`));
-  const results = nights.map((night, index) => ({ night, rank: ranks[index], total: totals[index] }));
-  return { teamId, name, colour, results };
-}
-
-const asSeason = ({ nights, teams, stamp, ...league }) => ({
-  league,
-  stamp,
-  nights: (nights ?? []).map((night) => ({ ...night, startsAt: new Date(night.startsAt).toISOString() })),
-  teams: (teams ?? []).map(asTeam),
+/** For each league, its nights' results by their stamps, so that a change costs the reading of one night. */
+const knownNights = new LRUCache({
+  maxSize: CACHED_RESULTS,
+  sizeCalculation: (nights) => [...nights.values()].reduce((sum, results) => sum + results.length, 1),
 });
 
-/** The Season of each of these leagues, read from the stored results, with its `stamp`. Access is the caller's to check. */
-export const loadSeasons = async (db, leagueIds) => (await selectSeasons(leagueIds).execute(db)).rows.map(asSeason);
+// One statement, so that a night completed or reopened meanwhile is wholly in or wholly out. A night's stamp holds the
+// transactions that last wrote its event and its first result: whatever changes a result writes one of the two.
+const selectSeasons = (leagueIds, knownStamps) => sql`
+  select leagues.*,
+    (select json_agg(night order by "startsAt", created_at, events.id)
+     from events,
+       lateral (select xmin from event_results where event_id = events.id order by team_id limit 1) first,
+       concat_ws('/', id, events.xmin, first.xmin) stamp,
+       lateral (
+         select id, title, starts_at as "startsAt", time_zone as "timeZone", stamp,
+           case when published_at is not null then public_slug end as "publicSlug",
+           case when stamp <> all(${knownStamps}::text[]) then (
+             select array[string_agg(team_id::text, ','), string_agg(rank::text, ','), string_agg(total::text, ',')]
+             from event_results where event_id = events.id
+           ) end as lists
+       ) night
+     where league_id = leagues.id and status = 'completed') as nights,
+    (select json_agg(team) from (
+       select id as "teamId", name, colour from teams where owner_id = leagues.owner_id
+     ) team) as teams
+  from leagues where id = any(${leagueIds}::uuid[])`;
+
+/** Results travel as three lists a night, since a row apiece takes several times as long to read. */
+function readResults(lists, sharedIds) {
+  const [teamIds, ranks, totals] = lists.map((list) => list.split(','));
+  return teamIds.map((id, at) => ({ teamId: sharedIds.get(id), rank: Number(ranks[at]), total: Number(totals[at]) }));
+}
+
+async function asSeason({ nights: rows, teams: ownTeams, ...league }, known) {
+  const teams = ownTeams ?? [];
+  // A team's results all point at one copy of its id.
+  const sharedIds = new Map(teams.map(({ teamId }) => [teamId, teamId]));
+  const resultsByStamp = new Map();
+  const nights = [];
+  for (const { stamp, lists, startsAt, ...night } of rows ?? []) {
+    if (lists) await serveOthers();
+    const results = lists ? readResults(lists, sharedIds) : known.get(stamp);
+    resultsByStamp.set(stamp, results);
+    nights.push({ results, startsAt: new Date(startsAt).toISOString(), ...night });
+  }
+  knownNights.set(league.id, resultsByStamp);
+  return { league, nights, teams };
+}
+
+/** The Season of each of these leagues, read from the stored results. Access is the caller's to check. */
+export async function loadSeasons(db, leagueIds) {
+  const known = new Map(leagueIds.flatMap((id) => [...(knownNights.get(id) ?? [])]));
+  const { rows } = await selectSeasons(leagueIds, [...known.keys()]).execute(db);
+  return Promise.all(rows.map((row) => asSeason(row, known)));
+}
 
 export async function loadSeason(db, leagueId) {
   const [season] = await loadSeasons(db, [leagueId]);

@@ -11,11 +11,12 @@ const tablesByStamp = new LRUCache({ maxSize: CACHED_ROWS, sizeCalculation: ({ i
 /** `{items, nightCount}` by league id. A table is worked out again whenever any row behind it has been written. */
 export async function leagueTables(db, leagueIds) {
   const { rows } = await sql`select id, season_stamp(id) as stamp from unnest(${leagueIds}::uuid[]) id`.execute(db);
+  const stamps = new Map(rows.map(({ id, stamp }) => [id, stamp]));
   const tables = new Map(rows.map(({ id, stamp }) => [id, tablesByStamp.get(stamp) ?? EMPTY_TABLE]));
   const unknownIds = leagueIds.filter((id) => tables.get(id) === EMPTY_TABLE);
   for (const season of unknownIds.length > 0 ? await loadSeasons(db, unknownIds) : []) {
     const table = { items: rankLeague(season), nightCount: season.nights.length };
-    tablesByStamp.set(season.stamp, table);
+    tablesByStamp.set(stamps.get(season.league.id), table);
     tables.set(season.league.id, table);
   }
   return tables;

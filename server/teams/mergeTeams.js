@@ -16,6 +16,8 @@ async function takeOverPlaces(db, { duplicateId, survivorId }, eventIds) {
   await sql`
     update event_results set team_id = ${survivorId} where team_id = ${duplicateId} and event_id = any(${eventIds})
   `.execute(db);
+  // Gives these nights new stamps, so that their results are read again.
+  await sql`update events set status = status where id = any(${eventIds})`.execute(db);
 }
 
 async function moveEntries(db, { duplicateId, survivorId }, events, soloEventIds) {

@@ -12,20 +12,15 @@ function checked(league) {
 
 const eventsOf = (account, league) => all(account, 'event').filter((event) => event.leagueId === league.id);
 
-export function seasonOf(account, league) {
-  const played = completedNights(account).filter((event) => event.leagueId === league.id);
-  const results = played.flatMap(({ rankings }, night) => rankings.map((row) => ({ ...row, night })));
-  return {
-    league,
-    nights: played.map(({ id, title, startsAt, timeZone, publishedAt, publicSlug }) => {
-      return { id, title, startsAt, timeZone, publicSlug: publishedAt && publicSlug };
+export const seasonOf = (account, league) => ({
+  league,
+  teams: all(account, 'team').map(({ id, name, colour }) => ({ teamId: id, name, colour })),
+  nights: completedNights(account)
+    .filter((event) => event.leagueId === league.id)
+    .map(({ id, title, startsAt, timeZone, publishedAt, publicSlug, rankings }) => {
+      return { id, title, startsAt, timeZone, publicSlug: publishedAt && publicSlug, results: rankings };
     }),
-    teams: all(account, 'team').map(({ id: teamId, name, colour }) => {
-      const own = results.filter((row) => row.teamId === teamId);
-      return { teamId, name, colour, results: own.map(({ night, rank, total }) => ({ night, rank, total })) };
-    }),
-  };
-}
+});
 
 export const leagueRoutes = {
   'GET /leagues'({ account, query }) {
