@@ -1,6 +1,7 @@
 import { readFile, readdir } from 'node:fs/promises';
 import { Socket } from 'node:net';
 import { userInfo } from 'node:os';
+import { promisify } from 'node:util';
 import { SECOND } from '@tallyho/rules/time';
 import { CamelCasePlugin, Kysely, Migrator, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
@@ -35,6 +36,13 @@ export const connectionSettings = (url) => ({
   keepAliveInitialDelayMillis: DATABASE_PATIENCE,
 });
 
+// pg's own promises pin each result until V8's next full collection, which swells a busy process. Its callbacks do not.
+class Client extends pg.Client {
+  query(config, values, callback) {
+    return callback ? super.query(config, values, callback) : promisify(super.query).call(this, config, values);
+  }
+}
+
 /** Kysely, with its `pool` and with `hangUp()`, which drops every connection and so fails whatever waits on one. */
 export function openDatabase(url) {
   const sockets = new Set();
@@ -46,6 +54,7 @@ export function openDatabase(url) {
 
   const pool = new pg.Pool({
     ...connectionSettings(url),
+    Client,
     stream: newSocket,
     onConnect: (client) => client.query({ text: SESSION_SETTINGS, query_timeout: DATABASE_PATIENCE }),
   });
