@@ -53,8 +53,8 @@ const lastMarkedRound = (tallies) =>
 function rankTallies(tallies) {
   const last = lastMarkedRound(tallies);
   const rows = tallies.map((tally) => ({
-    ...tally,
     total: tally.roundScores.reduce((sum, score) => sum + (score ?? 0), tally.adjustments),
+    ...tally,
   }));
   return withRanks(
     rows,
@@ -87,8 +87,8 @@ export function rankEvent(event, entries, { roundCount } = {}) {
   for (const row of rows) rowsByTotal.get(row.total).push(row);
 
   return rows.map((row) => ({
-    ...row,
     separatedBy: separation(row, rowsByTotal.get(row.total)),
     movement: earlierRanks.get(row.teamId) - row.rank,
+    ...row,
   }));
 }

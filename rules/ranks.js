@@ -9,7 +9,8 @@ export function withRanks(rows, compare) {
   return sorted.map((row, place) => {
     const levelWithPrevious = level(sorted[place - 1], row);
     if (!levelWithPrevious) rank = place + 1;
-    return { ...row, rank, shared: levelWithPrevious || level(row, sorted[place + 1]) };
+    // V8 is many times slower at adding fields to an object that began as a spread.
+    return { rank, shared: levelWithPrevious || level(row, sorted[place + 1]), ...row };
   });
 }
 

@@ -30,8 +30,8 @@ const NEAREST_GUESSES = 4;
 
 const asTeam = ({ teamId, name, colour }) => ({ teamId, name, colour });
 
-function asRow({ rank, shared, total, movement = 0, separatedBy = null, ...team }) {
-  return { ...asTeam(team), rank, shared, total, movement, separatedBy };
+function asRow({ teamId, name, colour, rank, shared, total, movement = 0, separatedBy = null }) {
+  return { teamId, name, colour, rank, shared, total, movement, separatedBy };
 }
 
 const headingOf = (event, round) => (round ? { number: event.rounds.indexOf(round) + 1, title: round.title } : null);
