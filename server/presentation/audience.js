@@ -43,17 +43,17 @@ export class Audience {
   }
 
   /** A new `seq` or controller is a `state`. Any other change on screen, such as a corrected score, is a `slide`. */
-  tellState(state, slide, slideCount) {
+  tellScreen({ state, slide, slideCount }) {
     const { slideIndex, revealed, blanked, controllerId, seq, slideKey, standingsPage } = state;
     const screen = { slideIndex, revealed, blanked, slideKey, slideCount, standingsPage, slide };
     const hasChanged = this.#view?.seq === seq && !isDeepStrictEqual({ ...this.#view, ...screen }, this.#view);
     this.#view = { seq, controllerId, ...screen };
     this.#countdown = state.countdown;
 
-    const frame = this.#frame({ type: 'state' });
+    const frame = this.#frame('state');
     for (const [connection, told] of this.#told) {
       if (told.seq !== seq || told.controllerId !== controllerId) connection.send(frame);
-      if (told.seq === seq && hasChanged) connection.send(this.#frame({ type: 'slide' }));
+      if (told.seq === seq && hasChanged) connection.send(this.#frame('slide'));
       if (told.controllerId !== controllerId) this.#tellIfBusy(connection);
       told.seq = seq;
       told.controllerId = controllerId;
@@ -63,7 +63,7 @@ export class Audience {
   /** The answer to a command that was not accepted. */
   refuse(connection) {
     if (!this.#told.has(connection)) return;
-    connection.send(this.#frame({ type: 'state', refused: true }));
+    connection.send(this.#frame('state', { refused: true }));
     this.#tellIfBusy(connection);
   }
 
@@ -96,13 +96,13 @@ export class Audience {
     if (role === 'remote' && deviceId !== this.#view.controllerId) connection.send(CONTROL_BUSY);
   }
 
-  #frame(head) {
+  #frame(type, { refused } = {}) {
     // As time left, since a TV's clock may be far out.
     const countdown = this.#countdown && {
       seconds: this.#countdown.seconds,
       remainingMs: Math.max(0, this.#countdown.endsAt - Date.now()),
     };
-    return JSON.stringify({ ...head, ...this.#view, countdown });
+    return JSON.stringify({ type, refused, countdown, ...this.#view });
   }
 }
 

@@ -100,6 +100,18 @@ test('standings follow a late mark without moving seq, and scorers hear of it', 
   assert.ok(display.frames.every((frame) => frame.slide));
 });
 
+test('Next counts the marks and voids that came since the slide before it', async () => {
+  const { event, remote } = await openRoom({ rounds: [{ title: 'Sums', questions: sums(3) }] });
+  await nextUntil(remote, 'question');
+  await sendEdits(host, event, [stamped({ kind: 'void', questionId: event.rounds[0].questionIds[1], voided: true })]);
+  assert.equal((await remote.command('next')).slide.number, 3);
+
+  const { slideIndex } = await nextUntil(remote, 'standings');
+  await remote.command('jump', { slideIndex: slideIndex - 1 });
+  await sendEdits(host, event, [totalEdit(event, 'Bravo', 0, 3)]);
+  assert.deepEqual(table(await remote.command('next')), ['1 Bravo 3', '2 Alpha 0']);
+});
+
 test('standings count every kind of entry', async () => {
   const rounds = [...ALL_TYPES, { title: 'Sums', questions: sums(3) }];
   const { event, remote } = await openRoom({ rounds, defaultPoints: 3, teams: ['Alpha', 'Bravo', 'Charlie'] });
@@ -157,10 +169,13 @@ test("completing adds the league's table, and publishing a last slide with the p
   await remote.command('jump', { slideIndex: remote.first.slideCount - 1 });
 
   await advance(host, event.id, 'completed');
-  assert.deepEqual(table(await remote.command('next')), ['1 Bravo 2', '2 Alpha 1']);
+  await remote.command('reveal');
+  assert.deepEqual(table(await remote.command('back')), ['2 Alpha 7']);
+  assert.deepEqual(table(await nextUntil(remote, 'league')), ['1 Bravo 2', '2 Alpha 1']);
   const { url } = await host.post(`/events/${event.id}/publish`);
-  assert.equal((await remote.command('next')).slide.resultsUrl, url);
+  const { slide, seq } = await remote.command('next');
+  assert.equal(slide.resultsUrl, url);
 
   await host.delete(`/events/${event.id}/publish`);
-  assert.equal((await display.next('slide', (change) => change.seq === 3)).slide.kind, 'league');
+  assert.equal((await display.next('slide', (change) => change.seq === seq)).slide.kind, 'league');
 });

@@ -1,6 +1,5 @@
 import { acceptsCommand } from '@tallyho/rules/control';
 import { canPresent } from '@tallyho/rules/eventStates';
-import { applyCommand, relocate } from '@tallyho/rules/presentation';
 import { SECOND } from '@tallyho/rules/time';
 import { Refusal, notFound } from '../core/errors.js';
 import { Audience } from './audience.js';
@@ -60,6 +59,7 @@ export class Room {
       } finally {
         if (!accepted) this.audience.refuse(connection);
       }
+      if (accepted) await this.#show.prepareNext(this.#state);
     });
   }
 
@@ -99,7 +99,7 @@ export class Room {
   }
 
   #publish(message) {
-    this.#deps.bus.publish({ ...message, eventId: this.#eventId, processId: this.#deps.processId });
+    this.#deps.bus.publish({ eventId: this.#eventId, processId: this.#deps.processId, ...message });
   }
 
   async #apply({ role, deviceId }, command) {
@@ -107,23 +107,16 @@ export class Room {
     if (role !== 'remote' || !this.#state) return false;
     if (!acceptsCommand(this.#state, { deviceId, seq: command.seq }, this.#displayCount)) return false;
 
-    const { next, slide, slideCount } = await this.#outcomeOf(command);
-    if (!next) return false;
-    if (!(await storeCommand(this.#deps.db, this.#eventId, next))) {
+    const screen = await this.#show.screenAfter(this.#state, command);
+    if (!screen) return false;
+    if (!(await storeCommand(this.#deps.db, this.#eventId, screen.state))) {
       await this.#load({ stored: true });
       return false;
     }
-    this.#state = next;
-    this.audience.tellState(next, slide, slideCount);
-    if (this.#isShared) this.#publish({ type: 'presentation', state: next });
+    this.#state = screen.state;
+    this.audience.tellScreen(screen);
+    if (this.#isShared) this.#publish({ type: 'presentation', state: screen.state });
     return true;
-  }
-
-  // Apart, so that the unpacked show is let go before the wait for the database.
-  async #outcomeOf(command) {
-    const show = await this.#show.unpack();
-    const next = applyCommand(show, this.#state, command, Date.now());
-    return { next, slide: next && (await this.#show.slideOf(show, next)), slideCount: show.deck.length };
   }
 
   async #catchUp() {
@@ -142,18 +135,18 @@ export class Room {
   }
 
   async #load(changed) {
-    const show = await this.#show.unpack(changed);
-    if (!canPresent(show.event.status)) throw notFound('presentation');
+    await this.#show.load(changed);
+    if (!canPresent(this.#show.status)) throw notFound('presentation');
 
     const newcomers = changed.ownMembers ? this.audience.newcomers : [];
     if (changed.ownMembers) await this.#announce();
     const members = (changed.ownMembers || changed.stored) && (await this.#loadStored());
     if (!this.#state) return;
 
-    this.#state = relocate(show, this.#state);
-    const slide = await this.#show.slideOf(show, this.#state);
+    const screen = await this.#show.screenAt(this.#state);
+    this.#state = screen.state;
     this.audience.seat(newcomers);
-    this.audience.tellState(this.#state, slide, show.deck.length);
+    this.audience.tellScreen(screen);
     if (members) this.audience.tellPresence(members, this.#displayCount);
   }
 
