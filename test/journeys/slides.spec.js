@@ -17,7 +17,9 @@ function watchForUnfittedText() {
   window.unfitted = [];
   new MutationObserver(() => {
     for (const box of document.querySelectorAll('[data-testid=fit]')) {
-      if (box.firstChild.offsetHeight > box.offsetHeight) window.unfitted.push(box.textContent.slice(0, 40));
+      const { offsetHeight, style } = box.firstChild;
+      const height = Math.floor(offsetHeight * new DOMMatrix(style.transform).d);
+      if (height > box.offsetHeight) window.unfitted.push(box.textContent.slice(0, 40));
     }
   }).observe(document.body, { subtree: true, childList: true, characterData: true, attributes: true });
 }

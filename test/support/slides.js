@@ -22,8 +22,8 @@ export async function uploadPicture(host, { width = 1200, height = 800, sky = 's
 /** Each line of text on the slide that leaves the screen or a box around it, is cut short, or lies on another. */
 export const misplacedText = (page) =>
   slideOn(page).evaluate((slide) => {
-    const scale = slide.getBoundingClientRect().width / slide.offsetWidth;
-    const slack = 1.5 * scale;
+    const scaleOf = (node) => node.getBoundingClientRect().width / node.offsetWidth;
+    const slack = 1.5 * scaleOf(slide);
     const sticksOut = (inner, outer) =>
       Math.max(outer.left - inner.left, outer.top - inner.top, inner.right - outer.right, inner.bottom - outer.bottom) >
       slack;
@@ -34,6 +34,7 @@ export const misplacedText = (page) =>
       const range = new Range();
       range.selectNodeContents(text);
       const { lineHeight, fontSize } = getComputedStyle(text);
+      const scale = scaleOf(text);
       const half = (parseFloat(lineHeight) * scale) / 2;
       // The space at which a line breaks may hang over its end, unseen.
       const space = parseFloat(fontSize) * scale * 0.35;

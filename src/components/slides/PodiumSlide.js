@@ -22,7 +22,7 @@ const MOST_NAMED = 6;
 function Teams({ teams, largest }) {
   const named = teams.slice(0, MOST_NAMED);
   return (
-    <Fit largest={largest} texts={named.map((team) => team.name)} style={styles.standing}>
+    <Fit atBottom largest={largest} texts={named.map((team) => team.name)}>
       {(size) => (
         <Stack gap={size * 0.25}>
           <Row wrap gap={0} style={styles.centred}>
@@ -119,7 +119,6 @@ const styles = StyleSheet.create({
   podium: { flex: 1, flexDirection: 'row', justifyContent: 'center', gap: 16 },
   step: { flex: 1, maxWidth: 480, justifyContent: 'flex-end', gap: 14 },
   widest: { flex: 1.25, maxWidth: 720 },
-  standing: { justifyContent: 'flex-end' },
   centred: { justifyContent: 'center' },
   block: { alignItems: 'center', justifyContent: 'center', borderRadius: 24, backgroundColor: colors.glass },
   link: { justifyContent: 'flex-end', marginLeft: 12 },

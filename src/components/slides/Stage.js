@@ -1,5 +1,6 @@
-import { useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useRoom } from '../../hooks/useRoom.js';
 import { Rings } from '../base/index.js';
 
 const LEAST = { width: 1280, height: 720 };
@@ -10,21 +11,10 @@ const MOST = { width: 1600, height: 1024 };
  * tablet and a 4K television break their lines alike. A screen of another shape gives the stage more width or height.
  */
 export function Stage({ children: draw }) {
-  const parent = useRef(null);
-  const [room, setRoom] = useState(null);
-
-  function take({ width, height }) {
-    // A screen that is hidden under another measures nothing.
-    if (!(width > 0 && height > 0)) return setRoom(null);
-    setRoom((before) => (before?.width === width && before.height === height ? before : { width, height }));
-  }
-
-  // Sooner than onLayout, which would leave the first frame empty.
-  useLayoutEffect(() => take({ width: parent.current?.offsetWidth, height: parent.current?.offsetHeight }), []);
-
+  const [room, measured] = useRoom();
   const rings = useMemo(() => room && <Rings size={Math.min(room.width * 0.66, room.height * 1.2)} />, [room]);
   return (
-    <View ref={parent} style={styles.parent} onLayout={(event) => take(event.nativeEvent.layout)}>
+    <View style={styles.parent} {...measured}>
       {rings}
       {room && (
         <View testID="slide" style={[styles.stage, stageIn(room)]}>

@@ -19,7 +19,7 @@ function Movement({ places, tone, size }) {
   const ink = MOVEMENT_INKS[tone][way];
   return (
     <Row gap={0}>
-      <SlideIcon name={`arrow-${way}-bold`} label={way} size={size} color={ink} />
+      <SlideIcon name={places > 0 ? 'arrow-up-bold' : 'arrow-down-bold'} label={way} size={size} color={ink} />
       <SlideText size={size} weight="black" color={ink}>
         {Math.abs(places)}
       </SlideText>
