@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatLead } from '@tallyho/rules/standings';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useDownload } from '../../hooks/useDownload.js';
 import { useAttempt } from '../../hooks/useOverlays.js';
@@ -7,7 +8,7 @@ import { nightFileName } from '../../utils/nightFileName.js';
 import { Card, MenuRow } from '../base/index.js';
 
 /** Where a host goes from a night's results. */
-export function AfterNightCard({ results: { event, lead } }) {
+export const AfterNightCard = memo(function AfterNightCard({ results: { event, lead } }) {
   const navigation = useNavigation();
   const attempt = useAttempt();
   const download = useDownload();
@@ -43,4 +44,4 @@ export function AfterNightCard({ results: { event, lead } }) {
       </View>
     </Card>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useNightQuestionStats } from '../../hooks/useResults.js';
 import { colors } from '../../theme.js';
 import {
@@ -62,7 +62,7 @@ function Extremes({ stats }) {
   );
 }
 
-export function QuestionStatsCard({ eventId }) {
+export const QuestionStatsCard = memo(function QuestionStatsCard({ eventId }) {
   const stats = useNightQuestionStats(eventId);
   return (
     <Card>
@@ -83,4 +83,4 @@ export function QuestionStatsCard({ eventId }) {
       </QueryState>
     </Card>
   );
-}
+});

@@ -1,7 +1,7 @@
 import { formatNight } from '@tallyho/rules/dates';
 import { SEPARATION_LABELS } from '@tallyho/rules/rankings';
 import { GRAPHIC_SIZES, podiumOf, topTenOf } from '@tallyho/rules/sharing';
-import { memo, useEffect, useRef } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../theme.js';
 import { Backdrop, Rings } from '../base/index.js';
@@ -24,9 +24,8 @@ const LAYOUTS = {
 /** The podium takes over the room that a short table leaves. */
 const podiumGrowth = (rowCount) => [1.6, 1.45, 1.3, 1.1][rowCount] ?? 1;
 
-/** The graphic at full size, out of sight. Once it is laid out, `onDrawn({view, size, format})` can capture it. */
-export const ResultsGraphic = memo(function ResultsGraphic({ event, rankings, format, onDrawn }) {
-  const view = useRef(null);
+/** The graphic at the size at which it is captured. */
+export const ResultsGraphic = memo(function ResultsGraphic({ results: { event, rankings }, format, ref }) {
   const size = GRAPHIC_SIZES[format];
   const { margin, title, podium, table } = LAYOUTS[format];
   const steps = podiumOf(rankings);
@@ -34,49 +33,41 @@ export const ResultsGraphic = memo(function ResultsGraphic({ event, rankings, fo
   const deciders = Object.keys(SEPARATION_LABELS).filter((why) => top.some((row) => row.separatedBy === why));
   const rows = top.filter((row) => !steps.some((step) => step.teams.includes(row)));
 
-  useEffect(() => {
-    const frame = requestAnimationFrame(() => onDrawn({ view: view.current, size, format }));
-    return () => cancelAnimationFrame(frame);
-  }, [onDrawn, size, format]);
-
   return (
-    <View aria-hidden style={styles.outOfSight}>
-      <View ref={view} collapsable={false} style={{ width: px(size.width), height: px(size.height) }}>
-        <Backdrop style={[styles.page, { paddingVertical: px(margin) }]}>
-          <Rings size={px(960)} />
-          <View style={styles.topLine}>
-            <View style={styles.badge}>
-              <GraphicText size={26} weight="black" color={colors.black}>
-                FINAL RESULTS
-              </GraphicText>
-            </View>
-            <GraphicText size={30} weight="black">
-              TALLYHO
+    <View ref={ref} collapsable={false} style={{ width: px(size.width), height: px(size.height) }}>
+      <Backdrop style={[styles.page, { paddingVertical: px(margin) }]}>
+        <Rings size={px(960)} />
+        <View style={styles.topLine}>
+          <View style={styles.badge}>
+            <GraphicText size={26} weight="black" color={colors.black}>
+              FINAL RESULTS
             </GraphicText>
           </View>
-          <FittedText text={event.title} weight="black" {...title} />
-          <FittedText
-            text={`${formatNight(event)} · ${event.venueName}`}
-            size={title.size * 0.44}
-            height={title.size * 0.62}
-          />
-          <View style={styles.results}>
-            <GraphicPodium steps={steps} scale={podium * podiumGrowth(rows.length)} />
-            {rows.length > 0 && <GraphicTable rows={rows} rest={rest} {...table} />}
-          </View>
-          {deciders.length > 0 && (
-            <GraphicText size={21} weight="medium" center style={styles.footnote}>
-              Equal totals are ranked {deciders.map((why) => SEPARATION_LABELS[why]).join(', then ')}
-            </GraphicText>
-          )}
-        </Backdrop>
-      </View>
+          <GraphicText size={30} weight="black">
+            TALLYHO
+          </GraphicText>
+        </View>
+        <FittedText text={event.title} weight="black" {...title} />
+        <FittedText
+          text={`${formatNight(event)} · ${event.venueName}`}
+          size={title.size * 0.44}
+          height={title.size * 0.62}
+        />
+        <View style={styles.results}>
+          <GraphicPodium steps={steps} scale={podium * podiumGrowth(rows.length)} />
+          {rows.length > 0 && <GraphicTable rows={rows} rest={rest} {...table} />}
+        </View>
+        {deciders.length > 0 && (
+          <GraphicText size={21} weight="medium" center style={styles.footnote}>
+            Equal totals are ranked {deciders.map((why) => SEPARATION_LABELS[why]).join(', then ')}
+          </GraphicText>
+        )}
+      </Backdrop>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  outOfSight: { position: 'absolute', top: 0, left: -5000, pointerEvents: 'none' },
   page: { paddingHorizontal: px(48) },
   topLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', marginBottom: px(10) },
   badge: { paddingHorizontal: px(16), paddingVertical: px(6), borderRadius: px(12), backgroundColor: colors.accent },

@@ -1,39 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout.js';
-import { useAttempt, useToast } from '../../hooks/useOverlays.js';
 import { usePost } from '../../hooks/usePost.js';
 import { usePublicPage } from '../../hooks/usePublicPage.js';
-import { Button, PageFrame, QueryState, Stack } from '../base/index.js';
+import { PageFrame, QueryState, Stack } from '../base/index.js';
 import { AfterNightCard } from './AfterNightCard.js';
 import { DescriptionCard } from './DescriptionCard.js';
 import { GraphicPreview } from './GraphicPreview.js';
+import { GraphicToCapture } from './GraphicToCapture.js';
 import { PublicPageCard } from './PublicPageCard.js';
 import { QuestionStatsCard } from './QuestionStatsCard.js';
-
-function ShareButton({ post, page }) {
-  const attempt = useAttempt();
-  const toast = useToast();
-
-  async function share() {
-    const text = `${post.description.trim()}\n\nFull results: ${page.url}`.trim();
-    const copied = await page.copyAndPublish(text);
-    const news = [!page.published && 'Results published.', copied && 'Description copied: paste it with the picture.'];
-    if (news.some(Boolean)) toast(news.filter(Boolean).join(' '));
-    await post.share.mutateAsync(text);
-  }
-
-  return (
-    <Button
-      variant="accent"
-      icon="share-variant"
-      title="Share"
-      disabled={!post.graphic}
-      busy={page.busy || post.share.isPending}
-      onPress={() => attempt(share)}
-      style={styles.share}
-    />
-  );
-}
+import { ShareButton } from './ShareButton.js';
 
 /** The Share screen for one version of a night's results, which `query` has loaded. */
 export function SharePage({ title, query }) {
@@ -52,7 +28,10 @@ export function SharePage({ title, query }) {
         {() => (
           <View style={[styles.parts, isWide && styles.sideBySide]}>
             <Stack fill={isWide}>
-              <GraphicPreview results={results} post={post} />
+              <GraphicPreview results={results} format={post.format} onFormat={post.setFormat} />
+              {post.toCapture.map((wanted) => (
+                <GraphicToCapture key={wanted.format} results={results} {...wanted} />
+              ))}
             </Stack>
             <Stack fill={isWide}>
               <DescriptionCard post={post} draftDate={results.draftDate} />
@@ -71,5 +50,4 @@ export function SharePage({ title, query }) {
 const styles = StyleSheet.create({
   parts: { gap: 10 },
   sideBySide: { flexDirection: 'row', gap: 16 },
-  share: { minHeight: 54 },
 });

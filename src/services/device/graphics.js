@@ -1,7 +1,6 @@
 /** Graphic: `{uri, name}`, a JPEG as a data URI. As a PNG, its gradient would be too heavy for chat apps to unfurl. */
 import { shareAsync } from 'expo-sharing';
 import { PixelRatio, Platform } from 'react-native';
-import { captureRef } from 'react-native-view-shot';
 import { downloadInBrowser, safeFileName, writeOnPhone } from './files.js';
 import { formDataOf } from './uploads.js';
 
@@ -16,6 +15,8 @@ const everythingAround = (node) =>
 
 /** A view as a data URI of exactly this many pixels. iOS alone reads the size as points. */
 export async function captureGraphic(view, { width, height }) {
+  // Fetched on first use: its browser half is larger than any screen.
+  const { captureRef } = await import('react-native-view-shot');
   const scale = Platform.OS === 'ios' ? PixelRatio.get() : 1;
   const options = { width: width / scale, height: height / scale, format: 'jpg', quality: 0.92, result: 'data-uri' };
   // In a browser the capture starts by copying the whole page, down to the scoring grid under this screen.

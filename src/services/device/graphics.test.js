@@ -15,9 +15,9 @@ Directory.mockImplementation((...parts) => ({ uri: parts.join('/'), create() {} 
 File.mockImplementation((folder, name) => ({ uri: `${folder.uri}/${name}`, create() {}, write }));
 const GRAPHIC = { uri: 'data:image/jpeg;base64,/9j/', name: 'Thursday Quiz.jpg' };
 
-test('a graphic comes out at its size in pixels, whatever the density of the screen', () => {
+test('a graphic comes out at its size in pixels, whatever the density of the screen', async () => {
   jest.spyOn(PixelRatio, 'get').mockReturnValue(3);
-  captureGraphic('view', { width: 1080, height: 1920 });
+  await captureGraphic('view', { width: 1080, height: 1920 });
   const size = Platform.select({ ios: { width: 360, height: 640 }, android: { width: 1080, height: 1920 } });
   expect(captureRef).toHaveBeenCalledWith('view', expect.objectContaining(size));
 });
