@@ -27,6 +27,9 @@ test('a display pairs by typing after a denial, by the scanner and by its link',
     await expectAccessible(phone);
     await button(phone, 'Read through').click();
     await button(phone, 'Next').dblclick();
+    await button(phone, 'Scoring').click();
+    await expect(phone).toHaveURL(/scoring/);
+    await phone.goBack();
     await expect(currentSlide(phone)).toContainText(/What is 0 \+ 100\?.*100/);
     await button(phone, 'Done reading').click();
   });

@@ -26,12 +26,11 @@ function badgeOf({ connection, displays }, width) {
 }
 
 /** `remote` is from `useRemote`. While the host is `reading`, the same buttons turn the deck on this phone alone. */
-export function Remote({ event, entries, rankings, remote }) {
+export function Remote({ event, entries, rankings, remote, reading, setReading }) {
   const navigation = useNavigation();
   const { width, isPhone } = useLayout();
   const show = useMemo(() => showOf(event, entries), [event, entries]);
   const [modal, open] = useState(null);
-  const [reading, setReading] = useState(null);
   const openScoring = () => navigation.navigate('Scoring', { eventId: event.id }, { pop: true });
 
   const room = useDriving(show, remote);
