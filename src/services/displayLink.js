@@ -93,7 +93,13 @@ export function createDisplayLink({ api, realtime, platform: { storage } }) {
 
   return {
     store,
-    start: () => awaitClaim(storage.getItem(STORAGE_KEY).then(JSON.parse)),
+    start: () =>
+      awaitClaim(
+        storage
+          .getItem(STORAGE_KEY)
+          .then(JSON.parse)
+          .catch(() => null),
+      ),
     stop: () => activity.close(),
     resume: () => activity.reconnect?.(),
     reset: startAfresh,

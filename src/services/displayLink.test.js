@@ -12,11 +12,11 @@ let sockets;
 let display;
 afterEach(() => display.stop());
 
-async function start(stored, post) {
+async function start(stored, post, getItem = async () => JSON.stringify(stored)) {
   const { WebSocket, opened } = scriptedSockets();
   sockets = opened;
   const realtime = createRealtime({ serverUrl: 'http://localhost', WebSocket });
-  const storage = { getItem: async () => JSON.stringify(stored), setItem: async () => {} };
+  const storage = { getItem, setItem: async () => {} };
   display = createDisplayLink({ api: { post }, realtime, platform: { storage } });
   display.start();
   await pass(10);
@@ -56,4 +56,13 @@ test('an unpaired display gets a new code, and another when that one lapses', as
   expect([shown().pairing, shown().slide]).toEqual([{ code: 'NEW111' }, null]);
   await pass(1000);
   expect([shown().pairing, sockets.length]).toEqual([{ code: 'NEW222' }, 1]);
+});
+
+test('a display whose storage cannot be read still gets a code', async () => {
+  const shown = await start(
+    null,
+    async () => ({ code: 'NEW111' }),
+    async () => '{"pairing":',
+  );
+  expect(shown().pairing).toEqual({ code: 'NEW111' });
 });
