@@ -35,8 +35,11 @@ export function topTenOf(rankings) {
   return { top, rest: others.length > 0 ? `and ${countOf(others.length, 'more team')}${alsoPlaced}` : null };
 }
 
-/** A total on a podium's step. */
-export const inPts = (points) => `${formatPoints(points)} ${Math.abs(points) === 1 ? 'pt' : 'pts'}`;
+export const inPoints = (points, unit = 'point') =>
+  `${formatPoints(points)} ${unit}${Math.abs(points) === 1 ? '' : 's'}`;
+
+/** For where room is short. */
+export const inPts = (points) => inPoints(points, 'pt');
 
 export const shareAssetProblems = ({ description }) =>
   problemsOf({ description: tooLong(description, 'A description', DESCRIPTION_LENGTH) });

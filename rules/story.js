@@ -1,14 +1,13 @@
 // A night told in a few sentences, for the post that goes with its graphic.
 import { formatStart } from './dates.js';
 import { isRoundMarked } from './marking.js';
-import { formatPoints } from './points.js';
 import { SEPARATION_LABELS } from './rankings.js';
+import { inPoints } from './sharing.js';
 import { formatLead } from './standings.js';
 import { countOf, listOf } from './text.js';
 
 const MOST_NAMES = 3;
 
-const inPoints = (points) => `${formatPoints(points)} ${Math.abs(points) === 1 ? 'point' : 'points'}`;
 const asGap = (points) => (points === 0.5 ? 'half a point' : inPoints(points));
 const named = (rows) => (rows.length > MOST_NAMES ? `${rows.length} teams` : listOf(rows.map((row) => row.name)));
 const withRank = (rankings, rank) => rankings.filter((row) => row.rank === rank);

@@ -6,7 +6,8 @@ const PLACES = { 1: 'The winner', 2: 'Second place', 3: 'Third place' };
 
 function tablePage(name, { teams }, page) {
   if (teams.length <= TEAMS_PER_SLIDE) return name;
-  return `${name} · ${page * TEAMS_PER_SLIDE + 1} to ${Math.min(teams.length, (page + 1) * TEAMS_PER_SLIDE)}`;
+  const [first, last] = [page * TEAMS_PER_SLIDE + 1, Math.min(teams.length, (page + 1) * TEAMS_PER_SLIDE)];
+  return `${name} · ${first} ${first === last ? 'of' : 'to'} ${last}`;
 }
 
 const TITLES = {

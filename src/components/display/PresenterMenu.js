@@ -8,14 +8,8 @@ export function PresenterMenu({ menu, setMenu, show, state, send, onHandBack }) 
   const scoring = useOpenScoring(show.event.id);
   const close = () => setMenu(null);
 
-  if (menu === 'jump') {
-    const jump = (slideIndex) => send({ cmd: 'jump', slideIndex });
-    return <JumpModal show={show} slideIndex={state.slideIndex} onJump={jump} onClose={close} />;
-  }
-  if (menu === 'countdown') {
-    const start = (seconds) => send({ cmd: 'countdown', seconds });
-    return <CountdownModal running={Boolean(state.countdown)} onStart={start} onClose={close} />;
-  }
+  if (menu === 'jump') return <JumpModal show={show} state={state} send={send} onClose={close} />;
+  if (menu === 'countdown') return <CountdownModal state={state} send={send} onClose={close} />;
   const items = [
     { icon: 'format-list-numbered', label: 'Jump to slide', onPress: () => setMenu('jump') },
     { icon: 'timer-outline', label: 'Countdown', onPress: () => setMenu('countdown') },

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { isOnHandout } from '../../printouts/papers.js';
 import { colors, radii } from '../../theme.js';
+import { roundName } from '../../utils/eventText.js';
 import { AppText, Icon, IconDisc, SelectField, Stack, Tappable } from '../base/index.js';
 import { PrintFrame } from './PrintFrame.js';
 
@@ -64,7 +65,7 @@ export function PrintModal({ event, onClose }) {
   const { rounds } = printouts.find(({ name }) => name === printout);
   const roundOptions = [
     { value: null, label: `All ${countOf(rounds.length, 'round')}` },
-    ...rounds.map((round) => ({ value: round.id, label: `${event.rounds.indexOf(round) + 1}. ${round.title}` })),
+    ...rounds.map((round) => ({ value: round.id, label: roundName(round) })),
   ];
   return (
     <PrintFrame

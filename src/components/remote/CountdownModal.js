@@ -5,11 +5,10 @@ const LENGTHS = [10, 20, 30, 45, 60, 120, 180, 300, 600, 900];
 
 const inWords = (seconds) => (seconds < 60 ? countOf(seconds, 'second') : countOf(seconds / 60, 'minute'));
 
-/** `onStart` gets the seconds, or 0 to stop a countdown that is `running`. */
-export function CountdownModal({ running, onStart, onClose }) {
+export function CountdownModal({ state, send, onClose }) {
   function start(seconds) {
     onClose();
-    onStart(seconds);
+    send({ cmd: 'countdown', seconds });
   }
 
   return (
@@ -20,7 +19,7 @@ export function CountdownModal({ running, onStart, onClose }) {
           <Button key={seconds} variant="quiet" title={inWords(seconds)} onPress={() => start(seconds)} />
         ))}
       </Columns>
-      {Boolean(running) && (
+      {state.countdown && (
         <Button variant="warning" icon="timer-off-outline" title="Stop the countdown" onPress={() => start(0)} />
       )}
     </ModalFrame>

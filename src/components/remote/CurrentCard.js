@@ -1,6 +1,7 @@
 import { formatPoints } from '@tallyho/rules/points';
 import { stepOnScreen } from '@tallyho/rules/slides';
 import { StyleSheet } from 'react-native';
+import { useLayout } from '../../hooks/useLayout.js';
 import { stepPlace, stepTitle } from '../../utils/stepText.js';
 import { AppText, Badge, Card, Row, Stack } from '../base/index.js';
 import { AnswerBox } from './AnswerBox.js';
@@ -42,13 +43,14 @@ function Script({ show, step, slide, isOnScreen }) {
 
 /** The slide that the host is at, as something to read out. One with little to read shows its `miniature` too. */
 export function CurrentCard({ show, state, slide, isOnScreen, remote, isReading, miniature, children }) {
+  const { fontScale } = useLayout();
   const step = stepOnScreen(show, state);
   const hasLittleToRead = slide.kind === 'podium' || !(slide.prompt || slide.rows);
   return (
     <Card role="region" aria-label="Current slide" style={styles.fill}>
       <Row wrap>
         <StateBadge state={state} remote={remote} isReading={isReading} />
-        <AppText variant="caption" style={styles.place}>
+        <AppText variant="caption" style={{ flex: 1, minWidth: 80 * fontScale }}>
           {stepPlace(show.event, step)}
         </AppText>
         <AppText variant="caption">
@@ -66,5 +68,4 @@ export function CurrentCard({ show, state, slide, isOnScreen, remote, isReading,
 
 const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
-  place: { flex: 1, minWidth: 80 },
 });

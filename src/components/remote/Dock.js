@@ -1,42 +1,9 @@
 import { canReveal } from '@tallyho/rules/presentation';
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDisplays } from '../../hooks/useDisplays.js';
 import { colors } from '../../theme.js';
-import { AppText, Button, Card, Columns, IconDisc, Row, Stack } from '../base/index.js';
-
-const Tool = ({ on, ...button }) => <Button variant={on ? 'accent' : 'quiet'} style={styles.tool} {...button} />;
-
-/** Takes plain values, so that most moves of the deck leave it alone. `revealedAt` is the slide to hide again, if any. */
-const Tools = memo(function Tools({ hasAnswer, revealedAt, hasStandings, blanked, disabled, send, open }) {
-  const revealed = revealedAt !== null;
-  return (
-    <Columns count={2}>
-      <Tool
-        on={revealed}
-        icon={revealed ? 'eye-off' : 'eye'}
-        title={revealed ? 'Hide answer' : 'Reveal answer'}
-        disabled={disabled || !hasAnswer}
-        onPress={() => send(revealed ? { cmd: 'jump', slideIndex: revealedAt } : { cmd: 'reveal' })}
-      />
-      <Tool
-        on={hasStandings}
-        icon="podium"
-        title={hasStandings ? 'Hide standings' : 'Show standings'}
-        disabled={disabled}
-        onPress={() => send({ cmd: 'standings' })}
-      />
-      <Tool icon="view-grid" title="Jump to slide" disabled={disabled} onPress={() => open('jump')} />
-      <Tool
-        on={blanked}
-        icon={blanked ? 'television' : 'television-off'}
-        title={blanked ? 'Show screen' : 'Blank screen'}
-        disabled={disabled}
-        onPress={() => send({ cmd: 'blank' })}
-      />
-    </Columns>
-  );
-});
+import { AppText, Button, Card, IconDisc, Row, Stack } from '../base/index.js';
+import { Tools } from './Tools.js';
 
 function Situation({ icon, color, title, message, children }) {
   return (
@@ -117,7 +84,6 @@ export function ReadingDock({ canShow, onJump, onStop }) {
 }
 
 const styles = StyleSheet.create({
-  tool: { flexGrow: 1, minHeight: 54, paddingHorizontal: 8 },
   choices: { alignItems: 'stretch' },
   choice: { flexBasis: '40%', paddingHorizontal: 8, paddingVertical: 4 },
 });

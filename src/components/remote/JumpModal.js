@@ -22,7 +22,7 @@ const ICONS = {
 const sectionOf = ({ kind, round }) => round?.id ?? (kind === 'title' ? 'start' : 'finale');
 
 /** The deck, a round at a time. */
-export function JumpModal({ show: { event, deck, voidedIds }, slideIndex, onJump, onClose }) {
+export function JumpModal({ show: { event, deck, voidedIds }, state: { slideIndex }, send, onClose }) {
   const [section, setSection] = useState(sectionOf(deck[Math.max(1, slideIndex)]));
   const sections = [
     { value: 'start', label: 'Start' },
@@ -32,7 +32,7 @@ export function JumpModal({ show: { event, deck, voidedIds }, slideIndex, onJump
 
   function jump(index) {
     onClose();
-    onJump(index);
+    send({ cmd: 'jump', slideIndex: index });
   }
 
   return (

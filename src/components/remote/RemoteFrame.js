@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout.js';
 import { radii } from '../../theme.js';
 import { Card, PageFrame, Stack } from '../base/index.js';
@@ -18,8 +18,7 @@ const Scrolling = ({ children, style }) => (
  * phone there is room above the tools for the `miniature`.
  */
 export function RemoteFrame({ next, dock, isUrgent, steps, miniature, children, ...topBar }) {
-  const { height, fontScale } = useWindowDimensions();
-  const { isPhone } = useLayout();
+  const { height, fontScale, isPhone } = useLayout();
   const isRoomy = height / fontScale >= ROOMY;
   const areToolsPinned = height / fontScale >= (isUrgent ? ROOMY : ROOM_FOR_TOOLS);
   const tools = (

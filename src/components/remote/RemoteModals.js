@@ -38,17 +38,8 @@ export function RemoteModals({ modal, show, state, remote, actions }) {
   const props = { eventId: event.id, onClose: () => open(null) };
   const modals = {
     more: () => <MenuModal title={event.title} items={moreItems(show, question, actions)} {...props} />,
-    jump: () => (
-      <JumpModal
-        show={show}
-        slideIndex={state.slideIndex}
-        onJump={(slideIndex) => send({ cmd: 'jump', slideIndex })}
-        {...props}
-      />
-    ),
-    countdown: () => (
-      <CountdownModal running={state.countdown} onStart={(seconds) => send({ cmd: 'countdown', seconds })} {...props} />
-    ),
+    jump: () => <JumpModal show={show} state={state} send={send} {...props} />,
+    countdown: () => <CountdownModal state={state} send={send} {...props} />,
     pair: () => <PairModal {...props} />,
     displays: () => <DisplaysModal connected={remote.displays} onPair={() => open('pair')} {...props} />,
     roundEndings: () => <RoundEndingsModal rounds={event.rounds} {...props} />,

@@ -1,6 +1,6 @@
 import { SEPARATION_LABELS } from '@tallyho/rules/rankings';
 import { formatRank } from '@tallyho/rules/ranks';
-import { inPts } from '@tallyho/rules/sharing';
+import { MEDAL_COLOURS, inPts } from '@tallyho/rules/sharing';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../theme.js';
 import { Row, Stack, TeamShield } from '../base/index.js';
@@ -12,9 +12,9 @@ import { SlideIcon, SlideText } from './SlideText.js';
 
 /** From left to right. */
 const STEPS = [
-  { rank: 2, call: 'In second place', height: '36%', backgroundColor: colors.silver, largest: 42 },
-  { rank: 1, call: "Tonight's winners", height: '46%', backgroundColor: colors.accent, largest: 54 },
-  { rank: 3, call: 'In third place', height: '29%', backgroundColor: colors.bronze, largest: 42 },
+  { rank: 2, call: 'In second place', height: '36%', largest: 42 },
+  { rank: 1, call: "Tonight's winners", height: '46%', largest: 54 },
+  { rank: 3, call: 'In third place', height: '29%', largest: 42 },
 ];
 
 const MOST_NAMED = 6;
@@ -51,7 +51,7 @@ function Teams({ teams, largest }) {
   );
 }
 
-function Step({ step: { rank, height, backgroundColor, largest }, teams }) {
+function Step({ step: { rank, height, largest }, teams }) {
   const [first] = teams;
   return (
     <View style={[styles.step, rank === 1 && styles.widest]}>
@@ -62,7 +62,7 @@ function Step({ step: { rank, height, backgroundColor, largest }, teams }) {
           ?
         </SlideText>
       )}
-      <View style={[styles.block, { height }, first && { backgroundColor }]}>
+      <View style={[styles.block, { height }, first && { backgroundColor: MEDAL_COLOURS[rank] }]}>
         <Row>
           {first?.rank === 1 && <SlideIcon name="trophy" size={84} color={colors.black} />}
           <SlideText size={rank === 1 ? 100 : 62} weight="black" color={first ? colors.black : colors.white}>

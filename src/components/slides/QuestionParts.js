@@ -1,6 +1,6 @@
 // What stands under a question's prompt, each at the text `size` that the slide has room for.
 import { optionLetter } from '@tallyho/rules/questions';
-import { countOf } from '@tallyho/rules/text';
+import { inPts } from '@tallyho/rules/sharing';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../theme.js';
 import { withFewLines } from '../../utils/withFewLines.js';
@@ -48,7 +48,7 @@ export function Clues({ clues, newestIndex, size }) {
               {withFewLines(text ?? '')}
             </SlideText>
             <SlideText size={size} weight="black" color={PLATE_INKS[tone]}>
-              {countOf(points, 'pt')}
+              {inPts(points)}
             </SlideText>
           </Plate>
         );

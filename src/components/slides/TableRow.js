@@ -18,7 +18,8 @@ function Movement({ places, tone, size }) {
   const way = places > 0 ? 'up' : 'down';
   const ink = MOVEMENT_INKS[tone][way];
   return (
-    <Row gap={0}>
+    // Set apart, or "down 1" and a total of 8 would read as 18.
+    <Row gap={0} style={{ marginRight: size * 0.6 }}>
       <SlideIcon name={places > 0 ? 'arrow-up-bold' : 'arrow-down-bold'} label={way} size={size} color={ink} />
       <SlideText size={size} weight="black" color={ink}>
         {Math.abs(places)}

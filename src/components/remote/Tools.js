@@ -1,0 +1,40 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button, Columns } from '../base/index.js';
+
+const Tool = ({ on, ...button }) => <Button variant={on ? 'accent' : 'quiet'} style={styles.tool} {...button} />;
+
+/** Takes plain values, so that most moves of the deck leave it alone. `revealedAt` is the slide to hide again, if any. */
+export const Tools = memo(function Tools({ hasAnswer, revealedAt, hasStandings, blanked, disabled, send, open }) {
+  const revealed = revealedAt !== null;
+  return (
+    <Columns count={2}>
+      <Tool
+        on={revealed}
+        icon={revealed ? 'eye-off' : 'eye'}
+        title={revealed ? 'Hide answer' : 'Reveal answer'}
+        disabled={disabled || !hasAnswer}
+        onPress={() => send(revealed ? { cmd: 'jump', slideIndex: revealedAt } : { cmd: 'reveal' })}
+      />
+      <Tool
+        on={hasStandings}
+        icon="podium"
+        title={hasStandings ? 'Hide standings' : 'Show standings'}
+        disabled={disabled}
+        onPress={() => send({ cmd: 'standings' })}
+      />
+      <Tool icon="view-grid" title="Jump to slide" disabled={disabled} onPress={() => open('jump')} />
+      <Tool
+        on={blanked}
+        icon={blanked ? 'television' : 'television-off'}
+        title={blanked ? 'Show screen' : 'Blank screen'}
+        disabled={disabled}
+        onPress={() => send({ cmd: 'blank' })}
+      />
+    </Columns>
+  );
+});
+
+const styles = StyleSheet.create({
+  tool: { flexGrow: 1, minHeight: 54, paddingHorizontal: 8 },
+});
