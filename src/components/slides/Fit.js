@@ -14,17 +14,17 @@ function scaledBy(scale, atBottom) {
 /**
  * Draws `children(size)` at the largest size, up to `largest`, at which they fit a box. The box takes the room that is
  * left, or the `height` given, and they stand in its middle or `atBottom`. `texts` are those whose words should not be
- * split to gain size.
+ * split to gain size. A `likely` size spares setting a long text far too large first.
  *
  * Browsers and React Native both lay out on demand inside a layout effect, so the search ends before anything is
  * painted. `adjustsFontSizeToFit` would serve only one text, and only on phones.
  */
-export function Fit({ largest, height, atBottom, texts = [], style, children }) {
+export function Fit({ largest, likely, height, atBottom, texts = [], style, children }) {
   const box = useRef(null);
   const content = useRef(null);
   const [progress, setProgress] = useState(null);
   // A new function means that the parent has drawn again, perhaps with other words or in other room.
-  const search = progress?.draw === children ? progress.search : startSearch(largest);
+  const search = progress?.draw === children ? progress.search : startSearch(largest, likely);
   const drawn = useMemo(() => children(search.drawnAt), [children, search.drawnAt]);
 
   const fullness = (trial) => (content.current?.offsetHeight * scaleOf(trial)) / box.current?.offsetHeight || 0;
@@ -32,7 +32,8 @@ export function Fit({ largest, height, atBottom, texts = [], style, children }) 
   useLayoutEffect(() => {
     if (search.done) return;
     const wholeWords = sizeForWholeWords(texts, box.current?.offsetWidth, largest);
-    const next = search.size > wholeWords ? startSearch(wholeWords) : narrowSearch(search, fullness(search));
+    const bounded = { ...search, tooLarge: Math.min(search.tooLarge, wholeWords + 1) };
+    const next = search.size > wholeWords ? startSearch(wholeWords) : narrowSearch(bounded, fullness(search));
     if (next.size !== search.size) setProgress({ draw: children, search: next });
   }, [search, children, texts, largest]);
 

@@ -7,10 +7,12 @@ import { Answer, Clues, Correction, Options } from './QuestionParts.js';
 import { SlideFrame, roundHeading } from './SlideFrame.js';
 import { SlidePicture } from './SlidePicture.js';
 import { SlideText } from './SlideText.js';
-import { shareOfSize, sizeForWholeWords } from './textSizes.js';
+import { shareOfSize, sizeForWholeWords, sizeToFill } from './textSizes.js';
 
 const VOID_NOTICE = 'This question does not count';
+const LARGEST = 76;
 const BODY_WIDTH = 1152;
+const BODY_HEIGHT = 516;
 const GUTTER = 36;
 const OPTIONS_PER_COLUMN = 4;
 
@@ -46,7 +48,11 @@ export function QuestionSlide({ slide }) {
     const most = sizeForWholeWords(texts, across, largest);
     return (size) => Math.round(Math.min(most, (size * weight * shareOfSize(texts)) / shareOfSize([prompt])));
   }
-  const promptSize = sizer([prompt], { largest: answerText || clues.length > 0 ? 60 : 76, weight: 1, across: width });
+  const promptSize = sizer([prompt], {
+    largest: answerText || clues.length > 0 ? 60 : LARGEST,
+    weight: 1,
+    across: width,
+  });
   const listSize = sizer([...options, ...given], {
     largest: 40,
     weight: answerText ? 0.62 : 0.76,
@@ -54,6 +60,12 @@ export function QuestionSlide({ slide }) {
   });
   const answerSize = sizer([answerText], { largest: imageUrl ? 64 : 84, weight: 1.15, across: width - 160 });
   const correctionSize = sizer([correction], { largest: 32, weight: 0.55, across: width - 110 });
+  const likely = sizeToFill(width * BODY_HEIGHT, LARGEST, [
+    [prompt, promptSize],
+    [[...options, ...given].join(''), listSize],
+    [answerText, answerSize],
+    [correction, correctionSize],
+  ]);
 
   return (
     <SlideFrame
@@ -64,7 +76,7 @@ export function QuestionSlide({ slide }) {
       note={noteOf(slide, given.length)}
     >
       <View style={styles.sideBySide}>
-        <Fit largest={76}>
+        <Fit largest={LARGEST} likely={likely}>
           {(size) => (
             <Stack gap={Math.min(40, size * 0.45)}>
               <SlideText role="heading" size={promptSize(size)} weight="black">

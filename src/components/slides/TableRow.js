@@ -8,6 +8,8 @@ import { Fit } from './Fit.js';
 import { PLATE_INKS, Plate } from './Plate.js';
 import { SlideIcon, SlideText } from './SlideText.js';
 
+const LETTERS_AT_FULL_SIZE = 28;
+
 const MOVEMENT_INKS = {
   lit: { up: colors.black, down: colors.black },
   white: { up: colors.primary, down: colors.danger },
@@ -46,7 +48,12 @@ export function TableRow({ row, tone, size, widths }) {
           </View>
         )}
       </View>
-      <Fit largest={size} texts={[name]} style={styles.name}>
+      <Fit
+        largest={size}
+        likely={Math.floor(size * Math.sqrt(LETTERS_AT_FULL_SIZE / name.length))}
+        texts={[name]}
+        style={styles.name}
+      >
         {(fitted) => (
           <>
             <SlideText size={fitted} color={ink} align="left">

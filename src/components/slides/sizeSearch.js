@@ -10,7 +10,10 @@ export const SMALLEST = 5;
 const NEAR_ENOUGH = 0.93;
 const LEAST_SCALE = 0.75;
 
-export const startSearch = (size) => ({ size, drawnAt: size, fitting: SMALLEST, tooLarge: size + 1, done: false });
+export function startSearch(largest, likely = largest) {
+  const size = Math.min(largest, likely);
+  return { size, drawnAt: size, fitting: SMALLEST, tooLarge: largest + 1, done: false };
+}
 
 export const scaleOf = ({ size, drawnAt }) => size / drawnAt;
 
