@@ -1,7 +1,7 @@
 // What a host should know before the room sees a slide.
-import { isRoundMarked, markingGaps, unmarkedTeams } from './marking.js';
+import { isRoundMarked, markingGaps, unmarkedTeams, unsettledBets } from './marking.js';
 import { stepOnScreen } from './slides.js';
-import { levelOnPodium, podiumTies } from './tieBreak.js';
+import { isTieBreakDue, levelOnPodium, podiumTies } from './tieBreak.js';
 
 const FINALE_KINDS = ['final', 'podium'];
 const TABLE_KINDS = ['standings', ...FINALE_KINDS];
@@ -14,6 +14,8 @@ export function rankingsNeeded(show, state) {
   return { roundCount: round ? show.event.rounds.indexOf(round) + 1 : undefined };
 }
 
+const isOnTable = (show, state) => TABLE_KINDS.includes(stepOnScreen(show, state).kind);
+
 /** The latest round whose sheets have been called in, or null. */
 export const roundHandedIn = ({ deck }, { slideIndex }) =>
   deck.findLast((step, index) => index <= slideIndex && step.kind === 'handIn')?.round ?? null;
@@ -23,7 +25,7 @@ export const roundHandedIn = ({ deck }, { slideIndex }) =>
  * one just handed in: an earlier one was dropped for time.
  */
 export function missingSheets(show, state) {
-  if (!TABLE_KINDS.includes(stepOnScreen(show, state).kind)) return [];
+  if (!isOnTable(show, state)) return [];
   const rankings = show.rankingsAfter(rankingsNeeded(show, state).roundCount);
   const round = roundHandedIn(show, state);
   const isUnmarked = round && !isRoundMarked(rankings, show.event.rounds.indexOf(round));
@@ -38,7 +40,7 @@ export function newlyMissingSheets(show, from, to) {
 
 const isInFinale = (show, state) => FINALE_KINDS.includes(stepOnScreen(show, state).kind);
 
-const NOTHING_OPEN = { missing: [], noShows: [], level: [] };
+const NOTHING_OPEN = { missing: [], bets: [], noShows: [], level: [] };
 
 /** Leaves out the sheets of earlier rounds that the host has already gone without, such as a late team's first. */
 function withoutExcused(missing, excused, latestRound) {
@@ -50,23 +52,46 @@ function withoutExcused(missing, excused, latestRound) {
     .filter(({ teams }) => teams.length > 0);
 }
 
+function betsOpenIn(rounds, show, entries) {
+  const withBets = rounds.filter((round) => round?.questions.some(({ type }) => type === 'bet'));
+  if (withBets.length === 0) return [];
+  return unsettledBets(show.event, show.rankingsAfter(), entries).filter(({ round }) => withBets.includes(round));
+}
+
 /**
  * What to settle before going from one state to another: the sheets that are `missing` from a table about to come up,
- * the `noShows` who may never have played, and the teams that would reach the finale `level` on the podium. Sheets
- * that were `excused` before are raised again only for the finale, and nothing is once scoring has closed.
+ * its unmarked `bets`, the `noShows` who may never have played, and the teams that would reach the finale `level` on the
+ * podium. Earlier rounds' Bets, and sheets that were `excused`, are raised again only for the finale. Nothing is once
+ * scoring has closed.
  */
-export function openPoints(show, from, to, excused = []) {
+export function openPoints(show, from, to, { entries = [], excused = [] } = {}) {
   if (['scoringClosed', 'completed'].includes(show.event.status)) return NOTHING_OPEN;
   const entersFinale = isInFinale(show, to) && !isInFinale(show, { ...from, standingsPage: null });
   const missing = entersFinale
     ? missingSheets(show, to)
     : withoutExcused(newlyMissingSheets(show, from, to), excused, roundHandedIn(show, to));
-  if (missing.length === 0 && !entersFinale) return NOTHING_OPEN;
+  const raisesTable = isOnTable(show, to) && !isOnTable(show, from);
+  const bets = betsOpenIn(
+    entersFinale ? show.event.rounds : raisesTable ? [roundHandedIn(show, to)] : [],
+    show,
+    entries,
+  );
+  if (missing.length === 0 && !entersFinale) return { ...NOTHING_OPEN, bets };
 
   const rankings = show.rankingsAfter();
   const unmarked = unmarkedTeams(rankings);
   const hasMarks = unmarked.length < rankings.length;
-  return { missing, noShows: hasMarks ? unmarked : [], level: entersFinale && hasMarks ? levelOnPodium(rankings) : [] };
+  const level = entersFinale && hasMarks ? levelOnPodium(rankings) : [];
+  return { missing, bets, noShows: hasMarks ? unmarked : [], level };
+}
+
+/** The teams that the last round's marks have left level on the podium, while there is time to write a tie-break. */
+export function tieToBreak(show, state) {
+  const { event, deck } = show;
+  const { round } = deck[state.slideIndex];
+  const isClosing = round === event.rounds.at(-1) && round === roundHandedIn(show, state);
+  const isOpen = isClosing && event.status === 'live' && !event.tieBreakPrompt;
+  return isOpen && isTieBreakDue(show.rankingsAfter()) ? levelOnPodium(show.rankingsAfter()) : [];
 }
 
 /**

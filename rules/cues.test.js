@@ -1,12 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { openPoints, worthSkipping } from './cues.js';
+import { openPoints, tieToBreak, worthSkipping } from './cues.js';
 import { afterCommands, showAfter, stateAt } from './testing/presentedNight.js';
+import { roundTotal } from './testing/scoredNight.js';
 
 const names = (teams) => teams.map((team) => team.name).join(' ');
 
 function raisedBy(show, from, cmd = 'next', excused = []) {
-  const { missing, noShows, level } = openPoints(show, from, afterCommands(show, from, cmd), excused);
+  const { missing, noShows, level } = openPoints(show, from, afterCommands(show, from, cmd), { excused });
   return [missing.map(({ round, teams }) => `${round.id}: ${names(teams)}`), names(noShows), names(level)];
 }
 
@@ -53,6 +54,27 @@ test('equal totals are raised before the finale, if they touch the podium', () =
   ]);
   assert.deepEqual(raisedBy(level, justBefore(level, 'final')), [[], '', 'T2 T1']);
   assert.deepEqual(raisedBy(level, stateAt(level, 'final')), NOTHING);
+  const cues = [['roundIntro', 'r2'], ['handIn', 'r2'], ['standings', 'r2'], ['final']];
+  assert.deepEqual(
+    cues.map((step) => names(tieToBreak(level, stateAt(level, ...step)))),
+    ['', 'T2 T1', 'T2 T1', ''],
+  );
+});
+
+test("a Bet with no verdict is raised for its own round's standings, and again for the finale", () => {
+  const onSheet = { kind: 'answer', teamId: 'T4', roundId: 'r1' };
+  const entries = [
+    { ...onSheet, questionId: 'q1', correct: true },
+    { ...onSheet, questionId: 'bet', wager: 8 },
+    ...['T1', 'T2', 'T3'].map((teamId) => roundTotal(teamId, 'r1', 9)),
+  ];
+  const show = showAfter([[], [4, 3, 2, 1]], {}, entries);
+  const betsAfter = (from) =>
+    openPoints(show, from, afterCommands(show, from, 'next'), { entries }).bets.map(({ teams }) => names(teams));
+  assert.deepEqual(betsAfter(justBefore(show, 'standings', 'r1')), ['T4']);
+  assert.deepEqual(betsAfter(stateAt(show, 'handIn', 'r1')), []);
+  assert.deepEqual(betsAfter(justBefore(show, 'standings', 'r2')), []);
+  assert.deepEqual(betsAfter(justBefore(show, 'final')), ['T4']);
 });
 
 test("the last round's standings and a needless tie-break may be skipped", () => {

@@ -29,8 +29,7 @@ function announce(show, step) {
 }
 
 /** What Next will bring up, which is the state `next`, with the countdown beside it. */
-export function NextCard({ show, state, next, onCountdown }) {
-  const isLast = next.slideIndex === state.slideIndex && next.standingsPage === state.standingsPage;
+export function NextCard({ show, state, next, isLast, onCountdown }) {
   const step = stepOnScreen(show, next);
   return (
     <View style={styles.row}>

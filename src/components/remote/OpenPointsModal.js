@@ -9,15 +9,16 @@ const allClear = (title) => ({
   choices: [{ label: 'Show the standings', value: 'show' }],
 });
 
-function sheetsQuestion({ missing, noShows }, event) {
-  if (missing.length === 0) return allClear('Every sheet is marked now');
-  const count = missing.reduce((sum, { teams }) => sum + teams.length, 0);
+function sheetsQuestion({ missing, bets, noShows }, event) {
+  const [gaps, thing] = missing.length > 0 ? [missing, 'sheet'] : [bets, 'Bet'];
+  if (gaps.length === 0) return allClear('Every sheet is marked now');
+  const count = gaps.reduce((sum, { teams }) => sum + teams.length, 0);
   const canRemove = noShows.length > 0 && event.role === 'owner';
   return {
     icon: 'clipboard-alert-outline',
-    title: `${countOf(count, 'sheet is', 'sheets are')} not marked`,
+    title: `${countOf(count, `${thing} is`, `${thing}s are`)} not marked`,
     message: `The standings would count ${count === 1 ? 'it' : 'them'} as 0.`,
-    body: <MarkingGaps gaps={missing} />,
+    body: <MarkingGaps gaps={missing} bets={bets} />,
     choices: [
       { label: 'Go to scoring', value: 'scoring' },
       canRemove && { label: 'Remove no-shows', value: 'noShows', variant: 'quiet' },
@@ -39,14 +40,14 @@ function tieQuestion({ level }) {
   };
 }
 
-const QUESTIONS = { missing: sheetsQuestion, level: tieQuestion };
+const QUESTIONS = { missing: sheetsQuestion, bets: sheetsQuestion, level: tieQuestion };
 
 /** Asks the host about the command that `useDriving` has `held`. */
 export function OpenPointsModal({ event, held, actions }) {
   function answer(choice) {
     if (choice === 'show') return held.goAhead();
     held.drop();
-    if (choice === 'scoring') actions.openScoring();
+    if (choice === 'scoring') actions.openScoring((held.points.missing.at(-1) ?? held.points.bets[0]).round);
     else if (choice) actions.open(choice);
   }
   return <AskModal {...QUESTIONS[held.about](held.points, event)} cancel="Not yet" onAnswer={answer} />;

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { worthSkipping } from '@tallyho/rules/cues';
+import { tieToBreak, worthSkipping } from '@tallyho/rules/cues';
 import { StyleSheet } from 'react-native';
 import { useHandBack } from '../../hooks/useHandBack.js';
 import { useStatusSteps } from '../../hooks/useStatusSteps.js';
+import { nameTeams } from '../../utils/eventText.js';
 import { stepTitle } from '../../utils/stepText.js';
 import { AppText, Button, Card, Notice, Row } from '../base/index.js';
 import { SyncBanner } from '../sync/SyncBanner.js';
@@ -57,6 +58,7 @@ export function Prompts({ show, state, next, remote, actions }) {
   const { event, deck } = show;
   const handBack = useHandBack(show, remote);
   const skip = remote.canDrive && worthSkipping(show, state, next);
+  const level = tieToBreak(show, state);
   const isAtEnd = state.slideIndex === deck.length - 1;
   return (
     <>
@@ -68,6 +70,11 @@ export function Prompts({ show, state, next, remote, actions }) {
             <Button fill title="Hand back to the TV" onPress={handBack.accept} />
             <Button fill variant="quiet" title="Dismiss" onPress={handBack.decline} />
           </Row>
+        </Prompt>
+      )}
+      {level.length > 0 && (
+        <Prompt text={`Level on the podium: ${nameTeams(level)}`}>
+          <Button title="Tie-break" onPress={() => actions.open('tieBreak')} />
         </Prompt>
       )}
       {skip && (

@@ -5,8 +5,10 @@ import { usePictureUri } from '../../hooks/usePictureUri.js';
 import { colors, radii } from '../../theme.js';
 import { AppText, Badge, Columns, Row, Stack } from '../base/index.js';
 
-const LONG_PROMPT = 90;
+const LONG_TEXT = 90;
 const SHORT_OPTION = 16;
+
+const toReadOut = (text) => (text.length > LONG_TEXT ? 'heading' : 'title');
 
 function Picture({ imageUrl }) {
   const source = { uri: usePictureUri(imageUrl) };
@@ -15,11 +17,12 @@ function Picture({ imageUrl }) {
 
 export function QuestionScript({ slide: { prompt, imageUrl, options, clues, voided } }) {
   const given = clues.filter((clue) => clue.text !== null);
+  const newest = given.at(-1);
   return (
     <Stack gap={6}>
       {voided && <Badge tone="danger" text="Voided" />}
       <Row style={styles.top}>
-        <AppText variant={prompt.length > LONG_PROMPT ? 'heading' : 'title'} style={styles.prompt}>
+        <AppText variant={newest ? 'strong' : toReadOut(prompt)} style={styles.prompt}>
           {prompt}
         </AppText>
         {imageUrl && <Picture imageUrl={imageUrl} />}
@@ -34,11 +37,17 @@ export function QuestionScript({ slide: { prompt, imageUrl, options, clues, void
           ))}
         </Columns>
       )}
-      {given.map(({ text, points }, index) => (
-        <AppText key={index} variant={index === given.length - 1 ? 'strong' : 'caption'}>
+      {given.slice(0, -1).map(({ text, points }, index) => (
+        <AppText key={index} variant="caption">
           For {countOf(points, 'point')}: {text}
         </AppText>
       ))}
+      {newest && (
+        <AppText variant={toReadOut(newest.text)}>
+          <AppText variant="strong" color={colors.primary}>{`For ${countOf(newest.points, 'point')}: `}</AppText>
+          {newest.text}
+        </AppText>
+      )}
     </Stack>
   );
 }

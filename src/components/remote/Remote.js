@@ -31,12 +31,18 @@ export function Remote({ event, entries, rankings, remote, reading, setReading }
   const { width, isPhone } = useLayout();
   const show = useMemo(() => showOf(event, entries), [event, entries]);
   const [modal, open] = useState(null);
-  const openScoring = () => navigation.navigate('Scoring', { eventId: event.id }, { pop: true });
 
-  const room = useDriving(show, remote);
+  /** With no `round`, Scoring stays where it was left. */
+  function openScoring(round) {
+    const place = { eventId: event.id, ...(round && { round: round.index + 1 }) };
+    navigation.navigate('Scoring', place, { pop: true, merge: true });
+  }
+
+  const room = useDriving(show, entries, remote);
   const read = (command) => setReading((at) => applyCommand(show, relocate(show, at ?? room.state), command));
   const state = reading ? relocate(show, reading) : room.state;
   const next = applyCommand(show, state, { cmd: 'next' });
+  const isLast = next.slideIndex === state.slideIndex && next.standingsPage === state.standingsPage;
   const canStep = Boolean(reading) || remote.canDrive;
   const actions = {
     open,
@@ -62,7 +68,7 @@ export function Remote({ event, entries, rankings, remote, reading, setReading }
       <RemoteFrame
         {...badgeOf(remote, width)}
         actions={[
-          { icon: 'checkbox-marked-outline', label: 'Scoring', onPress: openScoring },
+          { icon: 'checkbox-marked-outline', label: 'Scoring', onPress: () => openScoring() },
           { icon: 'dots-horizontal', label: 'More', onPress: () => open('more') },
         ]}
         dock={
@@ -74,9 +80,12 @@ export function Remote({ event, entries, rankings, remote, reading, setReading }
         }
         miniature={miniature}
         isUrgent={!reading && (remote.isOffline || remote.isControlBusy)}
-        steps={<StepButtons disabled={!canStep} isPrivate={Boolean(reading)} send={actions.send} />}
+        steps={<StepButtons disabled={!canStep} isLast={isLast} isPrivate={Boolean(reading)} send={actions.send} />}
         next={
-          <NextCard {...{ show, state, next }} onCountdown={!reading && remote.canDrive && (() => open('countdown'))} />
+          <NextCard
+            {...{ show, state, next, isLast }}
+            onCountdown={!reading && remote.canDrive && (() => open('countdown'))}
+          />
         }
       >
         {!reading && <Prompts {...{ show, state, next, remote, actions }} />}

@@ -17,7 +17,7 @@ export function SheetsMarked({ show, state, rankings, onPress }) {
     ? ['check-circle', colors.primary, colors.surfaceSoft]
     : ['clipboard-edit-outline', colors.accentText, colors.accentTint];
   return (
-    <Tappable onPress={onPress} style={[styles.row, { backgroundColor }]}>
+    <Tappable onPress={() => onPress(round)} style={[styles.row, { backgroundColor }]}>
       <Icon name={icon} size={20} color={ink} />
       <AppText variant="label" color={ink} style={styles.text}>
         Round {round.index + 1}: {marked} of {countOf(rankings.length, 'sheet')} marked

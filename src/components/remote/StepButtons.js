@@ -5,15 +5,16 @@ import { colors, radii } from '../../theme.js';
 import { AppText, Icon, Tappable } from '../base/index.js';
 
 /** Next loses its amber while it `isPrivate`, so that reading is never mistaken for presenting. */
-export const StepButtons = memo(function StepButtons({ disabled, isPrivate, send }) {
+export const StepButtons = memo(function StepButtons({ disabled, isLast, isPrivate, send }) {
+  const canGoOn = !disabled && !isLast;
   return (
     <View style={styles.row}>
       <Tappable disabled={disabled} onPress={() => send({ cmd: 'back' })} style={styles.button}>
         <Icon name="chevron-left" />
         <AppText variant="heading">Back</AppText>
       </Tappable>
-      <Tappable disabled={disabled} onPress={() => send({ cmd: 'next' })} style={[styles.button, styles.next]}>
-        {!isPrivate && !disabled && <LinearGradient colors={colors.hero} style={styles.gradient} />}
+      <Tappable disabled={!canGoOn} onPress={() => send({ cmd: 'next' })} style={[styles.button, styles.next]}>
+        {!isPrivate && canGoOn && <LinearGradient colors={colors.hero} style={styles.gradient} />}
         <AppText variant="title" color={colors.black} maxFontSizeMultiplier={1.2} style={styles.nextText}>
           Next
         </AppText>

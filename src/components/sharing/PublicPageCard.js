@@ -1,6 +1,6 @@
 import { useAsk, useAttempt, useToast } from '../../hooks/useOverlays.js';
 import { colors } from '../../theme.js';
-import { AppText, Button, Card, IconDisc, Row, Stack } from '../base/index.js';
+import { Button, Card, CardHeading, Row } from '../base/index.js';
 
 const UNPUBLISH = {
   title: 'Unpublish this page?',
@@ -25,20 +25,12 @@ export function PublicPageCard({ page, shows }) {
 
   return (
     <Card>
-      <Row gap={12}>
-        <IconDisc
-          name={published ? 'earth' : 'lock-outline'}
-          color={published ? colors.primary : colors.textSecondary}
-        />
-        <Stack fill gap={2}>
-          <AppText role="heading" aria-level={2} variant="heading">
-            {published ? 'Public page' : 'Not published'}
-          </AppText>
-          <AppText variant="caption" selectable={published}>
-            {published ? url : `Copying the link publishes a page with ${shows}.`}
-          </AppText>
-        </Stack>
-      </Row>
+      <CardHeading
+        icon={published ? 'earth' : 'lock-outline'}
+        color={published ? colors.primary : colors.textSecondary}
+        title={published ? 'Public page' : 'Not published'}
+        caption={published ? url : `Copying the link publishes a page with ${shows}.`}
+      />
       <Row wrap>
         <Button fill icon="link-variant" title="Copy public link" disabled={busy} onPress={() => attempt(copyLink)} />
         {published ? (

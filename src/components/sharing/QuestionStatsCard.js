@@ -6,6 +6,7 @@ import {
   Badge,
   Button,
   Card,
+  CardHeading,
   Divider,
   ModalFrame,
   ProgressBar,
@@ -66,9 +67,7 @@ export const QuestionStatsCard = memo(function QuestionStatsCard({ eventId }) {
   const stats = useNightQuestionStats(eventId);
   return (
     <Card>
-      <AppText role="heading" aria-level={2} variant="heading">
-        How the questions went
-      </AppText>
+      <CardHeading title="How the questions went" />
       <QueryState plain quiet query={stats}>
         {({ items }) =>
           items.length > 0 ? (

@@ -3,6 +3,7 @@ import { useLayout } from '../../hooks/useLayout.js';
 import { usePost } from '../../hooks/usePost.js';
 import { usePublicPage } from '../../hooks/usePublicPage.js';
 import { PageFrame, QueryState, Stack } from '../base/index.js';
+import { SyncBanner } from '../sync/SyncBanner.js';
 import { AfterNightCard } from './AfterNightCard.js';
 import { DescriptionCard } from './DescriptionCard.js';
 import { GraphicPreview } from './GraphicPreview.js';
@@ -24,6 +25,7 @@ export function SharePage({ title, query }) {
       badge={page.published ? 'Published' : 'Private until shared'}
       footer={!isWide && shareButton}
     >
+      <SyncBanner eventId={results.event.id} />
       <QueryState query={query}>
         {() => (
           <View style={[styles.parts, isWide && styles.sideBySide]}>
