@@ -1,25 +1,16 @@
 import { newPasswordProblems } from '@tallyho/rules/accounts';
+import { SECOND } from '@tallyho/rules/time';
 import { refuseProblems } from '../core/errors.js';
+import { threadFor } from '../core/threads.js';
 import { hashPassword } from './passwords.js';
 import { requireProof } from './proof.js';
 import { announceEndedTokens } from './tokens.js';
 import { getUser } from './users.js';
 
-// On zxcvbn's scale, over a hundred million guesses. Its 49,000 common passwords and their usual disguises fall short.
-const LEAST_SCORE = 3;
+const guesser = threadFor(new URL('guesserThread.js', import.meta.url), 15 * SECOND);
 
-async function loadEstimator() {
-  const { ZxcvbnFactory } = await import('@zxcvbn-ts/core');
-  const { dictionary, adjacencyGraphs } = await import('@zxcvbn-ts/language-common');
-  // Unbounded, a long password full of symbols would hold up every live room.
-  return new ZxcvbnFactory({ dictionary, graphs: adjacencyGraphs, maxLength: 48, l33tMaxSubstitutions: 10 });
-}
-
-let loading;
-
-async function refuseGuessable(newPassword, { email, displayName }) {
-  const estimator = await (loading ??= loadEstimator());
-  if (estimator.check(newPassword, ['tallyho', 'pubquiz', email, displayName]).score >= LEAST_SCORE) return;
+async function refuseGuessable(password, { email, displayName }) {
+  if (!(await guesser.run({ password, ownWords: [email, displayName] }))) return;
   refuseProblems({ newPassword: 'That password is too common or easy to guess. Try a few unrelated words.' });
 }
 

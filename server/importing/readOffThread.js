@@ -1,22 +1,14 @@
 import { setImmediate as serveOthers } from 'node:timers/promises';
 import { MINUTE, SECOND } from '@tallyho/rules/time';
-import { Piscina } from 'piscina';
 import { Refusal, tooLarge, unavailable } from '../core/errors.js';
+import { threadFor } from '../core/threads.js';
 
 const LARGE_FILE = 1024 * 1024;
-
-const readerPool = (idleTimeout) =>
-  new Piscina({
-    filename: new URL('readerThread.js', import.meta.url).href,
-    minThreads: 0,
-    maxThreads: 1,
-    idleTimeout,
-    resourceLimits: { maxOldGenerationSizeMb: 768, maxYoungGenerationSizeMb: 16 },
-  });
+const READER = new URL('readerThread.js', import.meta.url);
 
 // A small file's thread waits for the next preview. A large file's ends at once, to give its memory back.
-const smallFiles = readerPool(15 * SECOND);
-const largeFiles = readerPool(0);
+const smallFiles = threadFor(READER, 15 * SECOND);
+const largeFiles = threadFor(READER, 0);
 
 function refuseOverload(error) {
   if (error.name === 'AbortError') throw unavailable('Reading that file took too long. Try again, or split it.');
