@@ -9,6 +9,8 @@ import { allowPauses, inSnapshot } from '../core/transactions.js';
 import { EXPORTED_TABLES } from './exportedTables.js';
 
 const ROWS_A_FETCH = 1000;
+// So that PostgreSQL writes the next rows while the last are compressed.
+const READ_AHEAD = { objectMode: false, highWaterMark: 2 * 1024 * 1024 };
 // Each download holds one of the pool's connections, and live nights need the rest.
 const DOWNLOADS_AT_ONCE = 3;
 
@@ -50,9 +52,7 @@ async function zipSnapshot(db, userId, send) {
   }
   const fail = (error) => zip.outputStream.destroy(error);
   const add = (name, chunks, options) =>
-    zip.addReadStreamLazy(name, options, (use) =>
-      use(null, Readable.from(chunks, { objectMode: false }).on('error', fail)),
-    );
+    zip.addReadStreamLazy(name, options, (use) => use(null, Readable.from(chunks, READ_AHEAD).on('error', fail)));
 
   // It rests whenever the other end is slow. It holds no row's lock, and a download that stalls is dropped.
   await allowPauses(db, HOUR);
