@@ -34,3 +34,12 @@ export function planMerge({ rounds, entries, duplicateId, survivorId, duplicateR
   const removed = survivors.filter((entry) => sideFor(entry) === 'duplicate' || movedKeys.has(entryKey(entry)));
   return { rounds: compared, moved, removed };
 }
+
+/**
+ * What the owner is shown of a plan: its marked `rounds` (`{roundId, title, duplicateScore, survivorScore, kept}`) and
+ * the kinds of the `extras` that move: adjustments, a joker, a guess.
+ */
+export const previewOf = ({ rounds = [], moved = [] } = {}) => ({
+  rounds: rounds.filter((round) => round.kept),
+  extras: moved.filter((entry) => !isInRound(entry) && !isCleared(entry)).map((entry) => entry.kind),
+});

@@ -18,6 +18,9 @@ export const searchKey = (text) =>
 
 export const emailKey = (email) => email.trim().toLowerCase();
 
+/** PostgreSQL takes neither a NUL nor half of an emoji. */
+export const isStorable = (text) => !text.includes('\0') && text.isWellFormed();
+
 /** Counts as PostgreSQL does, so an emoji is not two characters. */
 export const characterCount = (text) => [...text].length;
 

@@ -1,5 +1,6 @@
 // The shapes that routes share. Whether a record is valid is for `rules/` to say.
 import { LIMITS } from '@tallyho/rules/limits';
+import { isStorable } from '@tallyho/rules/text';
 import { z } from 'zod';
 
 const TYPE_NAMES = {
@@ -34,10 +35,7 @@ const inSensibleYear = [(value) => value >= '1900' && value < '3000', 'must be b
 
 export const id = z.guid().toLowerCase();
 
-/** Any text that PostgreSQL can store. */
-export const text = z
-  .string()
-  .refine((value) => !value.includes('\0') && value.isWellFormed(), 'holds a character that cannot be stored');
+export const text = z.string().refine(isStorable, 'holds a character that cannot be stored');
 
 export const date = z.iso.date().refine(...inSensibleYear);
 export const time = z.iso.datetime({ offset: true }).refine(...inSensibleYear);

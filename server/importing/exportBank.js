@@ -1,9 +1,8 @@
 import { CLUE_COUNT, OPTION_COUNT, TYPE_LABELS, optionLetter } from '@tallyho/rules/questions';
 import { sql } from 'kysely';
+import { inBatches } from '../core/batches.js';
 import { selectQuestions } from '../questions/questionRows.js';
 import { LIST_HINT, writeList, writeText } from './cellText.js';
-
-const BATCH_SIZE = 1000;
 
 const spread = ({ max }, headingAt, list) =>
   Array.from({ length: max }, (_, place) => [headingAt(place), (question) => question[list][place]]);
@@ -29,9 +28,9 @@ const COLUMNS = [
 /** The bank as batches of CSV rows, oldest first. */
 export async function* bankRows(db, ownerId) {
   yield [COLUMNS.map(([heading]) => heading)];
-  const all = await db.selectFrom('questions').select('id').where('ownerId', '=', ownerId).orderBy('arrival').execute();
-  while (all.length > 0) {
-    const ids = all.splice(0, BATCH_SIZE).map(({ id }) => id);
+  const { rows } = await sql`
+    select json_agg(id order by arrival) as ids from questions where owner_id = ${ownerId}`.execute(db);
+  for await (const ids of inBatches(rows[0].ids ?? [])) {
     const batch = await selectQuestions(db, ownerId)
       .where(sql`id = any(${ids})`)
       .orderBy('arrival')

@@ -1,8 +1,8 @@
 // An import's id also names the event that it made, so that undoing finds both.
 import { randomUUID } from 'node:crypto';
-import { setImmediate as serveOthers } from 'node:timers/promises';
 import { LIMITS } from '@tallyho/rules/limits';
 import { repeatKey } from '@tallyho/rules/questions';
+import { inBatches } from '../core/batches.js';
 import { badRequest } from '../core/errors.js';
 import { createDraft } from '../events/createDraft.js';
 import { refusePastLimits } from '../events/refusals.js';
@@ -17,10 +17,10 @@ async function sortOut(db, ownerId, questions) {
   const seen = new Set();
   const ready = [];
   const rounds = new Map();
-  for (const [place, question] of questions.entries()) {
-    if (place % 1000 === 0) await serveOthers();
+
+  function place(question) {
     const key = repeatKey(question);
-    if (seen.has(key)) continue;
+    if (seen.has(key)) return;
     seen.add(key);
     question.id = inBank.get(key) ?? randomUUID();
     if (!inBank.has(key)) ready.push(question);
@@ -28,6 +28,8 @@ async function sortOut(db, ownerId, questions) {
     if (!rounds.has(title.toLowerCase())) rounds.set(title.toLowerCase(), { title, questionIds: [] });
     rounds.get(title.toLowerCase()).questionIds.push(question.id);
   }
+
+  for await (const batch of inBatches(questions)) batch.forEach(place);
   return { ready, rounds: [...rounds.values()] };
 }
 

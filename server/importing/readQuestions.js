@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import { questionContent, questionProblems } from '@tallyho/rules/questions';
-import { text as storableText } from '../core/shapes.js';
+import { isStorable } from '@tallyho/rules/text';
 import { isPointer, rightOptions } from './answerFormats.js';
 import { readDifficulty, readType, sampleOf } from './cells.js';
 import { areNumbered, withoutNumbers } from './numbering.js';
@@ -76,8 +76,7 @@ export function readQuestions(table, roles, answerFormat) {
   function readRow(cells, title = '') {
     const slid = slidProblem(cells);
     if (slid) return { problem: slid };
-    if (!storableText.safeParse(title + cells.join()).success)
-      return { problem: 'It holds a character that cannot be stored' };
+    if (!isStorable(title + cells.join())) return { problem: 'It holds a character that cannot be stored' };
     // A round is often named only on its first row.
     round = roundName(read.texts(cells, 'round')) ?? round;
     category = read.text(cells, 'category') || (carriesCategory ? category : title && topicOf(title));

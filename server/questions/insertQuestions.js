@@ -1,17 +1,11 @@
-// Adding to a bank, one question or a whole file's. Work goes in batches, so that live rooms are served in between.
-import { setImmediate as serveOthers } from 'node:timers/promises';
+// Adding to a bank, one question or a whole file's.
 import { LIMITS } from '@tallyho/rules/limits';
 import { repeatKey } from '@tallyho/rules/questions';
 import { countOf, formatCount } from '@tallyho/rules/text';
 import { sql } from 'kysely';
+import { BATCH_SIZE, inBatches } from '../core/batches.js';
 import { conflict } from '../core/errors.js';
 import { WRITTEN_COLUMNS, promptHash, questionRow, questionsAsking, rowsAsTable } from './questionRows.js';
-
-const BATCH_SIZE = 1000;
-
-function* batchesOf(items) {
-  for (let start = 0; start < items.length; start += BATCH_SIZE) yield items.slice(start, start + BATCH_SIZE);
-}
 
 /** Makes other additions to this bank wait until the transaction ends. */
 export const lockBank = (db, ownerId) =>
@@ -29,12 +23,19 @@ async function refuseOverflow(db, ownerId, adding) {
   throw conflict('bank_full', `A bank holds at most ${countOf(LIMITS.questionsPerAccount, 'question')}, and ${left}`);
 }
 
-function insertRows(db, rows, { ownerId, importId }) {
+async function* laidOut(questions) {
+  for await (const batch of inBatches(questions)) {
+    const rows = batch.map(questionRow);
+    yield { ids: rows.map((row) => row.id), table: rowsAsTable(rows) };
+  }
+}
+
+function insertRows(db, table, { ownerId, importId }) {
   const common = [sql`${ownerId}::uuid`.as('ownerId'), sql`${importId}::uuid`.as('importId')];
   return db
     .insertInto('questions')
     .columns([...WRITTEN_COLUMNS, 'ownerId', 'importId'])
-    .expression(db.selectFrom(rowsAsTable(rows)).selectAll().select(common))
+    .expression(db.selectFrom(table).selectAll().select(common))
     .execute();
 }
 
@@ -43,14 +44,13 @@ export async function insertQuestions(db, ownerId, questions, { importId = null,
   await lockBank(db, ownerId);
   await refuseOverflow(db, ownerId, questions.length);
   const ids = [];
-  let writing;
-  for (const batch of batchesOf(questions)) {
+  const batches = laidOut(questions);
+  for (let batch = await batches.next(); !batch.done;) {
+    ids.push(...batch.value.ids);
     // Each batch is laid out while PostgreSQL writes the one before.
-    const [rows] = await Promise.all([serveOthers().then(() => batch.map(questionRow)), writing]);
-    ids.push(...rows.map((row) => row.id));
-    writing = insertRows(db, rows, { ownerId, importId }).then(() => onProgress?.(ids.length));
+    [, batch] = await Promise.all([insertRows(db, batch.value.table, { ownerId, importId }), batches.next()]);
+    onProgress?.(ids.length);
   }
-  await writing;
   // Until PostgreSQL next counts by itself, it would plan searches for the small bank that this was.
   if (questions.length > BATCH_SIZE) await sql`analyze (skip_locked) questions (owner_id)`.execute(db);
   return ids;
@@ -60,7 +60,7 @@ export async function insertQuestions(db, ownerId, questions, { importId = null,
 export async function findRepeats(db, ownerId, questions) {
   const repeats = new Map();
   const asked = new Set();
-  for (const batch of batchesOf(questions)) {
+  for await (const batch of inBatches(questions)) {
     // A prompt such as "Who is this?" may fill a whole file, and its namesakes are read only once.
     const hashes = batch.map(({ prompt }) => promptHash(prompt)).filter((key) => !asked.has(key) && asked.add(key));
     for (const question of await questionsAsking(db, ownerId, hashes)) repeats.set(repeatKey(question), question.id);

@@ -64,6 +64,6 @@ const COLUMN_LIST = sql.join(Object.entries(WRITTEN_TYPES).map(([name, type]) =>
 
 /** Any number of rows as the table `given`, in one parameter. */
 export const rowsAsTable = (rows) =>
-  sql`(select * from jsonb_to_recordset(${JSON.stringify(rows)}) as (${COLUMN_LIST}))`.as(
+  sql`(select * from json_to_recordset(${JSON.stringify(rows)}) as (${COLUMN_LIST}))`.as(
     sql`given (${sql.join(WRITTEN_COLUMNS.map(sql.ref))})`,
   );

@@ -84,6 +84,7 @@ test('a draft rejects edits, and a batch past the limit is refused whole', async
   assert.deepEqual(await outcomes(event, [edit]), ['rejected']);
   const edits = Array(LIMITS.editsPerRequest + 1).fill(edit);
   await assert.rejects(host.post(`/events/${event.id}/scores`, { edits }), /400 .*at most 500/);
+  assert.equal((await host.post(`/events/${event.id}/scores`, { edits: edits.slice(1) })).results.length, 500);
 });
 
 test('a device gets only what changed since its revision, or everything once an entry has gone', async () => {

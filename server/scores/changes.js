@@ -59,7 +59,7 @@ async function readChanges(db, eventId, since) {
     revision,
     whole,
     entries: await (whole ? loadEntries(db, eventId) : loadEntriesSince(db, eventId, from)),
-    held: held.map(({ entry, ...row }) => ({ ...entry, ...row })),
+    held: held.map(({ entry, heldFor, updatedBy }) => Object.assign(entry, { heldFor, updatedBy })),
     clashes: await loadClashes(db, eventId, from),
   };
 }

@@ -1,5 +1,6 @@
 import { HOLD_MESSAGES } from '@tallyho/rules/outcomes';
 import { z } from 'zod';
+import { sendLongList } from '../core/batches.js';
 import { id, idParams } from '../core/shapes.js';
 import { revision } from './editShape.js';
 import { applyHeldEdits, discardHeldEdits, listEventsWithHeldEdits, listHeldEdits } from './heldEdits.js';
@@ -17,7 +18,7 @@ export default async function heldEditRoutes(app, deps) {
   app.get(
     '/events/:id/held-edits',
     { config: { access: 'eventStaff' }, schema: { summary: 'List the score edits that are held', params: idParams } },
-    ({ params }) => listHeldEdits(deps.db, params.id),
+    async ({ params }, reply) => sendLongList(reply, await listHeldEdits(deps.db, params.id)),
   );
 
   app.post('/events/:id/held-edits/apply', decision('Apply held edits to an event that is open again'), (request) =>

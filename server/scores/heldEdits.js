@@ -2,13 +2,14 @@
  * A choice of held edits is `{heldFor?, teamId?, upTo?}`. `upTo` is the revision that the owner was shown, so that an
  * edit which arrives a moment later is never applied or discarded unseen.
  */
-import { beats } from '@tallyho/rules/entries';
 import { HOLD_MESSAGES } from '@tallyho/rules/outcomes';
+import { inBatches, mapInBatches } from '../core/batches.js';
 import { conflict } from '../core/errors.js';
 import { asList } from '../core/records.js';
 import { changeEvent } from '../events/changeEvent.js';
 import { loadEvent } from '../events/loadEvent.js';
 import { nextRevision } from './changes.js';
+import { entryStamp } from './history.js';
 import { appendHistory } from './scoreTables.js';
 import { settleEdits } from './settleEdits.js';
 
@@ -21,8 +22,8 @@ export async function listHeldEdits(db, eventId) {
     .where('eventId', '=', eventId)
     .orderBy('revision')
     .execute();
-  const items = rows.map(({ entry, ...row }) => ({ ...entry, ...row, message: HOLD_MESSAGES[row.heldFor] }));
-  return asList(items);
+  const asItem = ({ entry, ...row }) => ({ message: HOLD_MESSAGES[row.heldFor], ...entry, ...row });
+  return asList(await mapInBatches(rows, asItem));
 }
 
 /** The owner's events whose held edits need a decision, each with the `count` of entries that they are for. */
@@ -39,28 +40,35 @@ export async function listEventsWithHeldEdits(db, ownerId) {
   return asList(items);
 }
 
+/** Removes the chosen edits, and gives them in the order that they were made. */
 function takeHeld(db, eventId, { upTo, ...alike }) {
-  return db
-    .deleteFrom('heldEdits')
-    .where((eb) => eb.and({ eventId, ...alike }))
-    .$if(upTo !== undefined, (query) => query.where('revision', '<=', upTo))
-    .returning(['opId', 'teamId', 'entry', 'updatedBy'])
-    .execute();
+  const removing = (query) =>
+    query
+      .deleteFrom('heldEdits')
+      .where((eb) => eb.and({ eventId, ...alike }))
+      .$if(upTo !== undefined, (chosen) => chosen.where('revision', '<=', upTo))
+      .returning(['opId', 'teamId', 'entry', 'updatedBy']);
+  return db.with('taken', removing).selectFrom('taken').selectAll().orderBy(entryStamp).orderBy('opId').execute();
 }
 
 async function release(deps, event, choice) {
   const taken = await takeHeld(deps.db, event.id, choice);
   if (taken.length === 0) return 0;
   const revision = await nextRevision(deps.db, event.id, { rebuilt: true });
-  const edits = taken.map(({ entry, updatedBy }) => ({ ...entry, updatedBy })).sort((a, b) => (beats(a, b) ? 1 : -1));
-  const { history } = await settleEdits(deps, event, edits, { revision, wasHeld: true });
-  return history.filter((row) => !row.heldFor).length;
+  const edits = taken.map(({ entry, updatedBy }) => Object.assign(entry, { updatedBy }));
+  let released = 0;
+  for await (const batch of inBatches(edits)) {
+    const { history } = await settleEdits(deps, event, batch, { revision, wasHeld: true });
+    released += history.filter((row) => !row.heldFor).length;
+  }
+  return released;
 }
 
 async function discard({ db, clock }, event, choice) {
   const taken = await takeHeld(db, event.id, choice);
-  const rows = taken.map((row) => ({ ...row, outcome: 'discarded', receivedAt: clock() }));
-  await appendHistory(db, event.id, await nextRevision(db, event.id, { rebuilt: true }), rows);
+  const revision = await nextRevision(db, event.id, { rebuilt: true });
+  const asDiscarded = (row) => ({ outcome: 'discarded', receivedAt: clock(), ...row });
+  for await (const batch of inBatches(taken)) await appendHistory(db, event.id, revision, batch.map(asDiscarded));
   return taken.length;
 }
 

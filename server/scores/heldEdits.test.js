@@ -103,3 +103,21 @@ test('marks that race the close are either in the stored result or held', async 
   const result = server.db.selectFrom('eventResults').select('total').where('teamId', '=', teamIdOf(event, 'Alpha'));
   assert.equal((await result.executeTakeFirst()).total, outcomes.filter((outcome) => outcome !== 'held').length);
 });
+
+test('thousands of held edits are all listed, and the latest of each cell stands once they are applied', async () => {
+  const teams = Array.from({ length: 35 }, (_, place) => `Table ${place}`);
+  const { host, event } = await night({ status: 'scheduled', teams, rounds: [{ title: 'Long', questions: sums(30) }] });
+  const everyCell = (correct) =>
+    teams.flatMap((name) =>
+      event.rounds[0].questions.map((_, place) => answerEdit(event, name, 0, place, { correct })),
+    );
+  const [earlier, later] = [everyCell(false), everyCell(true)];
+  await sendEdits(host, event, [...later, ...earlier]);
+  const held = await host.get(`/events/${event.id}/held-edits`);
+  assert.deepEqual([held.items.length, held.total], [2100, 2100]);
+
+  await advance(host, event.id, 'live');
+  const { items, total } = await host.get(`/events/${event.id}/scores`);
+  const opIdsOf = (edits) => edits.map(({ opId }) => opId).sort();
+  assert.deepEqual([opIdsOf(items), total], [opIdsOf(later), 1050]);
+});

@@ -1,6 +1,8 @@
 import { sql } from 'kysely';
 import { pageOf } from '../core/records.js';
 
+export const entryStamp = sql`entry->>'updatedAt' collate "C"`;
+
 /** An event's edits, newest first, each with its latest outcome. A team's include those of teams merged into it. */
 export async function listHistory(db, eventId, { teamId, ...page }) {
   const edits = db
@@ -15,7 +17,7 @@ export async function listHistory(db, eventId, { teamId, ...page }) {
         where event_id = edits.event_id and op_id = edits.op_id and revision > edits.revision)`,
     )
     .$if(Boolean(teamId), (query) => query.where(sql`coalesce(merged_into_id, team_id)`, '=', teamId))
-    .orderBy(sql`entry->>'updatedAt' collate "C"`, 'desc')
+    .orderBy(entryStamp, 'desc')
     .orderBy('opId');
   const { items, total } = await pageOf(edits, page);
   const asItem = ({ entry, mergedIntoId, ...row }) => ({ ...entry, ...row, teamId: mergedIntoId ?? entry.teamId });

@@ -1,6 +1,7 @@
 import { rivalKeys } from '@tallyho/rules/clashes';
 import { ENTRY_KINDS } from '@tallyho/rules/entries';
 import { sql } from 'kysely';
+import { mapInBatches } from '../core/batches.js';
 
 function asEntry(row) {
   const { id, kind, opId, updatedAt, updatedBy, deviceId } = row;
@@ -10,21 +11,23 @@ function asEntry(row) {
   return entry;
 }
 
-/** Rows of `score_entries` as one text for `readEntries`, which takes a fraction of the time that reading each does. */
-export const entriesAsText = sql`coalesce(json_agg((
-  select entry from (
+// One text with a line of JSON for each, which takes a fraction of the time that reading each row does.
+const entryLines = sql`string_agg((
+  select to_json(entry)::text from (
     select id, kind, team_id as "teamId", round_id as "roundId", question_id as "questionId",
       adjustment_id as "adjustmentId", correct, wager, clue_index as "clueIndex", points, reason, voided, guess,
       op_id as "opId", updated_by as "updatedBy", device_id as "deviceId",
       to_char(updated_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "updatedAt"
   ) entry
-))::text, '[]')`;
-
-export const readEntries = (text) => JSON.parse(text).map(asEntry);
+), chr(10))`;
 
 const selectEntries = (db, eventId) =>
-  db.selectFrom('scoreEntries').select(entriesAsText.as('text')).where('eventId', '=', eventId);
-const read = async (query) => readEntries((await query.executeTakeFirst()).text);
+  db.selectFrom('scoreEntries').select(entryLines.as('lines')).where('eventId', '=', eventId);
+
+async function read(query) {
+  const { lines } = await query.executeTakeFirst();
+  return mapInBatches(lines?.split('\n') ?? [], (line) => asEntry(JSON.parse(line)));
+}
 
 /** Every entry of an event, or of one kind, cleared ones included. */
 export const loadEntries = (db, eventId, { kind } = {}) =>

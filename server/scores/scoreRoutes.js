@@ -2,6 +2,7 @@ import { isCleared } from '@tallyho/rules/entries';
 import { LIMITS } from '@tallyho/rules/limits';
 import { rankEvent } from '@tallyho/rules/rankings';
 import { z } from 'zod';
+import { mapInBatches, sendLongList } from '../core/batches.js';
 import { asList } from '../core/records.js';
 import { id, idParams, paging, text } from '../core/shapes.js';
 import { correctScores, receiveBatch } from './batches.js';
@@ -19,7 +20,10 @@ const scorerOf = ({ caller, body }) => ({ updatedBy: caller.userId, deviceId: bo
 
 /** Only a device that follows revisions needs the cleared entries, for their stamps. */
 const currentEntries = (entries, eventId) =>
-  entries.filter((entry) => !isCleared(entry)).map((entry) => ({ eventId, points: null, ...entry }));
+  mapInBatches(
+    entries.filter((entry) => !isCleared(entry)),
+    (entry) => Object.assign(entry, { eventId, points: entry.points ?? null }),
+  );
 
 export default async function scoreRoutes(app, deps) {
   const { db, clock } = deps;
@@ -47,10 +51,10 @@ export default async function scoreRoutes(app, deps) {
         querystring: z.object({ since: z.coerce.number().pipe(revision).optional() }),
       },
     },
-    async ({ params, query }) => {
+    async ({ params, query }, reply) => {
       const { entries, ...changes } = await loadChanges(deps, params.id, query.since ?? 0);
-      const items = query.since === undefined ? currentEntries(entries, params.id) : entries;
-      return { ...asList(items), ...changes, serverTime: clock() };
+      const items = query.since === undefined ? await currentEntries(entries, params.id) : entries;
+      return sendLongList(reply, { ...asList(items), ...changes, serverTime: clock() });
     },
   );
 

@@ -11,7 +11,7 @@ const withRows = (asRow, statement) => async (db, eventId, revision, records) =>
 const unsigned = ({ updatedBy, ...entry }) => entry;
 
 export const saveEntries = withRows(
-  (entry) => ({ ...entry, key: entryKey(entry) }),
+  (entry) => ({ key: entryKey(entry), ...entry }),
   (shared, rows) => sql`
     insert into score_entries (event_id, revision, key, kind, team_id, round_id, question_id, adjustment_id,
       correct, wager, clue_index, points, reason, voided, guess, op_id, updated_at, updated_by, device_id)
@@ -35,7 +35,7 @@ export const appendHistory = withRows(
 );
 
 export const saveHeld = withRows(
-  (row) => ({ ...row, key: entryKey(row.entry), entry: unsigned(row.entry) }),
+  (row) => ({ key: entryKey(row.entry), ...row, entry: unsigned(row.entry) }),
   (shared, rows) => sql`
     insert into held_edits (event_id, revision, op_id, held_for, key, team_id, entry, updated_by)
     select ${shared}, * from json_to_recordset(${rows}) as sent (

@@ -1,18 +1,18 @@
 /**
  * Scored night: `{event, entries}` with only what ranking takes. The event has `{id, tieBreakAnswer, rounds: [{id,
- * questionIds}], teams: [{teamId, name, colour}]}`, and an entry has no id, stamp, scorer or reason.
+ * title, questionIds}], teams: [{teamId, name, colour}]}`, and an entry has no id, stamp, scorer or reason.
  */
 import { setImmediate as serveOthers } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { notFound } from '../core/errors.js';
 
 // Entries that differ only in their team travel as one, so that ten years of marks take a few megabytes.
-const selectPacked = (eventIds) => sql`
+const selectPacked = (eventIds, teamIds) => sql`
   select json_build_object(
     'id', id,
     'tieBreakAnswer', tie_break_answer,
     'rounds', array(
-      select json_build_object('id', rounds.id, 'questionIds', array(
+      select json_build_object('id', rounds.id, 'title', rounds.title, 'questionIds', array(
         select question_id from event_questions where event_id = events.id and round_id = rounds.id
       ))
       from rounds where event_id = events.id order by index
@@ -24,10 +24,10 @@ const selectPacked = (eventIds) => sql`
     'alike', array(
       select to_json(alike) from (
         select kind, round_id as "roundId", question_id as "questionId", correct, wager, clue_index as "clueIndex",
-          points, voided, guess, array_agg(arrival) as arrivals
+          points, voided, guess, adjustment_id as "adjustmentId", array_agg(arrival) as arrivals
         from score_entries left join event_teams using (event_id, team_id)
-        where event_id = events.id
-        group by question_id, correct, points, round_id, wager, clue_index, voided, guess, kind
+        where event_id = events.id and ${teamIds ? sql`team_id = any(${teamIds}::uuid[])` : sql`true`}
+        group by question_id, correct, points, round_id, wager, clue_index, voided, guess, adjustment_id, kind
       ) alike
     )
   )::text as packed
@@ -42,9 +42,12 @@ function unpack({ packed }) {
   return { event, entries };
 }
 
-/** Any number of nights from one query. Only one is unpacked at a time, and live rooms are served in between. */
-export async function* scoredNights(db, eventIds) {
-  for (const row of (await selectPacked(eventIds).execute(db)).rows) {
+/**
+ * Any number of nights from one query, with every entry or those of `teamIds`. Only one is unpacked at a time, and live
+ * rooms are served in between.
+ */
+export async function* scoredNights(db, eventIds, { teamIds } = {}) {
+  for (const row of (await selectPacked(eventIds, teamIds).execute(db)).rows) {
     yield unpack(row);
     await serveOthers();
   }

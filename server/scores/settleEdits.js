@@ -71,7 +71,7 @@ export async function settleEdits({ db, clock }, event, edits, { revision, wasHe
     from,
     revision,
     entries,
-    held: held.map(({ entry, heldFor }) => ({ ...entry, heldFor })),
+    held: held.map(({ entry, heldFor }) => ({ heldFor, ...entry })),
     clashes: clashes.length > 0 ? await loadClashes(db, event.id, from) : [],
   };
   return { history, changes };

@@ -1,8 +1,11 @@
 import { entryKey, isMark } from '@tallyho/rules/entries';
 import { SEPARATION_LABELS } from '@tallyho/rules/rankings';
+import { inBatches } from '../core/batches.js';
 
-/** A night as spreadsheet rows: each team's place and rounds, then what each of its answers scored. */
-export function scoreSheet({ event, entries, rankings }) {
+const TEAMS_A_BATCH = 10;
+
+/** A night as batches of spreadsheet rows: each team's place and rounds, then what each of its answers scored. */
+export async function* scoreSheet({ event, entries, rankings }) {
   const marks = new Map(entries.filter(isMark).map((entry) => [entryKey(entry), entry.points]));
   const voided = new Set(entries.filter((entry) => entry.voided).map((entry) => entry.questionId));
   const questions = event.rounds.flatMap((round, roundIndex) =>
@@ -28,5 +31,7 @@ export function scoreSheet({ event, entries, rankings }) {
     ['Tie decided', (row) => SEPARATION_LABELS[row.separatedBy]],
     ...questions.map((question) => [question.heading, (row) => answerPoints(row.teamId, question)]),
   ];
-  return [columns.map(([heading]) => heading), ...rankings.map((row) => columns.map(([, cellOf]) => cellOf(row)))];
+  yield [columns.map(([heading]) => heading)];
+  const cellsOf = (row) => columns.map(([, cellOf]) => cellOf(row));
+  for await (const batch of inBatches(rankings, TEAMS_A_BATCH)) yield batch.map(cellsOf);
 }

@@ -64,6 +64,6 @@ export default async function sharingRoutes(app, deps) {
 
   app.get('/events/:id/scores.csv', ofEvent("Export a night's scores"), async ({ params }, reply) => {
     const night = await inSnapshot(deps, (snapshot) => loadNight(snapshot, params.id));
-    return sendCsv(reply, 'scores.csv', [scoreSheet(night)]);
+    return sendCsv(reply, 'scores.csv', scoreSheet(night));
   });
 }

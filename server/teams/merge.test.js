@@ -59,6 +59,7 @@ test('a merge goes round by round, and the league table follows', async () => {
   );
   assert.deepEqual(events[1].extras.toSorted(), ['adjustment', 'joker']);
 
+  assert.equal((await host.get(`/leagues/${league.id}/standings`)).total, 4);
   await merge();
   assert.deepEqual(await table(), [
     ['Bears', 1 + 10 * 2 + 5 + 0.5],

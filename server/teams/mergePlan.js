@@ -1,17 +1,8 @@
-import { setImmediate as serveOthers } from 'node:timers/promises';
-import { isCleared } from '@tallyho/rules/entries';
-import { planMerge } from '@tallyho/rules/merge';
+import { planMerge, previewOf } from '@tallyho/rules/merge';
 import { sql } from 'kysely';
 import { badRequest } from '../core/errors.js';
-import { entriesAsText, readEntries } from '../scores/loadEntries.js';
+import { scoredNights } from '../scores/scoredNights.js';
 import { getTeam, refuseIfMerged } from './teams.js';
-
-/** Gives a function from an event's id to its rows. */
-function byEvent(rows) {
-  const groups = new Map(rows.map((row) => [row.eventId, []]));
-  for (const row of rows) groups.get(row.eventId).push(row);
-  return (eventId) => groups.get(eventId) ?? [];
-}
 
 /** Each event that the duplicate is in, with a `plan` from `planMerge` where the survivor is in it too. */
 export async function loadMergePlans(db, ownerId, { duplicateId, survivorId, duplicateRoundIds }) {
@@ -19,43 +10,28 @@ export async function loadMergePlans(db, ownerId, { duplicateId, survivorId, dup
   if (duplicateId === survivorId) throw badRequest('Choose another team to merge into');
 
   const eventsOf = (teamId) => db.selectFrom('eventTeams').select('eventId').where('teamId', '=', teamId);
-  const sharedEvents = eventsOf(duplicateId).intersect(eventsOf(survivorId));
-
   const events = await db
     .selectFrom('events')
     .select(['id', 'title', 'startsAt', 'timeZone', 'status', sql`id in ${eventsOf(survivorId)}`.as('shared')])
     .where('id', 'in', eventsOf(duplicateId))
     .orderBy('startsAt', 'desc')
     .execute();
-  const shared = (table) => db.selectFrom(table).where('eventId', 'in', sharedEvents);
-  const roundsOf = byEvent(await shared('rounds').select(['eventId', 'id', 'title']).orderBy('index').execute());
-  // As text, which is read one night at a time so that live rooms are served in between.
-  const entriesOf = byEvent(
-    await shared('scoreEntries')
-      .select(['eventId', entriesAsText.as('text')])
-      .where('teamId', 'in', [duplicateId, survivorId])
-      .groupBy('eventId')
-      .execute(),
-  );
 
-  for (const event of events.filter((played) => played.shared)) {
-    const entries = entriesOf(event.id).flatMap(({ text }) => readEntries(text));
-    event.plan = planMerge({ rounds: roundsOf(event.id), entries, duplicateId, survivorId, duplicateRoundIds });
-    await serveOthers();
+  const shared = new Map(events.filter((event) => event.shared).map((event) => [event.id, event]));
+  for await (const { event, entries } of scoredNights(db, [...shared.keys()], { teamIds: [duplicateId, survivorId] })) {
+    shared.get(event.id).plan = planMerge({
+      rounds: event.rounds,
+      entries,
+      duplicateId,
+      survivorId,
+      duplicateRoundIds,
+    });
   }
   return events;
 }
 
-/**
- * Merge preview: `{events}`. A `shared` one has its marked `rounds` (`{roundId, title, duplicateScore, survivorScore,
- * kept}`) and the kinds of the `extras` that move: adjustments, a joker, a guess.
- */
+/** Merge preview: `{events}`, each with the `rounds` and `extras` of `previewOf`, which are empty unless it is `shared`. */
 export async function previewMerge(db, ownerId, sides) {
-  const isExtra = (entry) => ['adjustment', 'joker', 'tieBreak'].includes(entry.kind) && !isCleared(entry);
-  const events = (await loadMergePlans(db, ownerId, sides)).map(({ plan, ...event }) => ({
-    ...event,
-    rounds: plan ? plan.rounds.filter((round) => round.kept) : [],
-    extras: plan ? plan.moved.filter(isExtra).map((entry) => entry.kind) : [],
-  }));
-  return { events };
+  const events = await loadMergePlans(db, ownerId, sides);
+  return { events: events.map(({ plan, ...event }) => ({ ...event, ...previewOf(plan) })) };
 }

@@ -1,3 +1,4 @@
+import { entryKey } from '@tallyho/rules/entries';
 import { MINUTE } from '@tallyho/rules/time';
 import { sql } from 'kysely';
 import { allowPauses } from '../core/transactions.js';
@@ -21,11 +22,17 @@ async function takeOverPlaces(db, { duplicateId, survivorId }, eventIds) {
 }
 
 async function moveEntries(db, { duplicateId, survivorId }, events, soloEventIds) {
-  const entryIds = (fate) => events.flatMap(({ plan }) => (plan ? plan[fate].map((entry) => entry.id) : []));
-  await sql`delete from score_entries where team_id = ${survivorId} and id = any(${entryIds('removed')})`.execute(db);
-  await sql`
-    update score_entries set team_id = ${survivorId}, key = replace(key, ${duplicateId}, ${survivorId})
-    where team_id = ${duplicateId} and (event_id = any(${soloEventIds}) or id = any(${entryIds('moved')}))`.execute(db);
+  function among(fate) {
+    const pairs = events.flatMap(({ id, plan }) => plan?.[fate].map((entry) => [id, entryKey(entry)]) ?? []);
+    const [eventIds, keys] = [pairs.map(([id]) => id), pairs.map(([, key]) => key)];
+    return sql`(event_id, key) in (select * from unnest(${eventIds}::uuid[], ${keys}::text[]))`;
+  }
+  await sql`delete from score_entries where ${among('removed')}`.execute(db);
+  for (const isMoved of [sql`event_id = any(${soloEventIds})`, among('moved')]) {
+    await sql`
+      update score_entries set team_id = ${survivorId}, key = replace(key, ${duplicateId}, ${survivorId})
+      where team_id = ${duplicateId} and ${isMoved}`.execute(db);
+  }
 }
 
 /** Sends the duplicate's late edits, and those of teams merged into it before, to the survivor or to be held. */

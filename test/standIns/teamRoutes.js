@@ -1,6 +1,6 @@
 import { teamNamed } from '@tallyho/rules/checkIn';
 import { entryKey } from '@tallyho/rules/entries';
-import { planMerge } from '@tallyho/rules/merge';
+import { planMerge, previewOf } from '@tallyho/rules/merge';
 import { defaultColour, teamProblems } from '@tallyho/rules/teams';
 import { compareNames, searchKey, tidy } from '@tallyho/rules/text';
 import { conflict, refuseProblems } from '../../server/core/errors.js';
@@ -35,9 +35,8 @@ const mergePlans = (account, duplicate, survivor, duplicateRoundIds) =>
     }))
     .reverse();
 
-function asPreview({ event: { id, title, startsAt, timeZone, status }, shared, rounds, moved }) {
-  const extras = moved.map(({ kind }) => kind).filter((kind) => shared && kind !== 'answer' && kind !== 'roundTotal');
-  return { id, title, startsAt, timeZone, status, shared, rounds: rounds.filter(({ kept }) => shared && kept), extras };
+function asPreview({ event: { id, title, startsAt, timeZone, status }, shared, ...plan }) {
+  return { id, title, startsAt, timeZone, status, shared, ...previewOf(shared ? plan : {}) };
 }
 
 export const teamRoutes = {
