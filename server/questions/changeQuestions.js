@@ -44,24 +44,32 @@ export const createQuestion = (database, ownerId, question) =>
     return (await insertQuestions(db, ownerId, [question]))[0];
   });
 
-/** Sets the given fields on each question. `addTags` and `removeTags` leave its other tags alone. */
-export const editQuestions = ({ db: database, clock }, ownerId, ids, { addTags = [], removeTags = [], ...fields }) =>
-  database.transaction().execute(async (db) => {
-    const questions = await claimQuestions(db, ownerId, ids, BLOCKS_EDITING);
-    if (fields.imageKey) await requireImage(db, ownerId, fields.imageKey);
-    const rows = questions.map((before) => {
-      const after = { ...before, ...fields };
-      const tags = [...after.tags, ...addTags].filter((tag) => !removeTags.includes(tag));
-      return questionRow({ ...after, tags, status: fields.status ?? statusAfterEdit(before, after) });
-    });
-    await db
-      .updateTable('questions')
-      .from(rowsAsTable(rows))
-      .set(Object.fromEntries(WRITTEN_COLUMNS.map((name) => [name, sql.ref(`given.${name}`)])))
-      .set({ updatedAt: clock() })
-      .whereRef('questions.id', '=', 'given.id')
-      .execute();
+async function rewrite({ db, clock }, ownerId, ids, { addTags = [], removeTags = [], ...fields }) {
+  const questions = await claimQuestions(db, ownerId, ids, BLOCKS_EDITING);
+  if (fields.imageKey) await requireImage(db, ownerId, fields.imageKey);
+  const rows = questions.map((before) => {
+    const after = { ...before, ...fields };
+    const tags = [...after.tags, ...addTags].filter((tag) => !removeTags.includes(tag));
+    return questionRow({ ...after, tags, status: fields.status ?? statusAfterEdit(before, after) });
   });
+  await db
+    .updateTable('questions')
+    .from(rowsAsTable(rows))
+    .set(Object.fromEntries(WRITTEN_COLUMNS.map((name) => [name, sql.ref(`given.${name}`)])))
+    .set({ updatedAt: clock() })
+    .whereRef('questions.id', '=', 'given.id')
+    .execute();
+}
+
+/** Sets the given fields on each question. `addTags` and `removeTags` leave its other tags alone. */
+export async function editQuestions(deps, ownerId, ids, changes) {
+  const scheduled = await deps.db.transaction().execute(async (db) => {
+    await rewrite({ ...deps, db }, ownerId, ids, changes);
+    return eventsHolding(db, ids, ['scheduled']);
+  });
+  // Until a night goes live, its display shows the bank's own questions.
+  for (const { id } of scheduled) deps.bus.publish({ type: 'event_changed', eventId: id });
+}
 
 export const deleteQuestions = (database, ownerId, ids) =>
   database.transaction().execute(async (db) => {

@@ -4,6 +4,8 @@
  */
 import { sql } from 'kysely';
 
+const USE_FIELDS = ['title', 'venueName', 'startsAt', 'timeZone', 'status'];
+
 const placesOf = (db) => db.selectFrom('eventQuestions').innerJoin('events', 'events.id', 'eventQuestions.eventId');
 
 const holding = (questionIds) => sql`bank_question_id = any(${questionIds}::uuid[])`;
@@ -20,7 +22,7 @@ export const neverUsed = (eb) =>
 export async function usesOf(db, questionIds) {
   const latest = await placesOf(db)
     .distinctOn(['bankQuestionId', 'asked'])
-    .select(['bankQuestionId', wasAsked.as('asked'), 'eventId', 'title', 'venueName', 'startsAt', 'timeZone', 'status'])
+    .select(['bankQuestionId', wasAsked.as('asked'), 'eventId', ...USE_FIELDS])
     .where(holding(questionIds))
     .where(askedOrPlanned)
     .orderBy('bankQuestionId')
@@ -34,10 +36,10 @@ export async function usesOf(db, questionIds) {
   return uses;
 }
 
-/** `[{id, title}]` of the events in these statuses that hold any of the questions, earliest first. */
+/** The events in these statuses that hold any of the questions, earliest first: uses, with `id` for `eventId`. */
 export const eventsHolding = (db, questionIds, statuses) =>
   placesOf(db)
-    .select(['events.id', 'title'])
+    .select(['events.id', ...USE_FIELDS])
     .where(holding(questionIds))
     .where('events.status', 'in', statuses)
     .groupBy('events.id')

@@ -11,7 +11,7 @@ import {
 } from '@tallyho/rules/questions';
 import { searchKey } from '@tallyho/rules/text';
 import { conflict, refuseProblems } from '../../server/core/errors.js';
-import { all, create, diaryOf, imageUrlOf, now, pageOf, recordOf } from './records.js';
+import { all, create, diaryOf, imageUrlOf, now, pageOf, pick, recordOf } from './records.js';
 
 const DEFAULTS = { status: QUESTION_DEFAULTS.status, source: 'manual', imageKey: null, aiNote: null };
 
@@ -33,9 +33,11 @@ function checked(question) {
 const eventsHolding = (account, ids) =>
   diaryOf(account).filter((event) => questionIdsOf(event).some((id) => ids.includes(id)));
 
+const outlineOf = (event) => pick(event, 'title', 'venueName', 'startsAt', 'timeZone', 'status');
+
 function refuseIfHeld(account, ids, blocks, code) {
   const events = eventsHolding(account, ids).filter(({ status }) => blocks(status));
-  const details = { events: events.map(({ id, title }) => ({ id, title })) };
+  const details = { events: events.map((event) => ({ id: event.id, ...outlineOf(event) })) };
   if (events.length > 0) throw conflict(code, 'An event holds this question', details);
 }
 
@@ -45,11 +47,7 @@ function remove(account, ids) {
   ids.forEach((id) => account.question.delete(id));
 }
 
-function asUse(event) {
-  if (!event) return null;
-  const { id: eventId, title, venueName, startsAt, timeZone, status } = event;
-  return { eventId, title, venueName, startsAt, timeZone, status };
-}
+const asUse = (event) => (event ? { eventId: event.id, ...outlineOf(event) } : null);
 
 function withHistory(account, question) {
   const events = eventsHolding(account, [question.id]);

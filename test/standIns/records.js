@@ -17,6 +17,7 @@ export const createStore = () => ({
 });
 
 export const now = () => new Date().toISOString();
+export const pick = (record, ...fields) => Object.fromEntries(fields.map((field) => [field, record[field]]));
 export const all = (account, kind) => [...account[kind].values()];
 export const asList = (items) => ({ items, total: items.length });
 
