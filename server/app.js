@@ -10,7 +10,7 @@ import websocket from '@fastify/websocket';
 import { LIMITS } from '@tallyho/rules/limits';
 import { MINUTE } from '@tallyho/rules/time';
 import Fastify from 'fastify';
-import { validatorCompiler } from 'fastify-type-provider-zod';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { guardRoutes } from './core/access.js';
 import { drainOnClose } from './core/draining.js';
 import { ignoreEmptyInput } from './core/emptyInput.js';
@@ -54,13 +54,16 @@ export async function buildApp({ web, appOrigins, trustProxy, logger = { level: 
     connectionTimeout: 2 * MINUTE,
     requestTimeout: 10 * MINUTE,
     return503OnClosing: false,
+    // Given here, they keep Fastify from loading its own.
+    schemaController: {
+      compilersFactory: { buildValidator: () => validatorCompiler, buildSerializer: () => serializerCompiler },
+    },
     // A public link with a sentence pasted onto its end still gets a page.
     routerOptions: { maxParamLength: maxHeaderSize },
   });
   const deps = { ai: null, clock: () => new Date(), ...parts, sign: await loadSigner(parts.db), log: app.log };
 
   drainOnClose(app);
-  app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler((request, reply) => handleError(notFound('address'), request, reply));
 
