@@ -1,9 +1,10 @@
-import { createContext, use, useCallback, useEffect, useState } from 'react';
+import { createContext, use, useCallback, useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 import { noteFocus } from '../services/device/focus.js';
 import { awaitModalTurn, modalsTakeTurns } from '../services/device/modalTurns.js';
 
 export const OverlayContext = createContext(null);
+export const ModalShownContext = createContext(false);
 
 /**
  * Gives `ask({title, message, icon, danger, confirm, cancel})`, which resolves to true or false. With
@@ -55,6 +56,17 @@ export function useModalTurn() {
   const [hasTurn, setHasTurn] = useState(!modalsTakeTurns);
   useEffect(() => (modalsTakeTurns ? awaitModalTurn(() => setHasTurn(true)) : undefined), []);
   return hasTurn;
+}
+
+/** A ref for an `autoFocus` field. Until its modal has shown, one that it opens over would take the focus away again. */
+export function useFocusOnShow(autoFocus) {
+  const input = useRef(null);
+  const [wantsFocus] = useState(autoFocus);
+  const isShown = use(ModalShownContext);
+  useEffect(() => {
+    if (wantsFocus && isShown) input.current.focus();
+  }, [wantsFocus, isShown]);
+  return input;
 }
 
 /** react-native-web looks for a modal's opener only after an `autoFocus` field has taken the focus from it. */

@@ -60,6 +60,7 @@ test('an event goes through every status, with what a host should be asked on th
 
   await page.getByRole('button', { name: 'longest river' }).click();
   await button(page, 'Add a correction').click();
+  await expect(field(page, 'Correction')).toBeFocused();
   await field(page, 'Correction').fill('Also accept the Amazon');
   await button(page, 'Save').click();
   await expect(field(page, 'Correction')).toBeHidden();

@@ -1,7 +1,8 @@
 import { BlurView } from 'expo-blur';
+import { useState } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useFocusReturn, useModalLayer, useModalTurn } from '../../hooks/useOverlays.js';
+import { ModalShownContext, useFocusReturn, useModalLayer, useModalTurn } from '../../hooks/useOverlays.js';
 import { colors, radii, widths } from '../../theme.js';
 import { AppText } from './AppText.js';
 import { IconButton } from './Button.js';
@@ -11,6 +12,7 @@ import { Row } from './Layout.js';
 export function ModalSurface({ label, onClose, wide, sheet, tall, isCovered, overlays, children }) {
   const insets = useSafeAreaInsets();
   const hasTurn = useModalTurn();
+  const [isShown, setIsShown] = useState(false);
   useFocusReturn();
   const clearOfBars = { paddingTop: insets.top + 12, paddingBottom: sheet ? 0 : insets.bottom + 12 };
   const box = [styles.box, (wide || sheet) && styles.wide, tall && styles.fill];
@@ -23,13 +25,16 @@ export function ModalSurface({ label, onClose, wide, sheet, tall, isCovered, ove
       supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
       aria-hidden={Platform.OS === 'web' && isCovered}
+      onShow={() => setIsShown(true)}
       onRequestClose={onClose}
     >
       {Platform.OS === 'ios' && <BlurView intensity={20} tint="dark" style={styles.outside} />}
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View style={[styles.stage, sheet && styles.sheetStage, clearOfBars]}>
           <View style={styles.outside} onStartShouldSetResponder={() => true} onResponderRelease={() => onClose()} />
-          <View style={[box, sheet && [styles.sheet, { paddingBottom: insets.bottom }]]}>{children}</View>
+          <View style={[box, sheet && [styles.sheet, { paddingBottom: insets.bottom }]]}>
+            <ModalShownContext value={isShown}>{children}</ModalShownContext>
+          </View>
         </View>
       </KeyboardAvoidingView>
       {overlays}
