@@ -32,7 +32,13 @@ export default function EventsScreen({ route, navigation }) {
   return (
     <PageFrame title="Events" badge={events.data && countOf(events.data.total, 'event')} scroll={false}>
       <Row wrap>
-        <SearchField label="Search events" value={search} onChange={setSearch} style={styles.search} />
+        <SearchField
+          label="Search events"
+          placeholder="Search"
+          value={search}
+          onChange={setSearch}
+          style={styles.search}
+        />
         <Button variant="accent" icon="plus" title="New event" onPress={() => setAdding(true)} style={styles.add} />
       </Row>
       <EventFilters status={status} leagueId={leagueId} onChange={navigation.setParams} />
@@ -49,6 +55,6 @@ export default function EventsScreen({ route, navigation }) {
 }
 
 const styles = StyleSheet.create({
-  search: { flexGrow: 100, flexBasis: 200 },
+  search: { flexGrow: 100, flexBasis: 170 },
   add: { flexGrow: 1, alignSelf: 'stretch' },
 });

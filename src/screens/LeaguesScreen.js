@@ -3,19 +3,22 @@ import { useState } from 'react';
 import { Button, CardList, EmptyState, PageFrame } from '../components/base/index.js';
 import { LeagueCard } from '../components/leagues/LeagueCard.js';
 import { LeagueFormModal } from '../components/leagues/LeagueFormModal.js';
-import { useLayout } from '../hooks/useLayout.js';
 import { useLeagues } from '../hooks/useLeagues.js';
+import { widths } from '../theme.js';
 
 export default function LeaguesScreen() {
-  const { isWide } = useLayout();
   const leagues = useLeagues();
   const [adding, setAdding] = useState(false);
   return (
-    <PageFrame title="Leagues" badge={leagues.data && countOf(leagues.data.total, 'league')} scroll={false}>
+    <PageFrame
+      title="Leagues"
+      badge={leagues.data && countOf(leagues.data.total, 'league')}
+      maxWidth={widths.reading}
+      scroll={false}
+    >
       <Button variant="accent" icon="plus" title="New league" onPress={() => setAdding(true)} />
       <CardList
         query={leagues}
-        columns={isWide ? 2 : 1}
         renderItem={(league) => <LeagueCard league={league} />}
         empty={
           <EmptyState

@@ -1,3 +1,4 @@
+import { isOver } from '@tallyho/rules/eventStates';
 import { useState } from 'react';
 import { hues } from '../../theme.js';
 import { Button, Card, CardHeading, QueryState } from '../base/index.js';
@@ -9,16 +10,23 @@ const ROWS_AT_FIRST = 3;
 export function CoHostList({ invitations, withEvents, children }) {
   const [expanded, setExpanded] = useState(false);
   const showMore = () => (expanded ? invitations.fetchNextPage() : setExpanded(true));
+  const isCurrent = ({ event }) => !withEvents || !isOver(event.status);
 
   function list({ items, total }) {
-    const rows = expanded ? items : items.slice(0, ROWS_AT_FIRST);
+    const rows = expanded ? items : items.filter(isCurrent).slice(0, ROWS_AT_FIRST);
+    const onlyPastAreLeft = !expanded && !items.slice(rows.length).some(isCurrent);
     return (
       <>
         {rows.map((invitation) => (
           <InvitationRow key={invitation.id} invitation={invitation} withEvent={withEvents} />
         ))}
         {(expanded ? invitations.hasNextPage : total > rows.length) && (
-          <Button variant="link" title="Show more" busy={invitations.isFetchingNextPage} onPress={showMore} />
+          <Button
+            variant="link"
+            title={onlyPastAreLeft ? 'Show past nights' : 'Show more'}
+            busy={invitations.isFetchingNextPage}
+            onPress={showMore}
+          />
         )}
       </>
     );

@@ -1,7 +1,8 @@
 import { formatStart } from '@tallyho/rules/dates';
 import { useRevokeInvitation } from '../../hooks/useInvitations.js';
 import { useAsk, useAttempt } from '../../hooks/useOverlays.js';
-import { ActionRow, AppText, Badge, Button, Divider, Stack } from '../base/index.js';
+import { colors } from '../../theme.js';
+import { ActionRow, AppText, Badge, Divider, IconButton, Stack } from '../base/index.js';
 
 /** One co-host as the organizer sees them. `withEvent` is for a list that spans events. */
 export function InvitationRow({ invitation, withEvent }) {
@@ -23,18 +24,18 @@ export function InvitationRow({ invitation, withEvent }) {
   }
 
   const revokeButton = (
-    <Button
-      variant="warning"
-      title="Revoke"
+    <IconButton
+      icon="account-remove-outline"
+      color={colors.danger}
       label={`Revoke ${email}`}
-      busy={revoke.isPending}
+      disabled={revoke.isPending}
       onPress={confirmRevoke}
     />
   );
   return (
     <Stack>
       <Divider />
-      <ActionRow least={230} gap={12} actions={revokeButton}>
+      <ActionRow least={170} actions={revokeButton}>
         <Stack gap={2}>
           <Badge text={accepted ? 'Accepted' : 'Invited'} tone={accepted ? 'good' : 'warning'} />
           <AppText variant="strong">{coHostName ?? email}</AppText>

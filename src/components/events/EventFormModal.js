@@ -23,7 +23,7 @@ export function EventFormModal({ event, initial, onClose }) {
   }
 
   const form = useRecordForm({ initial: start, check: checkValues, save });
-  const pointsAreFixed = Boolean(event?.lockedAt);
+  const wentLive = Boolean(event?.lockedAt);
 
   function offerLeague(venue) {
     if (venue && !event && !form.values.leagueId) form.set('leagueId', venue.leagueId);
@@ -37,12 +37,16 @@ export function EventFormModal({ event, initial, onClose }) {
       onClose={onClose}
     >
       <EventFields form={form} autoFocus={!event} onVenue={offerLeague} />
-      <ScoringModeField label="Scoring mode" {...form.field('scoringMode')} />
+      <ScoringModeField
+        label="Scoring mode"
+        {...(wentLive && { hint: 'Fixed once any team has a mark' })}
+        {...form.field('scoringMode')}
+      />
       <TextField
         label="Points per question"
         inputMode="decimal"
-        readOnly={pointsAreFixed}
-        hint={pointsAreFixed ? 'Fixed since the event went live' : 'A round can have its own'}
+        readOnly={wentLive}
+        hint={wentLive ? 'Fixed since the event went live' : 'A round can have its own'}
         onSubmit={form.submit}
         {...form.field('defaultPoints')}
       />

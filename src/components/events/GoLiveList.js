@@ -54,5 +54,5 @@ export function GoLiveList({ event }) {
 }
 
 const styles = StyleSheet.create({
-  showAll: { marginVertical: -8 },
+  showAll: { marginVertical: -3 },
 });

@@ -33,23 +33,28 @@ export function UpcomingSection({ events }) {
 export function HomeLists({ upcoming, lastNight, leagues }) {
   const { navigate } = useNavigation();
   const { isWide } = useLayout();
+  const leaguesSection = (
+    <ListSection
+      title="Leagues"
+      link={{ title: 'All leagues', onPress: () => navigate('Leagues') }}
+      items={leagues}
+      renderItem={(league) => <LeagueCard key={league.id} league={league} />}
+      emptyText="No season is running. A league adds your nights up into one table."
+    />
+  );
   return (
     <Columns count={isWide ? 2 : 1}>
-      <UpcomingSection events={upcoming} />
       <Stack>
-        <ListSection
-          title="Leagues"
-          link={{ title: 'All leagues', onPress: () => navigate('Leagues') }}
-          items={leagues}
-          renderItem={(league) => <LeagueCard key={league.id} league={league} />}
-          emptyText="No season is running. A league adds your nights up into one table."
-        />
-        {lastNight && (
-          <HomeSection title="Latest results">
-            <LastNightCard event={lastNight} />
-          </HomeSection>
-        )}
+        <UpcomingSection events={upcoming} />
+        {lastNight && leaguesSection}
       </Stack>
+      {lastNight ? (
+        <HomeSection title="Latest results">
+          <LastNightCard event={lastNight} />
+        </HomeSection>
+      ) : (
+        leaguesSection
+      )}
     </Columns>
   );
 }

@@ -13,7 +13,7 @@ export function ImportEventModal({ fileName, rounds, onSave, onClose }) {
   const form = useRecordForm({ initial, check: checkValues, save: (values) => onSave(eventOf(values)) });
   return (
     <FormModal title="Import as an event" submitTitle="Import" form={form} onClose={onClose}>
-      <EventFields form={form} />
+      <EventFields form={form} autoFocus={!title} />
       <Field label={countOf(rounds.length, 'round')}>
         <AppText>{rounds.map((round) => `${round.title} (${round.questionCount})`).join(' · ')}</AppText>
       </Field>

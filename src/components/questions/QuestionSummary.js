@@ -1,8 +1,11 @@
 import { QUESTION_STATUS_LABELS } from '@tallyho/rules/questions';
 import { StyleSheet } from 'react-native';
+import { useLayout } from '../../hooks/useLayout.js';
 import { colors } from '../../theme.js';
 import { filingOf, historyOf } from '../../utils/questionText.js';
 import { AppText, Badge, QuestionTypeIcon, Row, Stack } from '../base/index.js';
+
+const ROOM_BESIDE_BADGE = 360;
 
 const STATUS_LOOKS = {
   unverified: { tone: 'neutral' },
@@ -34,13 +37,16 @@ export function QuestionHeading({ question, lines, children }) {
 
 /** A question of the bank as lists show it. */
 export function QuestionSummary({ question }) {
+  const { width, fontScale } = useLayout();
   return (
     <QuestionHeading question={question} lines={3}>
       <AppText variant="caption" numberOfLines={2}>
         {filingOf(question)}
       </AppText>
-      <Row wrap gap={6}>
-        <QuestionStatusBadge status={question.status} />
+      <Row gap={6} wrap={width / fontScale < ROOM_BESIDE_BADGE}>
+        <Stack>
+          <QuestionStatusBadge status={question.status} />
+        </Stack>
         <AppText variant="caption" style={styles.history}>
           {historyOf(question) || 'Never used'}
         </AppText>

@@ -19,28 +19,32 @@ export function RoundTools({ event, round, onFill }) {
   const addOne = (question) => add([question]);
 
   return (
-    <Row wrap gap={6}>
-      <Button
-        fill
-        variant="quiet"
-        style={styles.adder}
-        icon="plus"
-        title="From bank"
-        onPress={() => setModal('pick')}
-      />
-      <Button
-        fill
-        variant="quiet"
-        style={styles.adder}
-        icon="pencil-plus-outline"
-        title="Write"
-        onPress={() => setModal('write')}
-      />
-      <Button fill variant="link" title="Fill this round" onPress={onFill} />
-      <Button fill variant="link" title="Generate with AI" onPress={() => setModal('generate')} />
-      {round.questions.length > 0 && (
-        <Button fill variant="link" title="Verify this round" onPress={() => setModal('verify')} />
-      )}
+    <>
+      <Row wrap gap={6}>
+        <Button
+          fill
+          variant="quiet"
+          style={styles.adder}
+          icon="plus"
+          title="From bank"
+          onPress={() => setModal('pick')}
+        />
+        <Button
+          fill
+          variant="quiet"
+          style={styles.adder}
+          icon="pencil-plus-outline"
+          title="Write"
+          onPress={() => setModal('write')}
+        />
+      </Row>
+      <Row wrap gap={0}>
+        <Button fill variant="link" title="Fill this round" onPress={onFill} />
+        <Button fill variant="link" title="Generate with AI" onPress={() => setModal('generate')} />
+        {round.questions.length > 0 && (
+          <Button fill variant="link" title="Verify this round" onPress={() => setModal('verify')} />
+        )}
+      </Row>
       {modal === 'pick' && <QuestionPickerModal excludeIds={questionIdsOf(event)} onPick={add} onClose={close} />}
       {modal === 'write' && (
         <QuestionFormModal question={{ category: categoryFor(round) }} onSaved={addOne} onClose={close} />
@@ -49,7 +53,7 @@ export function RoundTools({ event, round, onFill }) {
         <GenerateModal topic={categoryFor(round) ?? round.title} onKept={addOne} onClose={close} />
       )}
       {modal === 'verify' && <VerifyRoundModal questions={round.questions} onClose={close} />}
-    </Row>
+    </>
   );
 }
 
