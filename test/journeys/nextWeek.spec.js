@@ -1,4 +1,4 @@
-import { planNight } from '../../server/testing/nights.js';
+import { advance, planNight } from '../../server/testing/nights.js';
 import { button, expect, expectAccessible, field, shown, test } from '../support/journey.js';
 
 const CATEGORIES = ['History', 'Science', 'Film', 'Sport', 'Food', 'Geography'];
@@ -57,7 +57,10 @@ test("a past quiz is found in the list and run elsewhere, with that venue's leag
   const atCrown = { title: 'Sunday Quiz', venueName: 'The Crown', startsAt: '2031-01-05T19:30:00Z', leagueId };
   await planNight(host, { status: 'completed', teams: ['Crown Jewels', 'Royal Flush'], ...atCrown });
   await planNight(host, { status: 'draft', title: 'Film Special' });
-  const source = await planNight(host, { status: 'completed' });
+  const source = await planNight(host);
+  const [slip] = source.rounds[0].questions;
+  await host.put(`/events/${source.id}/questions/${slip.id}/correction`, { correction: 'Also accept a ton' });
+  await advance(host, source.id, 'completed');
 
   const page = await open('/app/events', { as: host });
   await button(page, 'Any status').click();
@@ -65,6 +68,16 @@ test("a past quiz is found in the list and run elsewhere, with that venue's leag
   await expect(shown(page, '2 events')).toBeVisible();
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Thursday Quiz' }).click();
+  await page.getByRole('tab', { name: 'Rounds' }).click();
+  await shown(page, slip.prompt).click();
+  await shown(page, 'Edit in the bank').click();
+  await expect(shown(page, 'Corrected on the night: Also accept a ton')).toBeVisible();
+  await field(page, 'Answer').fill('A ton');
+  await button(page, 'Save').click();
+  await expect(field(page, 'Answer')).toBeHidden();
+  expect((await host.get(`/questions/${slip.id}`)).answer).toBe('A ton');
+  await button(page, 'Close').click();
+
   await button(page, 'More').click();
   await button(page, 'Run this quiz elsewhere').click();
   await button(page, 'The Crown').click();

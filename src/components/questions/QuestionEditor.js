@@ -12,7 +12,7 @@ import { TagsField } from './TagsField.js';
 import { useQuestionForm } from './useQuestionForm.js';
 import { TypeField, WordingFields } from './WordingFields.js';
 
-export function QuestionEditor({ question: opened, onSaved, onClose }) {
+export function QuestionEditor({ question: opened, correction, onSaved, onClose }) {
   const { isWide } = useLayout();
   const form = useQuestionForm(opened, { onSaved, onClose });
   const question = questionOf(form.values);
@@ -31,6 +31,7 @@ export function QuestionEditor({ question: opened, onSaved, onClose }) {
           text={`This question is locked while ${opened.lastUsed.title} is being played. To mend a slip, add a correction there.`}
         />
       )}
+      <Notice tone="warning" icon="pencil" text={correction && `Corrected on the night: ${correction}`} />
       <TypeField form={form} />
       <Columns key={form.written} count={isWide ? 2 : 1} gap={isWide ? 22 : 14}>
         <Stack gap={14}>

@@ -4,7 +4,7 @@ import { QuestionEditor } from './QuestionEditor.js';
 
 function FreshEditor({ question, ...props }) {
   const query = useQuestion(question.id);
-  if (query.data) return <QuestionEditor question={query.data} {...props} />;
+  if (query.data) return <QuestionEditor question={query.data} correction={question.correction} {...props} />;
   return (
     <ModalFrame wide title="Edit question" onClose={props.onClose}>
       <QueryState plain query={query} />

@@ -6,7 +6,7 @@ import { AppText, Notice, QuestionTypeIcon, Row, Stack } from '../base/index.js'
 import { QuestionPreview } from '../slides/QuestionPreview.js';
 
 /** All that an event holds of a question. `repeat` is the night on which the venue last heard it. */
-export function QuestionDetails({ question, repeat }) {
+export function QuestionDetails({ question, points, repeat }) {
   const { type, alternatives, sourceNote, correction } = question;
   return (
     <Stack gap={6}>
@@ -18,7 +18,7 @@ export function QuestionDetails({ question, repeat }) {
           </AppText>
         </Stack>
       </Row>
-      {Boolean(question.imageKey) && <QuestionPreview question={question} />}
+      {Boolean(question.imageKey) && <QuestionPreview question={question} points={points} />}
       <AppText variant="strong">{question.prompt}</AppText>
       {listedLines(question).map((line) => (
         <AppText key={line}>{line}</AppText>

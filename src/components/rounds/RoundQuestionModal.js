@@ -1,4 +1,5 @@
 import { isOver } from '@tallyho/rules/eventStates';
+import { basePoints } from '@tallyho/rules/points';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useAttempt, useToast } from '../../hooks/useOverlays.js';
@@ -55,7 +56,7 @@ export function RoundQuestionModal({ event, round, question, repeat, edits, edit
 
   return (
     <ModalFrame title={`Question ${position + 1} of ${round.questions.length}`} onClose={onClose}>
-      <QuestionDetails question={question} repeat={repeat} />
+      <QuestionDetails question={question} points={basePoints(event, round)} repeat={repeat} />
       {editable && (
         <>
           <Row wrap>
@@ -83,6 +84,14 @@ export function RoundQuestionModal({ event, round, question, repeat, edits, edit
           icon="pencil"
           title={question.correction ? 'Change the correction' : 'Add a correction'}
           onPress={() => setModal('correct')}
+        />
+      )}
+      {event.role === 'owner' && isOver(event.status) && (
+        <MenuRow
+          icon="pencil"
+          label="Edit in the bank"
+          hint="For the next time that it is asked"
+          onPress={() => setModal('edit')}
         />
       )}
       {modal === 'move' && <MenuModal title="Move to" items={destinations} onClose={close} />}
