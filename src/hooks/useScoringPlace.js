@@ -1,4 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
+import { isRoundMarked } from '@tallyho/rules/marking';
 import { roundToMark } from '@tallyho/rules/markingOrder';
 import { useEffect, useState } from 'react';
 import { useLayout } from './useLayout.js';
@@ -24,6 +25,7 @@ export function useScoringPlace() {
   const { params } = useRoute();
   const board = useScoreboard();
   const { id, rounds } = useBoardEvent();
+  const showRound = useShowRound();
   const { isWide } = useLayout();
   const [firstRoundIndex] = useState(() => roundToMark(board.store.getState().rankings));
   const round = rounds[params.round - 1] ?? rounds[firstRoundIndex] ?? rounds[0];
@@ -36,10 +38,16 @@ export function useScoringPlace() {
     if (Number(params.round) !== number || params.view !== view) navigation.setParams({ round: number, view });
   }, [navigation, id, params.round, params.view, number, view]);
 
+  /** A fresh pile of sheets starts from the top. In any other round, the team in hand stays. */
+  function setRound(chosen) {
+    showRound(chosen);
+    if (!isRoundMarked(board.store.getState().rankings, chosen.index)) board.startOn(chosen);
+  }
+
   return {
     round,
     view: round.questions.length === 0 ? 'totals' : view,
-    setRound: useShowRound(),
+    setRound,
     setView: (chosen) => navigation.setParams({ view: chosen }),
   };
 }

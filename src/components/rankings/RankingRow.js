@@ -1,9 +1,11 @@
 import { formatPoints } from '@tallyho/rules/points';
 import { countOf } from '@tallyho/rules/text';
-import { memo } from 'react';
+import { Fragment, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout.js';
 import { colors, fonts } from '../../theme.js';
 import { AppText, Icon, Stack, Tappable } from '../base/index.js';
+import { NameText } from '../scoring/NameText.js';
 
 function Movement({ places }) {
   const [icon, color, way] = places > 0 ? ['menu-up', colors.primary, 'Up'] : ['menu-down', colors.danger, 'Down'];
@@ -17,6 +19,8 @@ function Movement({ places }) {
   );
 }
 
+const StackedFigures = ({ children }) => <View style={styles.stacked}>{children}</View>;
+
 /** Takes plain values, so that a row whose standing has not changed is not drawn again. */
 export const RankingRow = memo(function RankingRow({
   teamId,
@@ -29,23 +33,24 @@ export const RankingRow = memo(function RankingRow({
   height,
   onOpen,
 }) {
+  const Figures = useLayout().hasLargeText ? StackedFigures : Fragment;
   return (
     <Tappable onPress={() => onOpen(teamId)} style={[styles.row, { height }]}>
       <AppText color={onPodium && colors.primary} style={styles.rank}>
         {rank}
       </AppText>
       <Stack fill gap={0}>
-        <AppText variant="strong" numberOfLines={why ? 1 : 2} style={styles.name}>
-          {name}
-        </AppText>
+        <NameText oneLine={Boolean(why)}>{name}</NameText>
         {Boolean(why) && (
           <AppText variant="caption" numberOfLines={1} style={styles.why}>
             {why}
           </AppText>
         )}
       </Stack>
-      {movement !== 0 && <Movement places={movement} />}
-      <AppText style={styles.total}>{formatPoints(total)}</AppText>
+      <Figures>
+        {movement !== 0 && <Movement places={movement} />}
+        <AppText style={styles.total}>{formatPoints(total)}</AppText>
+      </Figures>
     </Tappable>
   );
 });
@@ -53,9 +58,9 @@ export const RankingRow = memo(function RankingRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 6, borderBottomWidth: 1, borderBottomColor: colors.border },
   rank: { minWidth: 32, fontFamily: fonts.black },
-  name: { fontSize: 14 },
   why: { fontSize: 12 },
   movement: { flexDirection: 'row', alignItems: 'center' },
+  stacked: { flexDirection: 'column-reverse', alignItems: 'flex-end' },
   arrow: { marginRight: -4 },
   total: { minWidth: 36, textAlign: 'right', fontFamily: fonts.black },
 });

@@ -36,17 +36,14 @@ function LeaderAndTeamInHand() {
 export function RankingsBar() {
   const board = useScoreboard();
   const tieBreakIsDue = useIsTieBreakDue();
-  const hasRoomForTitle = useLayout().width >= ROOM_FOR_TITLE && !tieBreakIsDue;
+  const { width, fontScale } = useLayout();
+  const hasRoomForTitle = width >= ROOM_FOR_TITLE * fontScale && !tieBreakIsDue;
   return (
     <Row>
       <Card onPress={() => board.open('rankings')} style={styles.bar}>
         <Icon name="podium" color={colors.primary} label={hasRoomForTitle ? undefined : 'Rankings'} />
         <LeaderAndTeamInHand />
-        {hasRoomForTitle && (
-          <AppText variant="overline" maxFontSizeMultiplier={1.2}>
-            Rankings
-          </AppText>
-        )}
+        {hasRoomForTitle && <AppText variant="overline">Rankings</AppText>}
         <Icon name="chevron-up" />
       </Card>
       {tieBreakIsDue && (

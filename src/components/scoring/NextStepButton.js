@@ -16,7 +16,7 @@ export function NextStepButton({ round, otherwise = null, style }) {
 
   function startNextRound() {
     showRound(next);
-    board.chooseTeam(board.nextSheet(next)?.teamId ?? null);
+    board.startOn(next);
   }
 
   if (status !== 'live' || (!next && isWide)) return otherwise;

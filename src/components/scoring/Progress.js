@@ -4,6 +4,7 @@ import { useBoard, useMissingTeams, useScoreboard, useUnfinishedTeams } from '..
 import { TOUCH, colors } from '../../theme.js';
 import { enteredText } from '../../utils/scoreWords.js';
 import { AppText, Tappable } from '../base/index.js';
+import { TIGHT_SCALE } from './cells/cellStyles.js';
 
 const NAMES_SHOWN = 6;
 
@@ -26,7 +27,13 @@ export function MissingLine({ round }) {
   ].filter(Boolean);
   const color = missing.length === 0 && (unfinished.length > 0 ? colors.accentText : colors.primary);
   return (
-    <AppText variant="caption" numberOfLines={1} color={color} style={styles.missing}>
+    <AppText
+      variant="caption"
+      numberOfLines={1}
+      maxFontSizeMultiplier={TIGHT_SCALE}
+      color={color}
+      style={styles.missing}
+    >
       {gaps.join(' · ') || 'Every sheet is in'}
     </AppText>
   );
@@ -38,7 +45,7 @@ export function Progress({ round, onPick, style }) {
   const entered = useEnteredText(round);
   return (
     <Tappable onPress={() => board.open('teamPicker', { round, onPick })} style={[styles.progress, style]}>
-      <AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={1.3} color={colors.text}>
+      <AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={TIGHT_SCALE} color={colors.text}>
         {entered}
       </AppText>
       <MissingLine round={round} />

@@ -23,7 +23,7 @@ function ViewChoice({ place: { round, view, setView }, style }) {
 /** The banner never moves the marks: a tall phone folds its two rows into one for it, and a short one keeps its place. */
 function PhoneRoundBar({ place, takesMarks }) {
   const { round, setRound } = place;
-  const { height, fontScale } = useLayout();
+  const { height, fontScale, hasLargeText } = useLayout();
   const { top, bottom } = useSafeAreaInsets();
   const [bannerHeight, setBannerHeight] = useState(0);
   const isTall = height - top - bottom >= ROOM_FOR_TWO_ROWS * fontScale;
@@ -35,7 +35,7 @@ function PhoneRoundBar({ place, takesMarks }) {
         </View>
         {isTall && bannerHeight === 0 && <RoundChips round={round} onChange={setRound} />}
       </View>
-      <Row gap={6} style={bannerHeight > 0 && styles.underBanner}>
+      <Row wrap={hasLargeText} gap={6} style={bannerHeight > 0 && styles.underBanner}>
         {(!isTall || bannerHeight > 0) && <RoundMenu round={round} onChange={setRound} />}
         <ViewChoice place={place} style={styles.phoneViews} />
       </Row>
@@ -68,7 +68,7 @@ export function RoundBar({ place }) {
 const styles = StyleSheet.create({
   rows: { justifyContent: 'space-between' },
   underBanner: { marginTop: GAP },
-  phoneViews: { flexGrow: 1, flexShrink: 0 },
+  phoneViews: { flexGrow: 1, flexShrink: 0, maxWidth: '100%' },
   views: { minWidth: 270 },
   banner: { width: 300 },
   onlyTotals: { minHeight: TOUCH, minWidth: 190, justifyContent: 'center' },

@@ -27,7 +27,7 @@ function Presence({ round }) {
 
 /** One round in one of its three views, with the rankings beside it or, on a phone, under it. */
 export function ScoringDesk() {
-  const { width, isWide, isPhone } = useLayout();
+  const { width, isWide, isPhone, hasLargeText } = useLayout();
   const place = useScoringPlace();
   const { round } = place;
   const RoundView = VIEWS[place.view];
@@ -38,7 +38,7 @@ export function ScoringDesk() {
         <Card style={[styles.marks, isPhone && styles.marksOnPhone]}>
           <RoundView key={round.id} round={round} />
         </Card>
-        {isWide && <RankingsPanel width={width >= widths.content ? 300 : 250} />}
+        {isWide && <RankingsPanel width={(width >= widths.content ? 300 : 250) + (hasLargeText ? 70 : 0)} />}
       </View>
       {!isWide && <RankingsBar />}
       <Presence round={round} />

@@ -16,6 +16,7 @@ import { StatusSteps } from './StatusSteps.js';
 
 /** The marks keep this much room. Where the screen has less, as on a phone held sideways, the page scrolls. */
 const LEAST_ROOM = 420;
+const MORE_AT_DOUBLE_TEXT = 300;
 const TOP_BAR_ROOM = 100;
 const inBrowser = Platform.OS === 'web';
 
@@ -43,9 +44,10 @@ export const ScoringPage = memo(function ScoringPage() {
   const board = useScoreboard();
   const event = useBoardEvent();
   const correcting = useBoard((state) => state.correcting);
-  const { isPhone, height } = useLayout();
+  const { isPhone, height, fontScale } = useLayout();
+  const leastRoom = LEAST_ROOM + (isPhone ? MORE_AT_DOUBLE_TEXT * (fontScale - 1) : 0);
   // A browser's window shrinks under its keyboard, and a new frame then would throw away an open form.
-  const needsScrollingFrame = !inBrowser && height < LEAST_ROOM + TOP_BAR_ROOM;
+  const needsScrollingFrame = !inBrowser && height < leastRoom + TOP_BAR_ROOM;
   const isReady = event.status !== 'draft' && event.teams.length > 0 && event.rounds.length > 0;
   const title = correcting ? 'Correct a score' : 'Scoring';
   const goTo = (screen) => () => navigation.navigate(screen, { eventId: event.id }, { pop: true });
@@ -66,7 +68,10 @@ export const ScoringPage = memo(function ScoringPage() {
       ]}
     >
       <View style={[styles.fill, inBrowser && styles.scrollsIfShort]}>
-        <Stack gap={isPhone ? 8 : 10} style={needsScrollingFrame ? styles.leastRoom : styles.allRoom}>
+        <Stack
+          gap={isPhone ? 8 : 10}
+          style={needsScrollingFrame ? { height: leastRoom } : [styles.fill, { minHeight: leastRoom }]}
+        >
           {isReady ? (
             <StatusSteps eventId={event.id}>
               {correcting ? <FixesBanner /> : <StatusNotice />}
@@ -85,6 +90,4 @@ export const ScoringPage = memo(function ScoringPage() {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   scrollsIfShort: { overflowY: 'auto', margin: -8, padding: 8 },
-  allRoom: { flex: 1, minHeight: LEAST_ROOM },
-  leastRoom: { height: LEAST_ROOM },
 });

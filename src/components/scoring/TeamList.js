@@ -1,6 +1,7 @@
 import { searchKey } from '@tallyho/rules/text';
 import { memo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
+import { useLayout } from '../../hooks/useLayout.js';
 import {
   useBoard,
   useBoardEvent,
@@ -20,14 +21,13 @@ const TeamChoice = memo(function TeamChoice({ team, round, height, onPick }) {
   const unfinished = useUnfinished(team.teamId, round);
   const note = sheetNotes(useSheetFacts(team.teamId, round)) || unfinishedText(round, unfinished);
   const inHand = useBoard((state) => state.teamId === team.teamId);
+  const { hasLargeText } = useLayout();
+  const detail = [hasLargeText && score === null && 'Missing', tableText(team.tableLabel)].filter(Boolean).join(' · ');
   return (
     <Tappable onPress={() => onPick(team)} style={[styles.choice, { height }, inHand && styles.inHand]}>
-      <TeamName team={team} detail={tableText(team.tableLabel)} note={note} />
-      {score === null ? (
-        <Badge text="Missing" tone="neutral" style={styles.badge} />
-      ) : (
-        <AppText variant="heading">{scoreText(score)}</AppText>
-      )}
+      <TeamName team={team} detail={detail} note={note} />
+      {score !== null && <AppText variant="heading">{scoreText(score)}</AppText>}
+      {score === null && !hasLargeText && <Badge text="Missing" tone="neutral" style={styles.badge} />}
     </Tappable>
   );
 });

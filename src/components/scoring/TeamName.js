@@ -1,7 +1,10 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
+import { useLayout } from '../../hooks/useLayout.js';
 import { colors } from '../../theme.js';
 import { AppText, Row, Stack, TeamShield } from '../base/index.js';
+import { NameText } from './NameText.js';
+import { TIGHT_SCALE } from './cells/cellStyles.js';
 
 /** What a scorer should know before marking a team's sheet. */
 export const sheetNotes = ({ joker, openedBy }) =>
@@ -10,19 +13,19 @@ export const sheetNotes = ({ joker, openedBy }) =>
 /** A team in a list, over a line of `detail` or, in its place, an amber `note`. `compact` is for a narrow column. */
 export const TeamName = memo(function TeamName({ team, detail, note, compact }) {
   const under = note || detail;
-  const maxFontSizeMultiplier = compact ? 1.3 : undefined;
+  const maxFontSizeMultiplier = compact ? TIGHT_SCALE : undefined;
+  const hasRoomForShield = !useLayout().hasLargeText && !compact;
   return (
     <Row fill>
-      {!compact && <TeamShield name={team.name} colour={team.colour} size={30} />}
+      {hasRoomForShield && <TeamShield name={team.name} colour={team.colour} size={30} />}
       <Stack fill gap={0}>
-        <AppText
-          variant="strong"
-          numberOfLines={under ? 1 : 2}
+        <NameText
+          oneLine={Boolean(under)}
           maxFontSizeMultiplier={maxFontSizeMultiplier}
-          style={compact ? styles.compact : styles.name}
+          style={compact && styles.compact}
         >
           {team.name}
-        </AppText>
+        </NameText>
         {Boolean(under) && (
           <AppText
             variant={note ? 'label' : 'caption'}
@@ -40,7 +43,6 @@ export const TeamName = memo(function TeamName({ team, detail, note, compact }) 
 });
 
 const styles = StyleSheet.create({
-  name: { fontSize: 14 },
   compact: { fontSize: 13 },
   under: { fontSize: 12 },
 });

@@ -89,6 +89,8 @@ export function createScoreboard(night, { tick, toast }) {
     nextMissing(round, afterTeamId, (teamId) => !scorerOn(store.getState(), teamId, round)) ??
     nextMissing(round, afterTeamId);
 
+  const chooseTeam = (teamId) => teamId !== store.getState().teamId && store.setState({ teamId });
+
   return {
     store,
     entriesOf: (teamId) => entriesOf(store.getState(), teamId),
@@ -98,7 +100,8 @@ export function createScoreboard(night, { tick, toast }) {
     undo,
     forgetActions: () => store.setState({ undoable: [] }),
     follow: (latest) => store.setState((state) => withLookups(latest, state.entriesByTeam)),
-    chooseTeam: (teamId) => teamId !== store.getState().teamId && store.setState({ teamId }),
+    chooseTeam,
+    startOn: (round) => chooseTeam(nextSheet(round)?.teamId ?? null),
     open: (name, props) => store.setState({ modal: { name, props } }),
     close: () => store.setState({ modal: null }),
   };

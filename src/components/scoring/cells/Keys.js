@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../../hooks/useLayout.js';
 import { TOUCH, colors, fonts, radii } from '../../../theme.js';
 import { AppText, Icon, Tappable } from '../../base/index.js';
+import { TIGHT_SCALE } from './cellStyles.js';
 
 const ROOMY_HEIGHT = 700;
 
@@ -24,7 +25,7 @@ export function Keys({ keys, flat }) {
           {icon ? (
             <Icon name={icon} color={main ? colors.white : colors.text} />
           ) : (
-            <AppText maxFontSizeMultiplier={1.3} style={[styles.text, text.length > 3 && styles.word]}>
+            <AppText maxFontSizeMultiplier={TIGHT_SCALE} style={[styles.text, text.length > 3 && styles.word]}>
               {text}
             </AppText>
           )}

@@ -3,9 +3,10 @@ import { useLayoutEffect } from 'react';
 import { Platform, StyleSheet, TextInput } from 'react-native';
 import { useCursor, useDraft, useIsInHand } from '../../../hooks/useCellCursor.js';
 import { useIsLocked } from '../../../hooks/useScoreboard.js';
+import { browserTextScale } from '../../../services/device/textScale.js';
 import { colors, fonts } from '../../../theme.js';
 import { inputStyles } from '../../base/index.js';
-import { cellStyles, cellWidth } from './cellStyles.js';
+import { TIGHT_SCALE, cellStyles, cellWidth } from './cellStyles.js';
 import { useCellFocus } from './useCellFocus.js';
 
 export const LONGEST_NUMBER = 7;
@@ -49,7 +50,7 @@ export function NumberCell({ cell, label, number, placeholder }) {
       autoComplete="off"
       autoCorrect={false}
       maxLength={LONGEST_NUMBER}
-      maxFontSizeMultiplier={1.3}
+      maxFontSizeMultiplier={TIGHT_SCALE}
       selectTextOnFocus={!inBrowser}
       submitBehavior="submit"
       onChangeText={type}
@@ -72,7 +73,7 @@ const styles = StyleSheet.create({
     padding: 0,
     textAlign: 'center',
     fontFamily: fonts.black,
-    fontSize: 16,
+    fontSize: 16 * Math.min(browserTextScale, TIGHT_SCALE),
     color: colors.text,
     backgroundColor: colors.surfaceMuted,
     outlineColor: colors.text,

@@ -3,23 +3,28 @@ import { memo, useDeferredValue } from 'react';
 import { useCursorState } from '../../../hooks/useCellCursor.js';
 import { useLayout } from '../../../hooks/useLayout.js';
 import { useIsRoundDone } from '../../../hooks/useScoreboard.js';
-import { AppText, Row, Stack } from '../../base/index.js';
+import { ActionRow, AppText, Row, Stack } from '../../base/index.js';
 import { AcceptedAnswer } from '../AcceptedAnswer.js';
 import { NextStepButton } from '../NextStepButton.js';
 import { UndoButton } from '../UndoButton.js';
+import { TIGHT_SCALE } from '../cells/cellStyles.js';
 
 const TOUCH_HINT = 'Tap again for wrong. Hold to unmark.';
 const KEY_HINT = 'Arrows and Enter move · Space ticks · 1 is right, 0 is wrong · Delete unmarks';
 
 const AnswerAndHint = memo(function AnswerAndHint({ round, question }) {
-  const { isWide } = useLayout();
+  const { isWide, hasLargeText } = useLayout();
   return (
     <>
       {question && (
-        <AcceptedAnswer question={question} lead={`Q${questionNumber({ round, question })}: `} numberOfLines={2} />
+        <AcceptedAnswer
+          question={question}
+          lead={`Q${questionNumber({ round, question })}: `}
+          numberOfLines={hasLargeText ? 1 : 2}
+        />
       )}
       {!question?.correction && (
-        <AppText variant="caption" numberOfLines={question ? 1 : 2}>
+        <AppText variant="caption" numberOfLines={question ? 1 : 2} maxFontSizeMultiplier={TIGHT_SCALE}>
           {isWide ? KEY_HINT : TOUCH_HINT}
         </AppText>
       )}
@@ -37,12 +42,13 @@ function AnswerInHand({ round }) {
 export function GridFooter({ round }) {
   const isDone = useIsRoundDone(round);
   return (
-    <Row gap={10}>
-      <UndoButton />
-      <Stack fill gap={0}>
-        <AnswerInHand round={round} />
-      </Stack>
-      {isDone && <NextStepButton round={round} />}
-    </Row>
+    <ActionRow least={130} gap={10} actions={isDone && <NextStepButton round={round} />}>
+      <Row gap={10}>
+        <UndoButton />
+        <Stack fill gap={0}>
+          <AnswerInHand round={round} />
+        </Stack>
+      </Row>
+    </ActionRow>
   );
 }

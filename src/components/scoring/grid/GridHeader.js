@@ -4,6 +4,7 @@ import { TOUCH, colors } from '../../../theme.js';
 import { NUMBER_NAMES } from '../../../utils/scoreWords.js';
 import { AppText, Icon, QuestionTypeIcon, Tappable } from '../../base/index.js';
 import { Progress } from '../Progress.js';
+import { TIGHT_SCALE } from '../cells/cellStyles.js';
 import { Frozen } from './FrozenPanes.js';
 import { gridStyles } from './gridLayout.js';
 
@@ -27,7 +28,7 @@ export function GridHeader({ round, layout, height, onPickTeam }) {
           {question.type in NUMBER_NAMES && (
             <>
               <QuestionTypeIcon type={question.type} size={18} />
-              <AppText variant="overline" numberOfLines={1}>
+              <AppText variant="overline" numberOfLines={1} maxFontSizeMultiplier={TIGHT_SCALE}>
                 {NUMBER_NAMES[question.type]}
               </AppText>
             </>
@@ -36,7 +37,7 @@ export function GridHeader({ round, layout, height, onPickTeam }) {
         </Tappable>
       ))}
       {!layout.compact && (
-        <AppText variant="overline" numberOfLines={1} style={gridStyles.score}>
+        <AppText variant="overline" numberOfLines={1} maxFontSizeMultiplier={TIGHT_SCALE} style={gridStyles.score}>
           Round
         </AppText>
       )}

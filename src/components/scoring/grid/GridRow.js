@@ -13,7 +13,7 @@ import { AnswerCells } from '../cells/AnswerCells.js';
 import { CellProblem } from '../cells/CellProblem.js';
 import { CELL_GAP } from '../cells/cellStyles.js';
 import { Frozen } from './FrozenPanes.js';
-import { SCORE_WIDTH, gridStyles } from './gridLayout.js';
+import { gridStyles } from './gridLayout.js';
 
 const BUBBLE_WIDTH = 176;
 
@@ -71,17 +71,17 @@ const NameButton = memo(function NameButton({ team, round, compact }) {
 
 export const GridRow = memo(function GridRow({ team, round, layout, columns, height }) {
   const { teamId } = team;
-  const { nameWidth, room, compact } = layout;
+  const { nameWidth, scoreWidth, room, compact, stacked } = layout;
   const total = useEntry({ teamId, round });
   const score = (state) => scoreText(roundScoreOf(state, teamId, round));
   return (
     <View role="group" aria-label={team.name} style={[gridStyles.row, { height }]}>
-      <Frozen style={{ width: total ? room - (compact ? 0 : SCORE_WIDTH) : nameWidth }}>
-        <View style={[styles.name, { width: nameWidth }]}>
+      <Frozen style={{ width: total ? room - scoreWidth : nameWidth }}>
+        <View style={[styles.name, !stacked && styles.besideScore, { width: nameWidth }]}>
           <NameButton team={team} round={round} compact={compact} />
           {compact && <BoardText select={score} style={styles.compactScore} />}
         </View>
-        {total && <ReplacedByTotal team={team} round={round} total={total} style={styles.replaced} />}
+        {total && <ReplacedByTotal team={team} round={round} total={total} brief={stacked} style={styles.replaced} />}
       </Frozen>
       {!total && <GridAnswers team={team} round={round} columns={columns} />}
       {!compact && <BoardText select={score} style={[gridStyles.score, styles.score]} />}
@@ -92,7 +92,8 @@ export const GridRow = memo(function GridRow({ team, round, layout, columns, hei
 
 const styles = StyleSheet.create({
   nameButton: { flex: 1, minHeight: TOUCH },
-  name: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingRight: 6 },
+  name: { paddingRight: 6 },
+  besideScore: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   replaced: { flex: 1, marginLeft: 3 },
   score: { fontFamily: fonts.black },
   compactScore: { fontFamily: fonts.black, fontSize: 13, color: colors.primary },

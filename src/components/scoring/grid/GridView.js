@@ -32,13 +32,13 @@ export function GridView({ round }) {
   const voidedIds = useVoidedIds();
   const locked = useIsLocked();
   const cursor = useNewCursor(stepInGrid);
-  const { isPhone } = useLayout();
+  const { isPhone, hasLargeText } = useLayout();
   const { rowHeight, windowing } = useTeamRows(1);
   const list = useRef(null);
   const [room, setRoom] = useState(0);
   const layout = useMemo(
-    () => gridLayout({ event, round, voidedIds, room, compact: isPhone }),
-    [event, round, voidedIds, room, isPhone],
+    () => gridLayout({ event, round, voidedIds, room, compact: isPhone, hasLargeText }),
+    [event, round, voidedIds, room, isPhone, hasLargeText],
   );
 
   const [stretch, setStretch] = useState(0);

@@ -3,15 +3,16 @@ import { StyleSheet } from 'react-native';
 import { colors } from '../../../theme.js';
 import { CELL_GAP, cellWidth } from '../cells/cellStyles.js';
 
-export const SCORE_WIDTH = 58;
+const SCORE_WIDTH = 58;
 const STRETCH = 800;
-const NAME_WIDTH = { compact: 128, least: 160, most: 260 };
+const NAME_WIDTH = { compact: 128, compactLarge: 156, least: 160, most: 260 };
 
 /**
- * Layout: `{columns, nameWidth, width, room, compact}` for a round in a card that has `room` across. A column is
- * `{question, parts, left, width, voided}`. When `compact`, the round's score stands beside the name.
+ * Layout: `{columns, nameWidth, scoreWidth, width, room, compact, stacked}` for a round in a card that has `room` across.
+ * A column is `{question, parts, left, width, voided}`. When `compact`, the round's score stands beside the name or,
+ * `stacked`, under it.
  */
-export function gridLayout({ event, round, voidedIds, room, compact }) {
+export function gridLayout({ event, round, voidedIds, room, compact, hasLargeText }) {
   let across = 0;
   const columns = round.questions.map((question) => {
     const parts = partsOf(event, question);
@@ -19,9 +20,13 @@ export function gridLayout({ event, round, voidedIds, room, compact }) {
     across += width;
     return { question, parts, left: across - width, width, voided: voidedIds.includes(question.id) };
   });
-  const rest = across + (compact ? 0 : SCORE_WIDTH);
-  const nameWidth = compact ? NAME_WIDTH.compact : Math.max(NAME_WIDTH.least, Math.min(NAME_WIDTH.most, room - rest));
-  return { columns, nameWidth, width: nameWidth + rest, room, compact };
+  const scale = hasLargeText ? 1.5 : 1;
+  const scoreWidth = compact ? 0 : SCORE_WIDTH * scale;
+  const rest = across + scoreWidth;
+  const nameWidth = compact
+    ? NAME_WIDTH[hasLargeText ? 'compactLarge' : 'compact']
+    : Math.max(NAME_WIDTH.least * scale, Math.min(NAME_WIDTH.most * scale, room - rest));
+  return { columns, nameWidth, scoreWidth, width: nameWidth + rest, room, compact, stacked: compact && hasLargeText };
 }
 
 /** How far across a grid is scrolled, in steps coarse enough that a round of usual length is never drawn again. */
@@ -45,5 +50,5 @@ export const gridStyles = StyleSheet.create({
     backgroundColor: colors.white,
   },
   column: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: CELL_GAP },
-  score: { flexGrow: 1, width: SCORE_WIDTH, paddingRight: 2, textAlign: 'right' },
+  score: { flex: 1, paddingRight: 2, textAlign: 'right' },
 });

@@ -1,9 +1,15 @@
 import { StyleSheet } from 'react-native';
+import { useLayout } from '../../../hooks/useLayout.js';
 import { useRoundScore, useScoreboard, useSheetFacts, useUnfinished } from '../../../hooks/useScoreboard.js';
 import { TOUCH, colors } from '../../../theme.js';
 import { scoreText, tableText, unfinishedText } from '../../../utils/scoreWords.js';
 import { AppText, Icon, Row, Stack, Tappable, TeamShield } from '../../base/index.js';
 import { MissingLine, useEnteredText } from '../Progress.js';
+import { TIGHT_SCALE } from '../cells/cellStyles.js';
+
+const SmallLine = (props) => (
+  <AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={TIGHT_SCALE} style={styles.small} {...props} />
+);
 
 function SheetScore({ team, round, joker }) {
   const board = useScoreboard();
@@ -17,11 +23,7 @@ function SheetScore({ team, round, joker }) {
       <AppText variant="title" color={score === null ? colors.textSecondary : colors.primary} style={styles.points}>
         {scoreText(score ?? 0)}
       </AppText>
-      {joker && (
-        <AppText variant="label" color={colors.accentText} style={styles.small}>
-          Joker ×2
-        </AppText>
-      )}
+      {joker && <SmallLine color={colors.accentText}>Joker ×2</SmallLine>}
     </Tappable>
   );
 }
@@ -32,9 +34,9 @@ function SheetNote({ team, round, openedBy }) {
   if (!openedBy && !unfinished) return <MissingLine round={round} />;
   const [text, color] = openedBy ? [`${openedBy} has this sheet open`, colors.danger] : [unfinished, colors.accentText];
   return (
-    <AppText role="status" variant="label" color={color} numberOfLines={1} style={styles.small}>
+    <SmallLine role="status" color={color}>
       {text}
-    </AppText>
+    </SmallLine>
   );
 }
 
@@ -42,6 +44,7 @@ function SheetNote({ team, round, openedBy }) {
 export function SheetHeader({ team, round, onPickTeam }) {
   const board = useScoreboard();
   const { joker, openedBy } = useSheetFacts(team.teamId, round);
+  const { hasLargeText } = useLayout();
   const entered = useEnteredText(round);
   return (
     <Row style={styles.header}>
@@ -50,7 +53,7 @@ export function SheetHeader({ team, round, onPickTeam }) {
         onPress={() => board.open('teamPicker', { round, onPick: onPickTeam })}
         style={styles.team}
       >
-        <TeamShield name={team.name} colour={team.colour} size={38} />
+        {!hasLargeText && <TeamShield name={team.name} colour={team.colour} size={38} />}
         <Stack fill gap={0}>
           <Row gap={0}>
             <AppText variant="heading" numberOfLines={1} style={styles.name}>
@@ -58,9 +61,7 @@ export function SheetHeader({ team, round, onPickTeam }) {
             </AppText>
             <Icon name="menu-down" size={20} />
           </Row>
-          <AppText variant="caption" numberOfLines={1} style={styles.small}>
-            {[tableText(team.tableLabel), entered].filter(Boolean).join(' · ')}
-          </AppText>
+          <SmallLine variant="caption">{[tableText(team.tableLabel), entered].filter(Boolean).join(' · ')}</SmallLine>
           <SheetNote team={team} round={round} openedBy={openedBy} />
         </Stack>
       </Tappable>

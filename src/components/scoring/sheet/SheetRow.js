@@ -3,16 +3,22 @@ import { StyleSheet, View } from 'react-native';
 import { useBoardEvent, useEntry, useScoreboard, useUnfinished } from '../../../hooks/useScoreboard.js';
 import { TOUCH, colors } from '../../../theme.js';
 import { NUMBER_NAMES } from '../../../utils/scoreWords.js';
-import { AppText, Badge, QuestionTypeIcon, Row, Stack, Tappable } from '../../base/index.js';
+import { ActionRow, AppText, Badge, QuestionTypeIcon, Row, Stack, Tappable } from '../../base/index.js';
 import { AcceptedAnswer } from '../AcceptedAnswer.js';
 import { AnswerCells } from '../cells/AnswerCells.js';
 import { CellProblem } from '../cells/CellProblem.js';
 import { CELL_GAP } from '../cells/cellStyles.js';
 import { sheetParts } from '../cells/steps.js';
 
+const ROOM_FOR_WORDS = 140;
+
 function MarkedCells({ team, round, question, parts }) {
   const entry = useEntry({ teamId: team.teamId, round, question });
-  return <AnswerCells team={team} round={round} question={question} parts={parts} entry={entry} />;
+  return (
+    <Row gap={CELL_GAP}>
+      <AnswerCells team={team} round={round} question={question} parts={parts} entry={entry} />
+    </Row>
+  );
 }
 
 /** Names the number that a Bet or Cascading answer takes. Once the sheet is begun, it asks for what is lacking. */
@@ -39,9 +45,10 @@ export const SheetRow = memo(function SheetRow({ number, voided, ...answer }) {
   const { team, question } = answer;
   const board = useScoreboard();
   const parts = sheetParts(useBoardEvent(), question);
+  const cells = voided ? <Badge text="Void" tone="neutral" /> : <MarkedCells {...answer} parts={parts} />;
   return (
     <View style={styles.row}>
-      <Row gap={CELL_GAP}>
+      <ActionRow least={ROOM_FOR_WORDS} gap={CELL_GAP} actions={cells}>
         <Tappable
           tabIndex={-1}
           onPress={() => board.open('question', { questionId: question.id })}
@@ -55,12 +62,7 @@ export const SheetRow = memo(function SheetRow({ number, voided, ...answer }) {
             {!voided && question.type in NUMBER_NAMES && <NumberHint {...answer} />}
           </Stack>
         </Tappable>
-        {voided ? (
-          <Badge text="Void" tone="neutral" style={styles.voided} />
-        ) : (
-          <MarkedCells {...answer} parts={parts} />
-        )}
-      </Row>
+      </ActionRow>
       <CellProblem cell={{ part: parts[0], teamId: team.teamId, question }} style={styles.problem} />
     </View>
   );
@@ -69,8 +71,7 @@ export const SheetRow = memo(function SheetRow({ number, voided, ...answer }) {
 const styles = StyleSheet.create({
   row: { paddingVertical: 0.5, paddingHorizontal: 3, borderBottomWidth: 1, borderBottomColor: colors.border },
   hint: { paddingVertical: 1.5 },
-  words: { flex: 1, minHeight: TOUCH, paddingVertical: 3, flexDirection: 'row', alignItems: 'center' },
-  number: { minWidth: 24 },
-  voided: { alignSelf: 'center' },
+  words: { minHeight: TOUCH, paddingVertical: 3, flexDirection: 'row', alignItems: 'center' },
+  number: { minWidth: 24, paddingRight: 4 },
   problem: { paddingBottom: 6, paddingTop: 2, textAlign: 'right' },
 });

@@ -25,13 +25,13 @@ function Answers({ team, round }) {
 
   useLayoutEffect(() => list.current.scrollToOffset({ offset: 0, animated: false }), [teamId]);
 
-  // The keypad takes its room from the list, and must not cover the cell that it is for.
+  // The keypad takes its room from the list, and must not cover the cell that it is for, or a refusal under that.
   function keepCellInSight() {
     const { cell } = cursor.store.getState();
     if (!cell || !takesNumber(cell.part)) return;
     list.current?.scrollToIndex({
       index: round.questionIds.indexOf(cell.question.id),
-      viewPosition: 1,
+      viewPosition: 0.7,
       animated: false,
     });
   }
@@ -56,6 +56,7 @@ function Answers({ team, round }) {
         nestedScrollEnabled
         keyboardShouldPersistTaps="handled"
         onLayout={keepCellInSight}
+        onContentSizeChange={keepCellInSight}
         onScrollToIndexFailed={({ index, averageItemLength }) =>
           list.current.scrollToOffset({ offset: index * averageItemLength, animated: false })
         }

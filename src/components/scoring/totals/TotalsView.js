@@ -60,6 +60,7 @@ export function TotalsView({ round }) {
             data={teams}
             renderItem={({ item }) => <TotalRow team={item} round={round} height={rowHeight} />}
             onLayout={keepTeamInSight}
+            onContentSizeChange={keepTeamInSight}
             {...windowing}
           />
         </Stack>
