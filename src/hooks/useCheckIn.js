@@ -5,7 +5,7 @@ import { similarTeams } from '@tallyho/rules/similarNames';
 import { tidy } from '@tallyho/rules/text';
 import { findVenue } from '@tallyho/rules/venues';
 import { useCallback } from 'react';
-import { useRemoveEventTeam, useVenues } from './useEvents.js';
+import { useVenues } from './useEvents.js';
 import { useNightActions } from './useNight.js';
 import { useAsk, useAttempt, useToast } from './useOverlays.js';
 import { useStoredTeams } from './useStored.js';
@@ -65,18 +65,15 @@ export function useWithdrawTeam({ id: eventId, status }) {
   const ask = useAsk();
   const toast = useToast();
   const attempt = useAttempt();
-  const { addTeam, flush } = useNightActions(eventId);
-  const { mutateAsync: removeTeam } = useRemoveEventTeam(eventId);
+  const { addTeam, removeTeam } = useNightActions(eventId);
   const isPlanning = canChangeRounds(status);
   return useCallback(
     (team) =>
       attempt(async () => {
         if (!isPlanning && !(await ask(takeOff(team)))) return;
-        // Its check-in may still be waiting to be sent.
-        await flush();
-        await removeTeam(team.teamId);
+        await removeTeam(team);
         toast(`Removed ${team.name}`, isPlanning && { action: { label: 'Undo', onPress: () => addTeam(team) } });
       }),
-    [isPlanning, ask, toast, attempt, addTeam, flush, removeTeam],
+    [isPlanning, ask, toast, attempt, addTeam, removeTeam],
   );
 }

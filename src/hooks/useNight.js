@@ -53,8 +53,8 @@ export function useNight(eventId) {
 
 /**
  * `record(edits)` shows edits in the same tick, stores them, and gives whether it took them. The steps `goLive`,
- * `addTeam`, `setTieBreak` and `correctQuestion` succeed with no network too. `flush()` resolves to whether nothing is
- * left waiting.
+ * `addTeam`, `removeTeam`, `setTieBreak` and `correctQuestion` succeed with no network too. `flush()` resolves to
+ * whether nothing is left waiting.
  */
 export function useNightActions(eventId) {
   const { actions } = useOfflineAccount().night(eventId);
@@ -71,6 +71,12 @@ export function useNightActions(eventId) {
       if (!taken) toast(QUEUE_FULL, { tone: 'danger' });
       return taken;
     }
-    return { ...actions, record, goLive: refreshingLists(actions.goLive), addTeam: refreshingLists(actions.addTeam) };
+    return {
+      ...actions,
+      record,
+      goLive: refreshingLists(actions.goLive),
+      addTeam: refreshingLists(actions.addTeam),
+      removeTeam: refreshingLists(actions.removeTeam),
+    };
   }, [actions, queryClient, toast]);
 }

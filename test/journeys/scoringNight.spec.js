@@ -60,13 +60,13 @@ test('a real night: joker, penalty, dispute, late team, no-show, tie-break and t
   await dialog.getByRole('tab', { name: 'History' }).click();
   await expect(dialog).toContainText(`Round 1, question 1: Right · 1 point → WrongChanged by ${host.user.displayName}`);
   await finish('Close');
+  await page.context().setOffline(true);
   await chooseFromMore(page, 'No-shows');
   await button(dialog, 'Remove Ghosts').click();
   await expect(shown(dialog, 'Every team has a mark')).toBeVisible();
   await button(dialog, 'Done').click();
 
   await expect(shown(page, 'Totals on the podium are equal')).toBeVisible();
-  await page.context().setOffline(true);
   await button(page, 'Tie-break').click();
   await field(dialog, 'Question').fill('How many metres high is Everest?');
   await field(dialog, 'Answer').fill('8849');

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { LIMITS } from '@tallyho/rules/limits';
-import { advance, answerEdit, planNight, totalEdit } from '../../server/testing/nights.js';
+import { advance, answerEdit, planNight, sendEdits, totalEdit } from '../../server/testing/nights.js';
 import { startTestServer } from '../../server/testing/server.js';
 import { createConnection } from '../../src/services/offline/connection.js';
 import { queuedKeys } from '../support/device.js';
@@ -94,6 +94,37 @@ test('a team added offline whose name exists becomes that team, with its marks o
   assert.equal(phone.shown().event.teams[2].teamId, regulars.id);
   assert.deepEqual(await serverTotals(), { 'Last Orders': 4, Alpha: 0, Bravo: 0 });
   assert.equal((await host.get(`/events/${event.id}`)).status, 'live');
+});
+
+test('no-shows leave with no network, once their marks are cleared, unless another scorer marked them', async (t) => {
+  const { host, event, phone, serverTotals } = await openNight(t, { teams: ['Alpha', 'Bravo', 'Charlie'] });
+  const [alpha, bravo] = event.teams;
+  await host.post('/teams', { name: 'Regulars' });
+  phone.offline = true;
+  const { addTeam, removeTeam } = phone.night().actions;
+  phone.record(totalEdit(event, 'Alpha', 0, 4));
+  await assert.rejects(removeTeam(alpha), /Alpha has marks/);
+  phone.record(totalEdit(event, 'Alpha', 0, null));
+  await sendEdits(host, event, [totalEdit(event, 'Bravo', 0, 6)]);
+  for (const team of [alpha, bravo, await addTeam({ name: 'regulars' })]) await removeTeam(team);
+  await phone.restart();
+  assert.deepEqual(phone.totals(), { Charlie: 0 });
+
+  phone.offline = false;
+  await until(phone.flush);
+  assert.deepEqual(await serverTotals(), { Bravo: 6, Charlie: 0 });
+  assert.deepEqual(phone.totals(), { Bravo: 6, Charlie: 0 });
+  assert.deepEqual(phone.shown().held, []);
+  const problems = () =>
+    phone
+      .account()
+      .queue.store.getState()
+      .items.map((item) => item.problem);
+  assert.deepEqual(problems(), ["Bravo has marks in this event, so it can't be taken off"]);
+
+  await sendEdits(host, event, [totalEdit(event, 'Charlie', 0, 1)]);
+  await assert.rejects(phone.night().actions.removeTeam(event.teams[2]), /Charlie has marks/);
+  assert.equal(problems().length, 1);
 });
 
 test('a step that is refused stays with its marks, through a restart, until they are retried', async (t) => {

@@ -1,15 +1,23 @@
 import { unmarkedTeams } from '@tallyho/rules/marking';
-import { useRemoveEventTeam } from '../../hooks/useEvents.js';
-import { useNight } from '../../hooks/useNight.js';
-import { useAttempt } from '../../hooks/useOverlays.js';
+import { useNight, useNightActions } from '../../hooks/useNight.js';
+import { useAttempt, useToast } from '../../hooks/useOverlays.js';
 import { AppText, Button, EmptyState, ModalFrame, Row } from '../base/index.js';
 import { TeamName } from './TeamName.js';
 
 /** Offers to take the teams with no marks off the night. */
 export function NoShowsModal({ eventId, onClose }) {
   const attempt = useAttempt();
-  const removeTeam = useRemoveEventTeam(eventId);
-  const unmarked = unmarkedTeams(useNight(eventId).rankings);
+  const toast = useToast();
+  const { addTeam, removeTeam } = useNightActions(eventId);
+  const { event, rankings } = useNight(eventId);
+  const unmarked = unmarkedTeams(rankings);
+
+  async function remove({ teamId }) {
+    const team = event.teams.find((other) => other.teamId === teamId);
+    await removeTeam(team);
+    toast(`${team.name} removed from tonight`, { action: { label: 'Undo', onPress: () => addTeam(team) } });
+  }
+
   return (
     <ModalFrame title="No-shows" footer={<Button title="Done" onPress={onClose} />} onClose={onClose}>
       {unmarked.length === 0 ? (
@@ -27,8 +35,7 @@ export function NoShowsModal({ eventId, onClose }) {
             variant="warning"
             title="Remove"
             label={`Remove ${team.name}`}
-            busy={removeTeam.isPending && removeTeam.variables === team.teamId}
-            onPress={() => attempt(() => removeTeam.mutateAsync(team.teamId), `${team.name} removed from tonight`)}
+            onPress={() => attempt(() => remove(team))}
           />
         </Row>
       ))}

@@ -9,6 +9,7 @@ import { ChangeList, ChangeRow } from './ChangeList.js';
 const STEP_LABELS = {
   goLive: 'Go live',
   addTeam: 'Join the event',
+  removeTeam: 'Leave the event',
   tieBreak: 'Tie-break question',
   correction: 'Correction',
 };

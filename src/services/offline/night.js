@@ -1,3 +1,4 @@
+import { withdrawalProblem } from '@tallyho/rules/checkIn';
 import { echoIdOf, pointsUnder, sameScorer, undoOf } from '@tallyho/rules/clashes';
 import { entryKey } from '@tallyho/rules/entries';
 import { stampAfter } from '@tallyho/rules/stamps';
@@ -62,10 +63,9 @@ export function createNight(account, eventId) {
     return true;
   }
 
-  function takeStep(step, about) {
-    const lastStep = queue.waitingFor(eventId).findLast((item) => item.step);
-    return enqueue([{ updatedAt: stampAfter(clock.now(), lastStep), about, step }]);
-  }
+  // Stamped after all that waits, since a restart puts the queue in the order of its stamps.
+  const takeStep = (step, about) =>
+    enqueue([{ updatedAt: stampAfter(clock.now(), ...queue.waitingFor(eventId)), about, step }]);
 
   async function addTeam({ teamId, name, colour, tableLabel }) {
     const team = { teamId: teamId ?? newId(), name: tidy(name), colour: colour ?? undefined, tableLabel };
@@ -73,10 +73,20 @@ export function createNight(account, eventId) {
     return team;
   }
 
-  /** While online it waits for the server, whose next slide may depend on the step. */
+  /** While online it waits for the server, whose next slide may depend on the step, and throws if that refuses. */
   async function amendEvent(step) {
     await takeStep(step, describeTarget(step, view.store.getState().event));
     if (account.connection.store.getState().online) await account.flush(eventId);
+    const refused = queue.store.getState().items.find((item) => item.step === step && item.problem);
+    if (!refused) return;
+    await queue.remove([refused]);
+    throw new Error(refused.problem);
+  }
+
+  async function removeTeam(team) {
+    const problem = withdrawalProblem(team, view.store.getState().entries);
+    if (problem) throw new Error(problem);
+    await amendEvent({ type: 'removeTeam', teamId: team.teamId });
   }
 
   function dismiss(clashIds) {
@@ -96,6 +106,7 @@ export function createNight(account, eventId) {
   const actions = {
     record,
     addTeam,
+    removeTeam,
     goLive: () => takeStep({ type: 'goLive' }, view.store.getState().event.title),
     setTieBreak: (tieBreak) => amendEvent({ type: 'tieBreak', tieBreak }),
     correctQuestion: ({ questionId, correction }) =>

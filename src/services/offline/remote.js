@@ -34,6 +34,7 @@ export function createRemote({ api, connection, clock, deviceId, isOpen }) {
   const stepCalls = {
     goLive: (eventId) => events.changeStatus(eventId, { status: 'live', from: 'scheduled' }),
     addTeam: (eventId, { team }) => events.addTeam(eventId, team),
+    removeTeam: (eventId, { teamId }, aliases) => events.removeTeam(eventId, aliases[teamId] ?? teamId),
     tieBreak: (eventId, { tieBreak }) => events.update(eventId, tieBreak),
     correction: roundService(api).correctQuestion,
   };
@@ -42,7 +43,7 @@ export function createRemote({ api, connection, clock, deviceId, isOpen }) {
     probe: () => call(() => api.get('/health', { timeout: PROBE_PATIENCE })),
     teams: () => allPages((page) => call(() => teams.list({ ...page, archived: false }))),
     event: (eventId) => call(() => api.get(`/events/${eventId}`)),
-    sendStep: (eventId, step) => call(() => stepCalls[step.type](eventId, step)),
+    sendStep: (eventId, step, aliases) => call(() => stepCalls[step.type](eventId, step, aliases)),
     sendEdits: (eventId, edits) => timed(() => scores.send(eventId, edits, deviceId)),
     async changesSince(eventId, since) {
       const { items, ...changes } = await timed(() => scores.since(eventId, since));

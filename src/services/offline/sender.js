@@ -9,7 +9,16 @@ const CAUTIOUS_BATCH = 50;
 /** Refusals of the caller rather than of what was sent, which therefore stays in the queue. */
 const isShutOut = ({ status }) => status === 401 || status === 404;
 
-/** Gives `flush()` for one event's part of the queue, steps first. It resolves to whether nothing is left waiting. */
+/** Steps go first, but a team's removal waits for that team's earlier edits, which may be what cleared its marks. */
+function nextUp(waiting) {
+  const place = waiting.findIndex((item) => item.step);
+  if (place < 0) return waiting;
+  const { type, teamId } = waiting[place].step;
+  const earlier = type === 'removeTeam' ? waiting.slice(0, place).filter(({ edit }) => edit.teamId === teamId) : [];
+  return earlier.length > 0 ? earlier : [waiting[place]];
+}
+
+/** Gives `flush()` for one event's part of the queue. It resolves to whether nothing is left waiting. */
 export function createSender({ queue, remote, night, noteBlocked }, eventId) {
   let batchSize = LIMITS.editsPerRequest;
 
@@ -17,7 +26,7 @@ export function createSender({ queue, remote, night, noteBlocked }, eventId) {
     const { team } = item.step;
     let refusal;
     try {
-      const answer = await remote.sendStep(eventId, item.step);
+      const answer = await remote.sendStep(eventId, item.step, copy.aliases);
       if (team && answer.teamId !== team.teamId) copy.addAlias(team.teamId, answer.teamId);
     } catch (error) {
       // A step that the server trips over is rejected too, or it would hold up every mark behind it.
@@ -48,8 +57,8 @@ export function createSender({ queue, remote, night, noteBlocked }, eventId) {
     await restored;
     for (let waiting; (waiting = queue.waitingFor(eventId)).length > 0;) {
       await queue.settled();
-      const step = waiting.find((item) => item.step);
-      await (step ? sendStep(step, copy) : sendEdits(waiting.slice(0, batchSize), copy));
+      const items = nextUp(waiting);
+      await (items[0].step ? sendStep(items[0], copy) : sendEdits(items.slice(0, batchSize), copy));
       batchSize = LIMITS.editsPerRequest;
     }
   }

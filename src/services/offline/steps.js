@@ -1,6 +1,6 @@
 /**
- * Step: a change to the event itself that needs no network, since it waits in the queue ahead of the marks. It is
- * `{type: 'goLive'}`, `{type: 'addTeam', team}`, `{type: 'tieBreak', tieBreak}` or
+ * Step: a change to the event itself that needs no network, since it waits in the queue with the marks. It is
+ * `{type: 'goLive'}`, `{type: 'addTeam', team}`, `{type: 'removeTeam', teamId}`, `{type: 'tieBreak', tieBreak}` or
  * `{type: 'correction', questionId, correction}`.
  */
 import { defaultColour } from '@tallyho/rules/teams';
@@ -17,6 +17,11 @@ function withTeam({ event, aliases }, { team }) {
   };
 }
 
+function withoutTeam({ event, aliases }, { teamId }) {
+  const knownId = aliases[teamId] ?? teamId;
+  return { event: { ...event, teams: event.teams.filter((team) => team.teamId !== knownId) } };
+}
+
 // Home lists stored events without their questions.
 function withCorrection({ event }, { questionId, correction }) {
   const corrected = (question) => (question.id === questionId ? { ...question, correction } : question);
@@ -27,6 +32,7 @@ function withCorrection({ event }, { questionId, correction }) {
 const EFFECTS = {
   goLive: ({ event }) => event.status === 'scheduled' && { event: { ...event, status: 'live' } },
   addTeam: withTeam,
+  removeTeam: withoutTeam,
   tieBreak: ({ event }, { tieBreak }) => ({ event: { ...event, ...tieBreak } }),
   correction: withCorrection,
 };

@@ -14,7 +14,7 @@ export function createNetwork(chance) {
         if (device.offline) return lose();
         send(async () => {
           const response = await fetch(url, options);
-          const body = await response.json();
+          const body = response.status === 204 ? null : await response.json();
           if (response.status >= 500) throw new Error(`${url} answered ${response.status}`);
           send(() => resolve({ ok: response.ok, status: response.status, json: async () => body }), lose);
         }, lose);

@@ -9,6 +9,7 @@ import { addCoHost } from '../../../server/testing/coHosts.js';
 import { planNight, sums } from '../../../server/testing/nights.js';
 import { startTestServer } from '../../../server/testing/server.js';
 import { queuedKeys } from '../device.js';
+import { createAmendments } from './amendments.js';
 import { createChance } from './chance.js';
 import { createNetwork } from './network.js';
 import { createPhone } from './phone.js';
@@ -37,7 +38,12 @@ async function setUp(parts) {
   const { world, chance, network } = parts;
   const [host, friend] = [await world.signIn(), await world.signIn()];
   const status = chance.pick(['scheduled', 'live']);
-  const { id } = await planNight(host, { status, scoringMode: 'manual', rounds: ROUNDS });
+  const { id } = await planNight(host, {
+    status,
+    teams: ['Alpha', 'Bravo', 'Ghosts'],
+    scoringMode: 'manual',
+    rounds: ROUNDS,
+  });
   if (chance.oneIn(2)) await host.post('/teams', { name: 'LATECOMERS' });
   const { token } = await addCoHost(host, friend, id);
 
@@ -61,7 +67,7 @@ function tap(phone, { chance, log }) {
   const shown = phone.night().store.getState();
   // A closed night is not kept on the phone, so after a restart it must be opened again.
   if (!shown.event || !shown.hasScores) return phone.refresh();
-  const { teamId } = chance.pick(shown.event.teams);
+  const { teamId } = chance.pick(shown.event.teams.filter(({ name }) => name !== 'Ghosts'));
   const round = chance.pick(shown.event.rounds);
   const points = log.nextNumber();
   const answer = { kind: 'answer', teamId, roundId: round.id, questionId: round.questionIds[0], points };
@@ -76,11 +82,12 @@ function tap(phone, { chance, log }) {
 }
 
 async function play(parts, { host, phones, path }) {
-  const { world, chance, network, log } = parts;
+  const { world, chance, network, log, amendments } = parts;
   const often = (times, happening) => Array(times).fill(happening);
   const happenings = [
     ...often(20, () => network.step({ reliable: false })),
     ...often(9, (phone) => phone.canTap() && tap(phone, parts)),
+    ...often(2, () => phones[0].canTap() && amendments.makeOne(phones[0])),
     (phone) => phone.refresh(),
     (phone) => (phone.offline = !phone.offline),
     (phone) => (chance.oneIn(2) ? phone.restart() : phone.dieSoon()),
@@ -105,7 +112,7 @@ async function play(parts, { host, phones, path }) {
   }
 }
 
-/** The signal returns. The host reopens the night and applies what is held. */
+/** The signal returns. The host reopens the night, applies what is held and retries what was refused. */
 async function finish({ network }, { host, phones, path }) {
   for (const phone of phones) {
     phone.offline = false;
@@ -114,12 +121,15 @@ async function finish({ network }, { host, phones, path }) {
   }
   await host.post(`${path}/status`, { status: 'live', from: 'scoringClosed' });
   await host.post(`${path}/held-edits/apply`, { heldFor: 'closed' });
+  const { queue, retryItems } = phones[0].services.nights.account();
+  await network.drain(retryItems(queue.store.getState().items.filter((item) => item.step)));
   for (const phone of phones) await network.drain(phone.night().refresh());
 }
 
-async function check({ log }, { host, phones, path }) {
+async function check({ log, amendments }, { host, phones, path }) {
   const itemsOf = async (name) => (await host.get(`${path}/${name}`)).items;
   log.checkServer({ event: await host.get(path), entries: await itemsOf('scores'), history: await itemsOf('history') });
+  amendments.check(await host.get(path));
   const rankings = await itemsOf('rankings');
   for (const phone of phones) {
     phone.offline = true;
@@ -133,7 +143,14 @@ async function check({ log }, { host, phones, path }) {
 /** Plays one night on three phones, and throws if a mark goes astray. `sabotage` may replace parts of their platform. */
 export async function simulateNight(world, seed, sabotage) {
   const chance = createChance(seed);
-  const parts = { world, chance, sabotage, network: createNetwork(chance), log: createTapLog() };
+  const parts = {
+    world,
+    chance,
+    sabotage,
+    network: createNetwork(chance),
+    log: createTapLog(),
+    amendments: createAmendments(chance),
+  };
   const night = await setUp(parts);
   try {
     await play(parts, night);
