@@ -27,8 +27,10 @@ export function useScoringPlace() {
   const { id, rounds } = useBoardEvent();
   const showRound = useShowRound();
   const { isWide } = useLayout();
-  const [firstRoundIndex] = useState(() => roundToMark(board.store.getState().rankings));
-  const round = rounds[params.round - 1] ?? rounds[firstRoundIndex] ?? rounds[0];
+  // Coming back from another screen may drop the round from the address.
+  const [lastIndex, setLastIndex] = useState(() => roundToMark(board.store.getState().rankings));
+  const round = rounds[params.round - 1] ?? rounds[lastIndex] ?? rounds[0];
+  if (round.index !== lastIndex) setLastIndex(round.index);
   const view =
     VIEW_TABS.find(({ value }) => value === params.view)?.value ?? lastViews.get(id) ?? (isWide ? 'grid' : 'sheet');
   const number = round.index + 1;

@@ -175,6 +175,11 @@ test('25 totals take 25 taps, and odd ones can be typed', async ({ host, open })
   expect(await enterTotals(page, host, event)).toBe(25);
   await expect(shown(page, '25 of 25 entered')).toBeVisible();
 
+  await totalCell(page, 'Team 25').fill('2.3');
+  await page.keyboard.press('Enter');
+  await expect(shown(page, 'Use whole or half points')).toBeInViewport({ ratio: 0.9 });
+  await page.keyboard.press('Escape');
+
   await button(page, 'Next round').tap();
   await tapKeys(page, '6', 'Add a half', 'Skip', '9', 'Undo');
   await expect(totalCell(page, 'Team 3')).toBeFocused();
@@ -192,7 +197,7 @@ test('25 totals take 25 taps, and odd ones can be typed', async ({ host, open })
 test('a sheet takes at most 6 taps, in any order, and says when a total replaces it', async ({ host, open }) => {
   const event = await planNight(host, {
     teams: ['Alpha', 'Bravo', 'Café Society', 'Delta'],
-    rounds: [roundOf(sums(10))],
+    rounds: [roundOf(sums(10)), roundOf(sums(1))],
   });
   const page = await open(scoringPath(event, 'sheet'), { as: host });
   const lastTick = cell(page, 'Alpha', 10);
@@ -224,4 +229,12 @@ test('a sheet takes at most 6 taps, in any order, and says when a total replaces
   await button(page, 'Remove the marks of Café Society in Science').tap();
   await button(page, 'Remove').tap();
   await expectSavedTotals(host, event, { Alpha: 5, 'Café Society': 0 });
+  await button(page, 'Close').tap();
+
+  await page.getByRole('tab', { name: 'Sheet' }).tap();
+  await button(page, 'Round 2, Science').tap();
+  await button(page, 'Remote').tap();
+  await button(page, 'Scoring').tap();
+  await expect(cell(page, 'Alpha', 1)).not.toBeChecked();
+  await expect(page).toHaveURL(/round=2/);
 });

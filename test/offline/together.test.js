@@ -19,7 +19,7 @@ async function twoScorers(t, plan, extras) {
 }
 
 test('both scorers hear of an override, and either can undo it', async (t) => {
-  const { event, hosts, friends, bothSee } = await twoScorers(t);
+  const { host, event, hosts, friends, bothSee } = await twoScorers(t);
   hosts.record(answerEdit(event, 'Alpha', 0, 0));
   await bothSee((phone) => phone.totals().Alpha === 1);
   friends.record(...[null, false].map((correct) => answerEdit(event, 'Alpha', 0, 0, { correct })));
@@ -31,7 +31,12 @@ test('both scorers hear of an override, and either can undo it', async (t) => {
   assert.equal(friends.shown().clashes[0].winner.correct, true);
 
   friends.night().clashActions.keep(friends.shown().clashes);
+  for (const status of ['scoringClosed', 'live']) {
+    await host.post(`/events/${event.id}/status`, { status });
+    await friends.night().refresh();
+  }
   await friends.restart();
+  assert.equal(friends.totals().Alpha, 1);
   assert.deepEqual(friends.shown().clashes, []);
 });
 

@@ -96,7 +96,9 @@ export function createStoredRecords(storage, userId, isOpen) {
     loadPresentation: async (eventId) => (await read(eventId, 'presentation'))?.[0],
     saveTeams: (teams) => write(keyOf('teams'), teams),
     loadTeams: async () => (await read('teams'))?.[0],
-    removeNight: (eventId) => removeKeys(storage, (key) => key.startsWith(keyOf(eventId, ''))),
+    /** Settled clashes stay settled, should the night be reopened. */
+    removeNight: (eventId) =>
+      removeKeys(storage, (key) => key.startsWith(keyOf(eventId, '')) && key !== keyOf(eventId, 'dismissed')),
     /** `[eventId, part]` for one of these keys, and nothing for any other. */
     partOf: (key) => (key.startsWith(prefix) ? key.slice(prefix.length).split('.') : []),
   };
