@@ -8,7 +8,8 @@ import { createNightView } from './nightView.js';
 import { createScorerLink } from './scorerLink.js';
 import { createServerCopy, isKept } from './serverCopy.js';
 
-const AFTER_THE_PAINT = 16;
+// On a slow phone too.
+const AFTER_THE_PAINT = 50;
 
 /** One event on this device, shared by every screen that shows it. */
 export function createNight(account, eventId) {

@@ -1,5 +1,6 @@
 import { questionNumber } from '@tallyho/rules/slides';
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
+import { useDebounce } from 'use-debounce';
 import { useCursorState } from '../../../hooks/useCellCursor.js';
 import { useLayout } from '../../../hooks/useLayout.js';
 import { useIsRoundDone } from '../../../hooks/useScoreboard.js';
@@ -9,6 +10,7 @@ import { NextStepButton } from '../NextStepButton.js';
 import { UndoButton } from '../UndoButton.js';
 import { TIGHT_SCALE } from '../cells/cellStyles.js';
 
+const CURSOR_RESTS_AFTER = 80;
 const TOUCH_HINT = 'Tap again for wrong. Hold to unmark.';
 const KEY_HINT = 'Arrows and Enter move · Space ticks · 1 is right, 0 is wrong · Delete unmarks';
 
@@ -32,9 +34,10 @@ const AnswerAndHint = memo(function AnswerAndHint({ round, question }) {
   );
 });
 
-/** Deferred, since the mark that moved the cursor is drawn first. */
+/** Waits for the cursor to rest, so that the mark which moved it is drawn first. */
 function AnswerInHand({ round }) {
-  const questionId = useDeferredValue(useCursorState(({ cell }) => cell?.question.id));
+  const inHand = useCursorState(({ cell }) => cell?.question.id);
+  const [questionId] = useDebounce(inHand, CURSOR_RESTS_AFTER);
   return <AnswerAndHint round={round} question={round.questions.find(({ id }) => id === questionId)} />;
 }
 
