@@ -3,7 +3,7 @@
  * `wrong` give a verdict; `points`, `wager`, `clueIndex` and `total` take a number. A total has no question.
  */
 import { indexEvent, readEdit } from './edits.js';
-import { ENTRY_KINDS, isCleared, isMark } from './entries.js';
+import { ENTRY_KINDS, editTo, isCleared, isMark, sameValues } from './entries.js';
 import { roundMaximum, takesTypedPoints } from './points.js';
 
 const NUMBER_FIELDS = { points: 'points', total: 'points', wager: 'wager', clueIndex: 'clueIndex' };
@@ -75,20 +75,10 @@ export function awaitingVerdict(round, teamId, entries, voids) {
 }
 
 /** The edit that puts back what `edit` is about to replace. */
-export function reverseOf(edit, entries) {
-  const { key, along, values } = ENTRY_KINDS[edit.kind];
-  const before = findEntry(entries, edit);
-  return Object.fromEntries([
-    ...['kind', ...key, ...along].map((field) => [field, edit[field]]),
-    ...values.map((field) => [field, before?.[field] ?? null]),
-  ]);
-}
+export const reverseOf = (edit, entries) => editTo(edit, findEntry(entries, edit));
 
 /** Whether an entry's values are those that stand. */
-export function stands(entry, entries) {
-  const standing = findEntry(entries, entry);
-  return ENTRY_KINDS[entry.kind].values.every((field) => (standing?.[field] ?? null) === (entry[field] ?? null));
-}
+export const stands = (entry, entries) => sameValues(entry, findEntry(entries, entry));
 
 /** A round with no questions has no known maximum. */
 export const exceedsMaximum = (event, round, total) => round.questions.length > 0 && total > roundMaximum(event, round);

@@ -3,12 +3,10 @@
  * is a round total that hides it (`total`), or is the same bonus or penalty again (`repeat`). A scorer is one account
  * on one device, since a host often lends a second device to a friend.
  */
-import { ENTRY_KINDS, beats, entryKey, isCleared, isMark } from './entries.js';
+import { beats, editTo, entryKey, isCleared, isMark, sameValues } from './entries.js';
 
 /** How many of an event's latest clashes are sent to a device and kept there. */
 export const KEPT_CLASHES = 200;
-
-export const sameValues = (a, b) => ENTRY_KINDS[a.kind].values.every((field) => a[field] === b[field]);
 
 export const sameScorer = (a, b) =>
   a.updatedBy === b.updatedBy && (!a.deviceId || !b.deviceId || a.deviceId === b.deviceId);
@@ -93,11 +91,4 @@ export function unsettledClashes(clashes, event, standing) {
 export const echoIdOf = ({ winner }) => clash('override', winner.opId).id;
 
 /** The edit that takes a clash back. */
-export function undoOf({ type, winner, loser }) {
-  const { key, along, values } = ENTRY_KINDS[winner.kind];
-  const restores = type === 'override';
-  return Object.fromEntries([
-    ...['kind', ...key, ...along].map((field) => [field, (restores ? loser : winner)[field]]),
-    ...values.map((field) => [field, restores ? loser[field] : null]),
-  ]);
-}
+export const undoOf = ({ type, winner, loser }) => (type === 'override' ? editTo(loser, loser) : editTo(winner));

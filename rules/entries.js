@@ -22,6 +22,18 @@ export function entryKey(entry) {
 
 export const isCleared = (entry) => ENTRY_KINDS[entry.kind].values.every((field) => entry[field] == null);
 
+export const sameValues = (entry, other) =>
+  ENTRY_KINDS[entry.kind].values.every((field) => (entry[field] ?? null) === (other?.[field] ?? null));
+
+/** The edit that gives an entry the values of `source` or, with none, clears it. */
+export function editTo(entry, source) {
+  const { key, along, values } = ENTRY_KINDS[entry.kind];
+  return Object.fromEntries([
+    ...['kind', ...key, ...along].map((field) => [field, entry[field]]),
+    ...values.map((field) => [field, source?.[field] ?? null]),
+  ]);
+}
+
 /** A verdict, typed points or a round total. A wager or clue that awaits its verdict is not a mark. */
 export function isMark(entry) {
   if (entry.kind === 'roundTotal') return entry.points != null;

@@ -7,7 +7,7 @@ import { useBoard, useBoardEvent, useScoreboard } from '../../hooks/useScoreboar
 import { useCorrectScores } from '../../hooks/useScores.js';
 import { describeTarget, describeValue } from '../../utils/describeEdit.js';
 import { AppText, Button, Stack } from '../base/index.js';
-import { Banner } from './StatusNotice.js';
+import { Banner } from './Banner.js';
 
 const DISCARD = { title: 'Discard your fixes?', danger: true, confirm: 'Discard', cancel: 'Keep correcting' };
 

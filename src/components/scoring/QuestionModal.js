@@ -3,8 +3,7 @@ import { questionNumber } from '@tallyho/rules/slides';
 import { countOf } from '@tallyho/rules/text';
 import { useState } from 'react';
 import { useBoard, useBoardEvent, useIsLocked, useScoreboard, useVoidedIds } from '../../hooks/useScoreboard.js';
-import { answerText } from '../../utils/scoreWords.js';
-import { AppText, Button, MenuModal, ModalFrame, Notice, Stack } from '../base/index.js';
+import { AppText, Button, ModalFrame, Notice, Stack } from '../base/index.js';
 import { CorrectionModal } from '../rounds/CorrectionModal.js';
 import { AcceptedAnswer } from './AcceptedAnswer.js';
 
@@ -72,15 +71,4 @@ export function QuestionModal({ questionId, onClose }) {
       {correcting && <CorrectionModal eventId={event.id} question={question} onClose={() => setCorrecting(false)} />}
     </ModalFrame>
   );
-}
-
-export function QuestionListModal({ round, onClose }) {
-  const board = useScoreboard();
-  const voidedIds = useVoidedIds();
-  const items = round.questions.map((question, index) => ({
-    label: `${index + 1}. ${answerText(question)}${voidedIds.includes(question.id) ? ' (void)' : ''}`,
-    hint: question.prompt,
-    onPress: () => board.open('question', { questionId: question.id }),
-  }));
-  return <MenuModal title={`Which question of ${round.title}?`} items={items} onClose={onClose} />;
 }

@@ -7,7 +7,7 @@ import { VIEW_TABS } from '../../hooks/useScoringPlace.js';
 import { TOUCH, widths } from '../../theme.js';
 import { Notice, Row, SegmentedTabs } from '../base/index.js';
 import { SyncBanner } from '../sync/SyncBanner.js';
-import { RoundChips, RoundMenu } from './RoundChips.js';
+import { RoundChips, RoundChoice } from './RoundChips.js';
 import { StatusButton } from './StatusButton.js';
 
 const GAP = 8;
@@ -36,7 +36,7 @@ function PhoneRoundBar({ place, takesMarks }) {
         {isTall && bannerHeight === 0 && <RoundChips round={round} onChange={setRound} />}
       </View>
       <Row wrap={hasLargeText} gap={6} style={bannerHeight > 0 && styles.underBanner}>
-        {(!isTall || bannerHeight > 0) && <RoundMenu round={round} onChange={setRound} />}
+        {(!isTall || bannerHeight > 0) && <RoundChoice round={round} onChange={setRound} />}
         <ViewChoice place={place} style={styles.phoneViews} />
       </Row>
     </View>

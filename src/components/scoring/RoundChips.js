@@ -62,7 +62,7 @@ export function RoundChips({ round: inHand, onChange }) {
 }
 
 /** The same choice in the room of one chip. */
-export function RoundMenu({ round: inHand, onChange }) {
+export function RoundChoice({ round: inHand, onChange }) {
   const board = useScoreboard();
   const { rounds, teams } = useBoardEvent();
   const [open, setOpen] = useState(false);

@@ -1,33 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useLayout } from '../../hooks/useLayout.js';
 import { useBoard, useBoardEvent, useScoreboard } from '../../hooks/useScoreboard.js';
-import { ModalFrame } from '../base/index.js';
 import { CheckInModal } from '../checkIn/CheckInModal.js';
 import { RankingsSheet } from '../rankings/RankingsPanel.js';
 import { AdjustmentFormModal } from './AdjustmentFormModal.js';
 import { JokersModal } from './JokersModal.js';
 import { MoreMenu } from './MoreMenu.js';
 import { NoShowsModal } from './NoShowsModal.js';
-import { QuestionListModal, QuestionModal } from './QuestionModal.js';
-import { TeamList } from './TeamList.js';
+import { QuestionListModal } from './QuestionListModal.js';
+import { QuestionModal } from './QuestionModal.js';
+import { TeamPickerModal } from './TeamPickerModal.js';
 import { TieBreakForm } from './TieBreakModal.js';
 import { TeamMarksModal } from './team/TeamMarksModal.js';
-
-function TeamPickerModal({ round, onPick, missingFirst = true, onClose }) {
-  const { isWide } = useLayout();
-
-  function pick(team) {
-    onClose();
-    // Afterwards, since a closing modal hands the focus back to whatever opened it.
-    setTimeout(() => onPick(team));
-  }
-
-  return (
-    <ModalFrame title="Choose a team" scroll={false} onClose={onClose}>
-      <TeamList fill round={round} missingFirst={missingFirst} autoFocus={isWide} onPick={pick} />
-    </ModalFrame>
-  );
-}
 
 function BoardTieBreak({ onClose }) {
   const board = useScoreboard();

@@ -1,22 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
 import { useBoard, useBoardEvent } from '../../hooks/useScoreboard.js';
-import { AppText, Button, Card, Row } from '../base/index.js';
+import { Button } from '../base/index.js';
+import { Banner } from './Banner.js';
 import { StatusButton } from './StatusButton.js';
 import { useSharedSteps } from './StatusSteps.js';
 
 const BEFORE_LIVE = 'The host has not gone live yet. Your marks count as soon as they do.';
-
-export function Banner({ text, children }) {
-  return (
-    <Card stripe style={styles.banner}>
-      <AppText role="status" variant="strong" style={styles.text}>
-        {text}
-      </AppText>
-      {children && <Row style={styles.buttons}>{children}</Row>}
-    </Card>
-  );
-}
 
 /** Why a night that is not live takes no marks, with what its owner can do about that. */
 export function StatusNotice() {
@@ -46,9 +35,3 @@ export function StatusNotice() {
     </Banner>
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8, paddingVertical: 8, paddingRight: 8 },
-  text: { flexGrow: 100, flexShrink: 1, fontSize: 14 },
-  buttons: { flexGrow: 1, maxWidth: '100%' },
-});

@@ -1,12 +1,12 @@
 import { formatPoints } from '@tallyho/rules/points';
 import { useClashes } from '../../hooks/useClashes.js';
-import { useNight } from '../../hooks/useNight.js';
+import { useEvent } from '../../hooks/useNight.js';
 import { describeTarget, describeValue } from '../../utils/describeEdit.js';
 import { Button } from '../base/index.js';
 import { ChangeList, ChangeRow } from './ChangeList.js';
 
 export function Clashes({ eventId }) {
-  const { event } = useNight(eventId);
+  const { data: event } = useEvent(eventId);
   const { clashes, pointsUnder, undo, keep } = useClashes(eventId);
 
   const whatLost = ({ type, winner, loser }) => {

@@ -6,7 +6,7 @@ import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { editOf } from '../scoreQueue.js';
 import { emptyLedger } from './ledger.js';
-import { createBoard } from './overlay.js';
+import { createOverlay } from './overlay.js';
 import { laySteps } from './steps.js';
 
 const unlessEqual = (before, list) =>
@@ -25,7 +25,7 @@ export function createNightView(userId, concernsMe) {
     held: [],
     clashes: [],
   }));
-  let board = createBoard(emptyLedger());
+  let overlay = createOverlay(emptyLedger());
   let laid = [];
   let aliases = {};
   let index;
@@ -40,7 +40,7 @@ export function createNightView(userId, concernsMe) {
     if (!entry) return null;
     entry.updatedBy = edit.updatedBy;
     const key = entryKey(entry);
-    return [key, board.keep(key, entry)];
+    return [key, overlay.keep(key, entry)];
   }
 
   /** Each queue item or held edit is read once, or sending a backlog would read the rest again after every batch. */
@@ -56,11 +56,11 @@ export function createNightView(userId, concernsMe) {
     laid = waiting;
     const before = store.getState();
     const event = index?.event;
-    const clashes = event?.status === 'live' ? unsettledClashes(ledger.clashes, event, board) : [];
+    const clashes = event?.status === 'live' ? unsettledClashes(ledger.clashes, event, overlay) : [];
     const next = {
       event,
       refusal,
-      entries: unlessEqual(before.entries, board.entries),
+      entries: unlessEqual(before.entries, overlay.entries),
       hasScores: ledger.revision !== null,
       held: unlessEqual(before.held, [...ledger.held.values()]),
       clashes: unlessEqual(before.clashes, clashes.filter(concernsMe)),
@@ -81,8 +81,8 @@ export function createNightView(userId, concernsMe) {
     // Marks that only wait for the event to go live are as good as made.
     const early = [...copy.ledger.held.values()].filter((edit) => edit.heldFor === 'notLive');
     const entries = index ? entriesOf([...early, ...waiting]) : [];
-    board = createBoard(copy.ledger);
-    board.lay(entries);
+    overlay = createOverlay(copy.ledger);
+    overlay.lay(entries);
     publish(copy, waiting);
   }
 
@@ -92,7 +92,7 @@ export function createNightView(userId, concernsMe) {
     const onlyGrew = waiting[laid.length - 1] === laid.at(-1);
     if (onlyGrew && added.length === 0) return;
     if (!index || !onlyGrew || added.some((item) => item.step)) return showAll(copy, waiting);
-    board.lay(entriesOf(added));
+    overlay.lay(entriesOf(added));
     publish(copy, waiting);
   }
 
@@ -101,7 +101,7 @@ export function createNightView(userId, concernsMe) {
     read,
     showAll,
     showQueue,
-    get: (key) => board.get(key),
-    keep: (key, entry) => board.keep(key, entry),
+    get: (key) => overlay.get(key),
+    keep: (key, entry) => overlay.keep(key, entry),
   };
 }
