@@ -1,7 +1,7 @@
 import { unmarkedTeams } from '@tallyho/rules/marking';
 import { useNight, useNightActions } from '../../hooks/useNight.js';
 import { useAttempt, useToast } from '../../hooks/useOverlays.js';
-import { AppText, Button, EmptyState, ModalFrame, Row } from '../base/index.js';
+import { ActionRow, AppText, Button, EmptyState, ModalFrame, Row } from '../base/index.js';
 import { TeamName } from './TeamName.js';
 
 /** Offers to take the teams with no marks off the night. */
@@ -29,15 +29,22 @@ export function NoShowsModal({ eventId, onClose }) {
         </AppText>
       )}
       {unmarked.map((team) => (
-        <Row key={team.teamId}>
-          <TeamName team={team} />
-          <Button
-            variant="warning"
-            title="Remove"
-            label={`Remove ${team.name}`}
-            onPress={() => attempt(() => remove(team))}
-          />
-        </Row>
+        <ActionRow
+          key={team.teamId}
+          least={130}
+          actions={
+            <Button
+              variant="warning"
+              title="Remove"
+              label={`Remove ${team.name}`}
+              onPress={() => attempt(() => remove(team))}
+            />
+          }
+        >
+          <Row>
+            <TeamName team={team} />
+          </Row>
+        </ActionRow>
       ))}
     </ModalFrame>
   );

@@ -1,6 +1,7 @@
 import { teamsMissing } from '@tallyho/rules/marking';
 import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout.js';
 import { useBoardEvent, useIsAllEntered, useScoreboard } from '../../hooks/useScoreboard.js';
 import { TOUCH } from '../../theme.js';
 import { enteredText } from '../../utils/scoreWords.js';
@@ -65,6 +66,7 @@ export function RoundChips({ round: inHand, onChange }) {
 export function RoundChoice({ round: inHand, onChange }) {
   const board = useScoreboard();
   const { rounds, teams } = useBoardEvent();
+  const { hasLargeText } = useLayout();
   const [open, setOpen] = useState(false);
   const asItem = (round) => ({
     label: `${round.index + 1}. ${round.title}`,
@@ -81,7 +83,7 @@ export function RoundChoice({ round: inHand, onChange }) {
         text={`${inHand.index + 1} ${inHand.title}`}
         label={`Round ${inHand.index + 1}, ${inHand.title}. Choose another round`}
         onPress={() => setOpen(true)}
-        style={[styles.chip, styles.menu]}
+        style={[styles.chip, styles.menu, hasLargeText && styles.wholeLine]}
       />
       {open && <MenuModal title="Rounds" items={rounds.map(asItem)} onClose={() => setOpen(false)} />}
     </>
@@ -92,5 +94,6 @@ const styles = StyleSheet.create({
   chips: { gap: GAP },
   number: { paddingHorizontal: 4 },
   menu: { flexShrink: 1, paddingRight: 4 },
+  wholeLine: { flexGrow: 1, maxWidth: '100%' },
   chip: { maxWidth: TITLE_WIDTH.most, paddingHorizontal: 9, gap: 2, flexDirection: 'row-reverse' },
 });

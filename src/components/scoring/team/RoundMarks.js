@@ -25,12 +25,15 @@ function howMarked(entry) {
 function MarkLine({ number, question, entry, voided }) {
   const verdict = verdictOf(entry);
   return (
-    <Row style={styles.line}>
-      <Icon size={18} {...SIGNS[voided ? null : verdict]} />
-      {/* The team is looking, and an unmarked question may not have been asked yet. */}
-      <AppText style={styles.fill}>
-        {verdict === null ? `Question ${number}` : `${number}. ${answerText(question)}`}
-      </AppText>
+    <Row wrap style={[styles.line, styles.mark]}>
+      <Row style={styles.words}>
+        {' '}
+        <Icon size={18} {...SIGNS[voided ? null : verdict]} />
+        {/* The team is looking, and an unmarked question may not have been asked yet. */}
+        <AppText style={styles.words}>
+          {verdict === null ? `Question ${number}` : `${number}. ${answerText(question)}`}
+        </AppText>
+      </Row>
       <AppText variant="caption">{voided ? 'Void' : howMarked(entry)}</AppText>
       <AppText variant="strong" style={styles.points}>
         {formatPoints((!voided && entry?.points) || 0)}
@@ -77,7 +80,8 @@ export function RoundMarks({ row: { teamId, name, roundScores, jokerRoundId }, r
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  mark: { justifyContent: 'flex-end', rowGap: 0 },
+  words: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
   line: { paddingHorizontal: 10 },
   points: { minWidth: 30, textAlign: 'right' },
 });

@@ -16,7 +16,7 @@ export function ScorePart({ title, badge, points, removal }) {
   }
 
   return (
-    <Row gap={4} style={styles.part}>
+    <Row wrap gap={4} style={styles.part}>
       <AppText variant="strong" style={styles.title}>
         {title}
       </AppText>
@@ -39,12 +39,13 @@ export function ScorePart({ title, badge, points, removal }) {
 const styles = StyleSheet.create({
   part: {
     minHeight: TOUCH,
+    justifyContent: 'flex-end',
     marginTop: 10,
     paddingHorizontal: 10,
     borderRadius: radii.control,
     backgroundColor: colors.surfaceMuted,
   },
-  title: { flex: 1, paddingVertical: 6 },
+  title: { flexGrow: 1, flexShrink: 1, paddingVertical: 6 },
   badge: { alignSelf: 'center' },
   points: { minWidth: 30, textAlign: 'right' },
 });
