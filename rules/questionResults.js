@@ -11,12 +11,15 @@ export function questionResults(event, entries) {
     const inRound = marks.filter((mark) => mark.roundId === round.id);
     const totalled = new Set(inRound.filter((mark) => mark.kind === 'roundTotal').map((mark) => mark.teamId));
     const answers = inRound.filter((mark) => !totalled.has(mark.teamId));
-    const rightAnswers = answers.filter((answer) => answer.correct ?? answer.points > 0);
+    const rightCounts = new Map();
+    for (const { questionId, correct, points } of answers) {
+      if (correct ?? points > 0) rightCounts.set(questionId, (rightCounts.get(questionId) ?? 0) + 1);
+    }
     return round.questionIds
       .filter((questionId) => answers.length > 0 && !voided.has(questionId))
       .map((questionId) => ({
         questionId,
-        right: rightAnswers.filter((answer) => answer.questionId === questionId).length,
+        right: rightCounts.get(questionId) ?? 0,
         teams: event.teams.length - totalled.size,
       }));
   });

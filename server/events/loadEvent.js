@@ -67,11 +67,11 @@ export async function loadEvent(deps, eventId) {
   const rounds = await db.selectFrom('rounds').selectAll().where('eventId', '=', eventId).orderBy('index').execute();
   const questions = await selectQuestions(db, eventId).execute();
   return {
-    ...event,
     rounds: rounds.map((round) => {
       const own = questions.filter((row) => row.roundId === round.id).map((row) => asEventQuestion(deps, row));
-      return { ...round, questionIds: own.map((question) => question.id), questions: own };
+      return { questionIds: own.map((question) => question.id), questions: own, ...round };
     }),
     teams: await selectEventTeams(db, eventId).execute(),
+    ...event,
   };
 }

@@ -23,8 +23,9 @@ const selectPacked = (eventIds, teamIds) => sql`
     ),
     'alike', array(
       select to_json(alike) from (
-        select kind, round_id as "roundId", question_id as "questionId", correct, wager, clue_index as "clueIndex",
-          points, voided, guess, adjustment_id as "adjustmentId", array_agg(arrival) as arrivals
+        select null as "teamId", kind, round_id as "roundId", question_id as "questionId", correct, wager,
+          clue_index as "clueIndex", points, voided, guess, adjustment_id as "adjustmentId",
+          array_agg(arrival) as arrivals
         from score_entries left join event_teams using (event_id, team_id)
         where event_id = events.id and ${teamIds ? sql`team_id = any(${teamIds}::uuid[])` : sql`true`}
         group by question_id, correct, points, round_id, wager, clue_index, voided, guess, adjustment_id, kind
@@ -36,9 +37,11 @@ const selectPacked = (eventIds, teamIds) => sql`
 function unpack({ packed }) {
   const { alike, ...event } = JSON.parse(packed);
   const teamIds = new Map(event.teams.map(({ arrival, teamId }) => [arrival, teamId]));
-  const entries = alike.flatMap(({ arrivals, ...values }) =>
-    arrivals.map((arrival) => ({ teamId: teamIds.get(arrival), ...values })),
-  );
+  const entries = [];
+  // Each already has a `teamId`, since V8 is quickest at copying an object when no field is added.
+  for (const { arrivals, ...entry } of alike) {
+    for (const arrival of arrivals) entries.push({ ...entry, teamId: teamIds.get(arrival) });
+  }
   return { event, entries };
 }
 
