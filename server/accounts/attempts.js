@@ -2,7 +2,7 @@
 // so a stranger who uses up an address's allowance never shuts its owner out of Settings.
 import { LIMITS } from '@tallyho/rules/limits';
 import { HOUR } from '@tallyho/rules/time';
-import { refund, spend } from '../core/allowances.js';
+import { withAllowances } from '../core/allowances.js';
 
 const CODES = {
   name: 'codes',
@@ -20,25 +20,6 @@ function allowancesOf({ name, perHour, refusal }, { userId, email, ip }) {
   const allowance = (limit, ...key) => ({ key: [name, ...key], limit, windowMs: HOUR, message: refusal(limit) });
   if (userId) return [{ ...allowance(perHour), userId }];
   return [allowance(perHour, email, ip), allowance(perHour * LIMITS.allAddressesFactor, email)];
-}
-
-/** Spends from each allowance and does the work. They are given back if it throws, or its result is `free`. */
-export async function withAllowances(deps, allowances, work, free = () => false) {
-  const spent = [];
-  const giveBack = () => Promise.all(spent.map((allowance) => refund(deps, allowance)));
-  let result;
-  try {
-    for (const allowance of allowances) {
-      await spend(deps, allowance);
-      spent.push(allowance);
-    }
-    result = await work();
-  } catch (error) {
-    await giveBack();
-    throw error;
-  }
-  if (free(result)) await giveBack();
-  return result;
 }
 
 export const limitCodes = (deps, who, send) => withAllowances(deps, allowancesOf(CODES, who), send);

@@ -3,13 +3,12 @@ import { briefProblems } from '@tallyho/rules/ai';
 import { QUESTION_DEFAULTS, questionContent, questionProblems } from '@tallyho/rules/questions';
 import { z } from 'zod';
 import { refuseProblems } from '../core/errors.js';
+import { forAccount } from '../core/routeOptions.js';
 import { text } from '../core/shapes.js';
 import { difficulty, type, writtenQuestion } from '../questions/questionShapes.js';
 import { checkQuestion } from './checkQuestion.js';
 import { consult } from './consult.js';
 import { withoutRepeats, writeDrafts } from './drafts.js';
-
-const config = { access: 'account' };
 
 const brief = z.object({
   topic: text,
@@ -33,7 +32,7 @@ export default async function aiRoutes(app, deps) {
 
   app.post(
     '/ai/generate',
-    { config, schema: { summary: 'Draft questions on a topic, saving none', body: brief } },
+    forAccount('Draft questions on a topic, saving none', { body: brief }),
     async (request, reply) => {
       const { caller, body } = request;
       refuseProblems(briefProblems(body));
@@ -44,10 +43,7 @@ export default async function aiRoutes(app, deps) {
 
   app.post(
     '/ai/verify',
-    {
-      config,
-      schema: { summary: 'Check a question, changing nothing', body: z.object({ question: writtenQuestion }) },
-    },
+    forAccount('Check a question, changing nothing', { body: z.object({ question: writtenQuestion }) }),
     async (request, reply) => {
       const { imageKey, ...written } = request.body.question;
       const question = { ...questionContent(written), hasPicture: Boolean(imageKey) };

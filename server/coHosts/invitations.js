@@ -1,9 +1,9 @@
 import { LIMITS } from '@tallyho/rules/limits';
 import { DAY } from '@tallyho/rules/time';
-import { withAllowances } from '../accounts/attempts.js';
 import { readEmail } from '../accounts/readEmail.js';
 import { announceEndedTokens, newToken } from '../accounts/tokens.js';
 import { getUser } from '../accounts/users.js';
+import { withAllowances } from '../core/allowances.js';
 import { conflict, refuseProblems } from '../core/errors.js';
 import { oneOr404, ownedBy } from '../core/records.js';
 import { invitationMail } from './invitationMail.js';

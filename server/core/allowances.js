@@ -39,3 +39,22 @@ export async function refund({ db, sign }, allowance) {
     .where('key', '=', storedKey(sign, allowance))
     .execute();
 }
+
+/** Spends from each allowance and does the work. They are given back if it throws, or its result is `free`. */
+export async function withAllowances(deps, allowances, work, free = () => false) {
+  const spent = [];
+  const giveBack = () => Promise.all(spent.map((allowance) => refund(deps, allowance)));
+  let result;
+  try {
+    for (const allowance of allowances) {
+      await spend(deps, allowance);
+      spent.push(allowance);
+    }
+    result = await work();
+  } catch (error) {
+    await giveBack();
+    throw error;
+  }
+  if (free(result)) await giveBack();
+  return result;
+}

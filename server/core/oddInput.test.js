@@ -56,7 +56,7 @@ async function assertPagesStillDraw() {
 const requests = inSampleOrder(routes).filter(({ url }) => !url.startsWith('/ws/'));
 
 for (const [number, route] of requests.entries()) {
-  if (route.method === 'GET' && !route.schema.params && !route.schema.querystring) continue;
+  if (route.method === 'GET' && !route.url.includes(':') && !route.schema.querystring) continue;
 
   test(`${route.name} takes an odd value, or refuses it clearly and changes nothing`, async () => {
     await snapshots.restore(seeded);

@@ -1,14 +1,14 @@
 import { EVENT_STATUSES } from '@tallyho/rules/eventStates';
 import { LIMITS } from '@tallyho/rules/limits';
 import { z } from 'zod';
-import { id, idParams, paging, text } from '../core/shapes.js';
-import { eventFields, forOwner } from './eventShapes.js';
+import { created, forAccount, forOwner, forStaff, noContent } from '../core/routeOptions.js';
+import { id, paging, text } from '../core/shapes.js';
+import { eventFields } from './eventShapes.js';
 import { createEvent, deleteEvent, updateEvent } from './events.js';
 import { listEvents } from './listEvents.js';
 import { loadEvent } from './loadEvent.js';
 import { changeStatus } from './status.js';
 
-const config = { access: 'account' };
 const status = z.enum(EVENT_STATUSES);
 const oneOrMoreStatuses = z.preprocess((value) => [value].flat(), z.array(status));
 const filters = z.object({
@@ -24,33 +24,30 @@ const step = z.object({
 });
 
 export default async function eventRoutes(app, deps) {
-  app.get('/events', { config, schema: { summary: 'List events', querystring: filters } }, ({ caller, query }) =>
+  app.get('/events', forAccount('List events', { querystring: filters }), ({ caller, query }) =>
     listEvents(deps.db, caller.userId, query),
   );
 
   app.post(
     '/events',
-    { config, schema: { summary: 'Create a draft event', body: eventFields.extend({ id: id.optional() }) } },
-    async ({ caller, body }, reply) => reply.code(201).send(await createEvent(deps, caller.userId, body)),
+    forAccount('Create a draft event', { body: eventFields.extend({ id: id.optional() }) }),
+    created(({ caller, body }) => createEvent(deps, caller.userId, body)),
   );
 
-  app.get(
-    '/events/:id',
-    {
-      config: { access: 'eventStaff' },
-      schema: { summary: 'Read an event with its rounds and teams', params: idParams },
-    },
-    async ({ caller, params }) => ({ ...(await loadEvent(deps, params.id)), role: caller.role }),
-  );
+  app.get('/events/:id', forStaff('Read an event with its rounds and teams'), async ({ caller, params }) => ({
+    ...(await loadEvent(deps, params.id)),
+    role: caller.role,
+  }));
 
   app.patch('/events/:id', forOwner('Change an event', { body: eventFields.partial() }), ({ params, body }) =>
     updateEvent(deps, params.id, body),
   );
 
-  app.delete('/events/:id', forOwner('Delete a draft or cancelled event'), async ({ params }, reply) => {
-    await deleteEvent(deps, params.id);
-    return reply.code(204).send();
-  });
+  app.delete(
+    '/events/:id',
+    forOwner('Delete a draft or cancelled event'),
+    noContent(({ params }) => deleteEvent(deps, params.id)),
+  );
 
   app.post('/events/:id/status', forOwner('Move an event to another status', { body: step }), ({ params, body }) =>
     changeStatus(deps, params.id, body),

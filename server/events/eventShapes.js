@@ -14,9 +14,3 @@ export const eventFields = z.object({
   tieBreakPrompt: text.nullish(),
   tieBreakAnswer: z.number().nullish(),
 });
-
-/** The options of a route for the owner of the event `:id`. `params` names the other ids in its path. */
-export const forOwner = (summary, { params = [], ...schema } = {}) => ({
-  config: { access: 'eventOwner' },
-  schema: { summary, params: z.object(Object.fromEntries(['id', ...params].map((name) => [name, id]))), ...schema },
-});

@@ -3,9 +3,10 @@ import { LIMITS } from '@tallyho/rules/limits';
 import { DIFFICULTIES } from '@tallyho/rules/questions';
 import { z } from 'zod';
 import { asList } from '../core/records.js';
+import { created, forAccount, forOwner } from '../core/routeOptions.js';
 import { id, text } from '../core/shapes.js';
 import { copyEvent } from './copyEvent.js';
-import { eventFields, forOwner } from './eventShapes.js';
+import { eventFields } from './eventShapes.js';
 import { fillRounds } from './fillRounds.js';
 import { askedAtVenue, listVenues } from './venues.js';
 
@@ -31,7 +32,7 @@ export default async function planningRoutes(app, deps) {
   app.post(
     '/events/:id/copies',
     forOwner('Start a new draft from an event', { body: copy }),
-    async ({ params, body }, reply) => reply.code(201).send(await copyEvent(deps, params.id, body)),
+    created(({ params, body }) => copyEvent(deps, params.id, body)),
   );
 
   app.post('/events/:id/fill', forOwner('Fill rounds with unused questions', { body: filling }), ({ params, body }) =>
@@ -42,9 +43,7 @@ export default async function planningRoutes(app, deps) {
     askedAtVenue(deps.db, params.id).then(asList),
   );
 
-  app.get(
-    '/venues',
-    { config: { access: 'account' }, schema: { summary: 'List venues, with their leagues and regulars' } },
-    ({ caller }) => listVenues(deps.db, caller.userId).then(asList),
+  app.get('/venues', forAccount('List venues, with their leagues and regulars'), ({ caller }) =>
+    listVenues(deps.db, caller.userId).then(asList),
   );
 }

@@ -1,6 +1,6 @@
 // How texts and lists are written in a cell. Each reader undoes its writer, so that an export imports back.
 import { decodeHTMLStrict } from 'entities/decode';
-import { unescapeFormula } from '../sharing/csv.js';
+import { unescapeFormula } from '../core/csv.js';
 
 const ENTITY = /&(?=#?\w+;)/g;
 

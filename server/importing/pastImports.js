@@ -2,7 +2,7 @@ import { EVENT_STATUSES } from '@tallyho/rules/eventStates';
 import { blocksDeleting } from '@tallyho/rules/questions';
 import { sql } from 'kysely';
 import { notFound } from '../core/errors.js';
-import { ownedBy } from '../core/records.js';
+import { asList, ownedBy } from '../core/records.js';
 
 const LISTED_IMPORTS = 5;
 
@@ -12,7 +12,7 @@ export async function listImports(db, ownerId) {
     select import_id as id, count(*) as question_count, min(created_at) as created_at
     from questions where owner_id = ${ownerId} and import_id is not null
     group by import_id order by 3 desc limit ${LISTED_IMPORTS}`.execute(db);
-  return { items: rows, total: rows.length };
+  return asList(rows);
 }
 
 /** Removes an import's questions, and its event while that is a draft. Questions that an event needs are `kept`. */

@@ -1,7 +1,9 @@
 import { LIMITS } from '@tallyho/rules/limits';
 import { HOUR, SECOND } from '@tallyho/rules/time';
 import { z } from 'zod';
+import { repeatChore } from '../core/chores.js';
 import { badRequest, notFound, tooLarge } from '../core/errors.js';
+import { created, forAccount, forAnyone } from '../core/routeOptions.js';
 import { id } from '../core/shapes.js';
 import { inUploadTurn } from '../core/uploadTurns.js';
 import { readImage, saveImage } from './images.js';
@@ -26,26 +28,21 @@ async function uploadedBytes(request) {
 }
 
 export default async function mediaRoutes(app, deps) {
-  const report = (error) => deps.log.warn({ code: error.code }, 'Unused images could not be swept');
-  const sweeping = setInterval(() => sweepImages(deps).catch(report), HOUR).unref();
-  app.addHook('onClose', async () => clearInterval(sweeping));
+  repeatChore(app, deps, sweepImages, HOUR);
 
   app.post(
     '/media',
-    { config: { access: 'account' }, schema: { summary: 'Upload an image, as the multipart field `file`' } },
-    async (request, reply) => {
+    forAccount('Upload an image, as the multipart field `file`'),
+    created(async (request) => {
       const save = async () => saveImage(deps, request.caller.userId, await uploadedBytes(request));
       const imageKey = await inUploadTurn(request, save);
-      return reply.code(201).send({ imageKey, imageUrl: mediaLink(deps, imageKey) });
-    },
+      return { imageKey, imageUrl: mediaLink(deps, imageKey) };
+    }),
   );
 
   app.get(
     '/media/:key',
-    {
-      config: { access: 'public' },
-      schema: { summary: 'Fetch an image by its signed link', params: z.object({ key: id }), querystring: signedLink },
-    },
+    forAnyone('Fetch an image by its signed link', { params: z.object({ key: id }), querystring: signedLink }),
     async ({ params, query }, reply) => {
       const lifetime = linkLifetime(deps, params.key, query);
       if (lifetime === 0) throw notFound('image');

@@ -4,7 +4,8 @@ import { rankEvent } from '@tallyho/rules/rankings';
 import { z } from 'zod';
 import { mapInBatches, sendLongList } from '../core/batches.js';
 import { asList } from '../core/records.js';
-import { id, idParams, paging, text } from '../core/shapes.js';
+import { forOwner, forStaff } from '../core/routeOptions.js';
+import { id, paging, text } from '../core/shapes.js';
 import { correctScores, receiveBatch } from './batches.js';
 import { loadChanges } from './changes.js';
 import { editValues, revision } from './editShape.js';
@@ -13,7 +14,6 @@ import { loadScoredNight } from './scoredNights.js';
 
 // A full batch of adjustments, each with the longest reason, is over the usual megabyte.
 const bodyLimit = 2 * 1024 * 1024;
-const config = { access: 'eventStaff' };
 const batchOf = (edit) =>
   z.object({ edits: z.array(edit).max(LIMITS.editsPerRequest), deviceId: text.max(LIMITS.nameLength).optional() });
 const scorerOf = ({ caller, body }) => ({ updatedBy: caller.userId, deviceId: body.deviceId ?? null });
@@ -30,11 +30,7 @@ export default async function scoreRoutes(app, deps) {
 
   app.post(
     '/events/:id/scores',
-    {
-      config,
-      bodyLimit,
-      schema: { summary: 'Send score edits, each answered on its own', params: idParams, body: batchOf(z.unknown()) },
-    },
+    { ...forStaff('Send score edits, each answered on its own', { body: batchOf(z.unknown()) }), bodyLimit },
     async (request) => {
       const answer = await receiveBatch(deps, request.params.id, request.body.edits, scorerOf(request));
       return { ...answer, serverTime: clock() };
@@ -43,14 +39,9 @@ export default async function scoreRoutes(app, deps) {
 
   app.get(
     '/events/:id/scores',
-    {
-      config,
-      schema: {
-        summary: 'List the score entries, or those changed since a revision',
-        params: idParams,
-        querystring: z.object({ since: z.coerce.number().pipe(revision).optional() }),
-      },
-    },
+    forStaff('List the score entries, or those changed since a revision', {
+      querystring: z.object({ since: z.coerce.number().pipe(revision).optional() }),
+    }),
     async ({ params, query }, reply) => {
       const { entries, ...changes } = await loadChanges(deps, params.id, query.since ?? 0);
       const items = query.since === undefined ? await currentEntries(entries, params.id) : entries;
@@ -58,35 +49,22 @@ export default async function scoreRoutes(app, deps) {
     },
   );
 
-  app.get(
-    '/events/:id/rankings',
-    { config, schema: { summary: 'Rank every registered team', params: idParams } },
-    async ({ params }) => {
-      const { event, entries } = await loadScoredNight(db, params.id);
-      return asList(rankEvent(event, entries));
-    },
-  );
+  app.get('/events/:id/rankings', forStaff('Rank every registered team'), async ({ params }) => {
+    const { event, entries } = await loadScoredNight(db, params.id);
+    return asList(rankEvent(event, entries));
+  });
 
   app.get(
     '/events/:id/history',
-    {
-      config,
-      schema: {
-        summary: 'List every score edit, with who made it and when',
-        params: idParams,
-        querystring: z.object({ teamId: id.optional(), ...paging }),
-      },
-    },
+    forStaff('List every score edit, with who made it and when', {
+      querystring: z.object({ teamId: id.optional(), ...paging }),
+    }),
     ({ params, query }) => listHistory(db, params.id, query),
   );
 
   app.post(
     '/events/:id/score-corrections',
-    {
-      config: { access: 'eventOwner' },
-      bodyLimit,
-      schema: { summary: 'Correct the scores of a completed event', params: idParams, body: batchOf(editValues) },
-    },
+    { ...forOwner('Correct the scores of a completed event', { body: batchOf(editValues) }), bodyLimit },
     (request) => correctScores(deps, request.params.id, request.body.edits, scorerOf(request)),
   );
 }

@@ -1,5 +1,6 @@
 import { negotiate } from '@fastify/accept-negotiator';
 import { z } from 'zod';
+import { forAnyone } from '../core/routeOptions.js';
 import { inSnapshot } from '../core/transactions.js';
 import { readImage } from '../media/images.js';
 import { FONTS, readFont } from './fonts.js';
@@ -10,8 +11,6 @@ import { findPublicGraphic, resultsPage } from './resultsPage.js';
 
 // A mangled link is only one more that leads nowhere.
 const params = z.object({ publicSlug: z.string().regex(/^\w+$/).catch('') });
-
-const route = (summary, schema = { params }) => ({ config: { access: 'public' }, schema: { summary, ...schema } });
 
 const HTML = 'text/html; charset=utf-8';
 
@@ -44,11 +43,11 @@ export default async function publicRoutes(app, deps) {
         .send(page[encoding ?? 'identity']);
     };
 
-  app.get('/r/:publicSlug', route("A night's public results page"), servePage(resultsPage));
+  app.get('/r/:publicSlug', forAnyone("A night's public results page", { params }), servePage(resultsPage));
 
-  app.get('/l/:publicSlug', route("A league's public page"), servePage(leaguePage));
+  app.get('/l/:publicSlug', forAnyone("A league's public page", { params }), servePage(leaguePage));
 
-  app.get('/r/:publicSlug/graphic', route("A published night's graphic"), async (request, reply) => {
+  app.get('/r/:publicSlug/graphic', forAnyone("A published night's graphic", { params }), async (request, reply) => {
     const graphic = await findPublicGraphic(deps.db, request.params.publicSlug);
     if (!graphic) return sendUnavailable(reply);
     const { bytes, contentType } = await readImage(deps.db, graphic.imageKey);
@@ -56,7 +55,7 @@ export default async function publicRoutes(app, deps) {
   });
 
   const fontParams = z.object({ file: z.enum(FONTS.map((font) => font.file)) });
-  app.get('/fonts/:file', route('A font of the public pages', { params: fontParams }), async (request, reply) =>
+  app.get('/fonts/:file', forAnyone('A font of the public pages', { params: fontParams }), async (request, reply) =>
     reply
       .type('font/woff2')
       .header('cache-control', 'public, max-age=2592000')

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { parse } from 'csv-parse/sync';
 import sharp from 'sharp';
+import { unescapeFormula } from '../core/csv.js';
 import { createLeague } from '../testing/leagues.js';
 import {
   advance,
@@ -16,7 +17,6 @@ import {
   totalEdit,
 } from '../testing/nights.js';
 import { startTestServer } from '../testing/server.js';
-import { unescapeFormula } from './csv.js';
 import { questionStats } from './questionStats.js';
 
 const server = await startTestServer();

@@ -43,9 +43,9 @@ const jsonSchemaOf = (shape) => (shape ? z.toJSONSchema(shape, { io: 'input', un
 
 /** An arbitrary `{path, value}` for each place in a route's sample. `id` is the arbitrary that ids come from. */
 export function oddChanges({ method, schema }, { at, query, body }, id) {
-  const params = Object.values(jsonSchemaOf(schema.params).properties ?? {});
+  const { properties = {}, additionalProperties } = jsonSchemaOf(schema.params);
   const places = [
-    ...at.map((_, index) => [['at', index], params[index]]),
+    ...at.map((_, index) => [['at', index], Object.values(properties)[index] ?? additionalProperties]),
     ...placesIn(query, jsonSchemaOf(schema.querystring), ['query']),
     ...(method === 'GET' ? [] : [[['body'], jsonSchemaOf(schema.body)]]),
     ...placesIn(body, jsonSchemaOf(schema.body), ['body']),
