@@ -6,6 +6,8 @@
  */
 import { tidy } from './text.js';
 
+export const CHOOSE_A_TABLE = 'Choose a CSV, TSV or Excel (.xlsx) file, or paste the rows.';
+
 export const ROLE_LABELS = {
   prompt: 'Question',
   answer: 'Right answer',

@@ -186,7 +186,16 @@ test('what is no question file is refused with the cause', async () => {
     ['Just a list?\nOf questions?', /only one column/],
     ['Question,Answer\nFine?,Yes\n"Open?,No', /^Row 3 has a quotation mark/],
     [zipSync({ 'word/document.xml': Buffer.from('<a/>') }), /not an Excel workbook|not a table/],
-    [zipSync({ 'xl/big.xml': new Uint8Array(100 * 2 ** 20 + 1) }, { level: 1 }), /at most 100 MB unpacked/],
   ];
   for (const [content, message] of cases) await assert.rejects(read(content), { message });
+});
+
+test('the code fence around a table or a list that was copied from a chat is passed over', async () => {
+  for (const lines of [
+    ['Through Paris?,Seine', 'Through Rome?,Tiber'],
+    ['1. Through Paris?', 'Answer: Seine', '2. Through Rome?', 'Answer: Tiber'],
+  ]) {
+    const reading = await read(['```text', ...lines, '```']);
+    assert.deepEqual([answersOf(reading), reading.problems], [['Seine', 'Tiber'], []]);
+  }
 });

@@ -1,4 +1,5 @@
 /** Sheet: `{name, rows, doubt}`. Row: `{number, cells}`, numbered as a spreadsheet would. Empty rows are left out. */
+import { CHOOSE_A_TABLE } from '@tallyho/rules/importing';
 import { LIMITS } from '@tallyho/rules/limits';
 import { parse } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
@@ -14,7 +15,8 @@ const ENCODINGS = ['utf-8', 'utf-16-le', 'utf-16-be', 'windows-1252'];
 const SEPARATORS = ['\t', ';', '|', ','];
 const ANY_SEPARATOR = /[\t;|,]/;
 const NO_CELLS = [];
-const RULED_LINE = /^:?[-=_]{3,}:?$/;
+// Markdown's rules, and the code fence around rows that were copied from a chat.
+const RULED_LINE = /^(:?[-=_]{3,}:?|```\w*)$/;
 
 const topLines = (text) => text.split(/[\r\n]+/, 2 * HEADER_SEARCH_ROWS).filter((line) => ANY_SEPARATOR.test(line));
 const isHeaderLine = (line) => namesQuestionAndAnswer(line.split(ANY_SEPARATOR, LIMITS.importColumns));
@@ -71,5 +73,5 @@ export async function readSheets(bytes) {
   }
   const kind =
     { 'application/pdf': 'a PDF' }[mimeType] ?? (mimeType?.startsWith('image/') ? 'a picture' : 'not a table');
-  throw badRequest(`That file is ${kind}. Choose a CSV, TSV or Excel (.xlsx) file, or paste the rows.`);
+  throw badRequest(`That file is ${kind}. ${CHOOSE_A_TABLE}`);
 }
