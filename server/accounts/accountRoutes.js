@@ -44,7 +44,9 @@ export default async function accountRoutes(app, deps) {
 
   app.put(
     '/me/password',
-    forAccount('Set the password, ending other sign-ins', { body: z.object({ newPassword: text, ...proof }) }),
+    forAccount('Set the password, ending other sign-ins', {
+      body: z.object({ newPassword: text, renewToken: z.boolean().optional(), ...proof }),
+    }),
     ({ caller, body }) => setPassword(deps, caller, body),
   );
 
