@@ -12,6 +12,8 @@ export const LIMITS = {
   importColumns: 100,
   imageBytes: 15 * MEGABYTE,
   imagePixels: 50_000_000,
+  imagesPerAccount: 50_000,
+  imageGigabytesPerAccount: 5,
   nameLength: 100,
   textLength: 500,
   pageSize: 500,

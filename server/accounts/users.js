@@ -23,6 +23,10 @@ export const getUser = (db, id, fields = USER_FIELDS) =>
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => unauthorized());
 
+/** Makes other additions to this account's questions and images wait until the transaction ends. */
+export const lockAccount = (db, id) =>
+  db.selectFrom('users').select('id').where('id', '=', id).forNoKeyUpdate().execute();
+
 export const findOrCreateUser = (db, email) =>
   db
     .insertInto('users')

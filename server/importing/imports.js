@@ -2,11 +2,12 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@tallyho/rules/limits';
 import { repeatKey } from '@tallyho/rules/questions';
+import { lockAccount } from '../accounts/users.js';
 import { inBatches } from '../core/batches.js';
 import { badRequest } from '../core/errors.js';
 import { createDraft } from '../events/createDraft.js';
 import { refusePastLimits } from '../events/refusals.js';
-import { findRepeats, insertQuestions, lockBank } from '../questions/insertQuestions.js';
+import { findRepeats, insertQuestions } from '../questions/insertQuestions.js';
 import { readOffThread } from './readOffThread.js';
 
 const SHOWN_QUESTIONS = 20;
@@ -51,7 +52,7 @@ export async function runImport({ db, bus }, ownerId, { importId = randomUUID(),
   if (reading.doubt) throw badRequest(reading.doubt);
   const onProgress = (saved) => bus.publish({ type: 'import_progress', ownerId, importId, saved });
   return db.transaction().execute(async (transaction) => {
-    await lockBank(transaction, ownerId);
+    await lockAccount(transaction, ownerId);
     const { ready, rounds } = await sortOut(transaction, ownerId, reading.questions);
     if (event) refusePastLimits({ rounds, teams: [] });
     await insertQuestions(transaction, ownerId, ready, { importId, onProgress });

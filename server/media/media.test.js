@@ -15,9 +15,9 @@ const host = await server.signIn();
 
 const picture = (width = 40, height = 30) => sharp({ create: { width, height, channels: 3, background: 'teal' } });
 
-function upload(bytes, caller = host) {
+function upload(bytes, caller = host, fileName = 'picture.png') {
   const form = new FormData();
-  form.append('file', new Blob([bytes], { type: 'image/png' }), 'picture.png');
+  form.append('file', new Blob([bytes], { type: 'image/png' }), fileName);
   return caller.send('POST', '/media', form);
 }
 
@@ -44,6 +44,7 @@ test('what is not a whole picture is refused with its cause', async () => {
   const drawing = '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>';
   for (const fake of ['%PDF-1.7', drawing, cutOff])
     assert.match(await refusalOf(fake), /^400 That file is not an image/);
+  assert.equal((await upload(await picture().png().toBuffer(), host, 'picture.png.php')).status, 400);
   assert.equal(await refusalOf(''), '400 That file is empty');
   for (const size of [LIMITS.imageBytes + 1, 2 * LIMITS.imageBytes]) {
     assert.equal(await refusalOf(Buffer.alloc(size)), '413 An image can be at most 15 MB');
@@ -59,6 +60,20 @@ test('what is not a whole picture is refused with its cause', async () => {
 test('an image of exactly 15 MB and 50 megapixels is taken', async () => {
   const largest = Buffer.concat([await picture(10_000, 5000).jpeg().toBuffer()], LIMITS.imageBytes);
   assert.equal((await upload(largest)).status, 201);
+});
+
+test("an account's images stop at their count and at their size, also under parallel uploads", async (t) => {
+  const usual = { ...LIMITS };
+  t.after(() => Object.assign(LIMITS, usual));
+  const bytes = await picture().png().toBuffer();
+  const storedSize = (await (await fetch(server.url + (await uploaded()).imageUrl)).arrayBuffer()).byteLength;
+  for (const roomForTwo of [{ imagesPerAccount: 2 }, { imageGigabytesPerAccount: (2 * storedSize) / 2 ** 30 }]) {
+    Object.assign(LIMITS, usual, roomForTwo);
+    const owner = await server.signIn();
+    const answers = await Promise.all([1, 2, 3].map(() => upload(bytes, owner)));
+    assert.deepEqual(answers.map(({ status }) => status).sort(), [201, 201, 409]);
+    assert.equal((await owner.get('/me/holdings')).images, 2);
+  }
 });
 
 test("an account's stalled uploads hold up only its own, and only until they are dropped", async () => {

@@ -1,31 +1,16 @@
-import { LIMITS } from '@tallyho/rules/limits';
 import { HOUR, SECOND } from '@tallyho/rules/time';
 import { z } from 'zod';
 import { repeatChore } from '../core/chores.js';
-import { badRequest, notFound, tooLarge } from '../core/errors.js';
+import { notFound } from '../core/errors.js';
 import { created, forAccount, forAnyone } from '../core/routeOptions.js';
 import { id } from '../core/shapes.js';
 import { inUploadTurn } from '../core/uploadTurns.js';
 import { readImage, saveImage } from './images.js';
 import { linkLifetime, mediaLink } from './mediaLinks.js';
 import { sweepImages } from './sweep.js';
+import { uploadedImage } from './uploadedImage.js';
 
 const signedLink = z.object({ expires: z.coerce.number().default(0), signature: z.string().default('') });
-
-const MULTIPART_FRAMING_BYTES = 16_384;
-const overLimit = () => tooLarge(`An image can be at most ${LIMITS.imageBytes >> 20} MB`);
-
-async function uploadedBytes(request) {
-  // The parser would wait for the whole of an oversized file before refusing it.
-  if (request.headers['content-length'] > LIMITS.imageBytes + MULTIPART_FRAMING_BYTES) throw overLimit();
-  try {
-    const file = await request.file({ limits: { fileSize: LIMITS.imageBytes, files: 1, fields: 10 } });
-    if (file) return await file.toBuffer();
-  } catch (error) {
-    if (error.code === 'FST_REQ_FILE_TOO_LARGE') throw overLimit();
-  }
-  throw badRequest('Send one image, as the multipart field "file"');
-}
 
 export default async function mediaRoutes(app, deps) {
   repeatChore(app, deps, sweepImages, HOUR);
@@ -34,7 +19,7 @@ export default async function mediaRoutes(app, deps) {
     '/media',
     forAccount('Upload an image, as the multipart field `file`'),
     created(async (request) => {
-      const save = async () => saveImage(deps, request.caller.userId, await uploadedBytes(request));
+      const save = async () => saveImage(deps, request.caller.userId, await uploadedImage(request));
       const imageKey = await inUploadTurn(request, save);
       return { imageKey, imageUrl: mediaLink(deps, imageKey) };
     }),

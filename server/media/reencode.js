@@ -16,7 +16,7 @@ async function loadSharp() {
 
 let loading;
 
-function refuseUnreadable() {
+export function refuseUnreadable() {
   throw badRequest('That file is not an image that can be read. Use a JPEG, PNG, WebP, GIF or AVIF.');
 }
 

@@ -3,9 +3,10 @@ import { EVENT_STATUSES } from '@tallyho/rules/eventStates';
 import { blocksDeleting, blocksEditing, statusAfterEdit } from '@tallyho/rules/questions';
 import { listOf } from '@tallyho/rules/text';
 import { sql } from 'kysely';
+import { lockAccount } from '../accounts/users.js';
 import { conflict, notFound } from '../core/errors.js';
 import { requireImage } from '../media/images.js';
-import { insertQuestions, lockBank } from './insertQuestions.js';
+import { insertQuestions } from './insertQuestions.js';
 import { WRITTEN_COLUMNS, questionRow, rowsAsTable, selectQuestions } from './questionRows.js';
 import { eventsHolding } from './usage.js';
 
@@ -36,7 +37,7 @@ async function claimQuestions(db, ownerId, ids, { code, statuses, advice }) {
 export const createQuestion = (database, ownerId, question) =>
   database.transaction().execute(async (db) => {
     if (question.id) {
-      await lockBank(db, ownerId);
+      await lockAccount(db, ownerId);
       const made = await db.selectFrom('questions').select('id').where('id', '=', question.id).executeTakeFirst();
       if (made) return made.id;
     }

@@ -3,13 +3,10 @@ import { LIMITS } from '@tallyho/rules/limits';
 import { repeatKey } from '@tallyho/rules/questions';
 import { countOf, formatCount } from '@tallyho/rules/text';
 import { sql } from 'kysely';
+import { lockAccount } from '../accounts/users.js';
 import { BATCH_SIZE, inBatches } from '../core/batches.js';
 import { conflict } from '../core/errors.js';
 import { WRITTEN_COLUMNS, promptHash, questionRow, questionsAsking, rowsAsTable } from './questionRows.js';
-
-/** Makes other additions to this bank wait until the transaction ends. */
-export const lockBank = (db, ownerId) =>
-  db.selectFrom('users').select('id').where('id', '=', ownerId).forNoKeyUpdate().execute();
 
 async function refuseOverflow(db, ownerId, adding) {
   const { held } = await db
@@ -41,7 +38,7 @@ function insertRows(db, table, { ownerId, importId }) {
 
 /** Saves questions inside the caller's transaction, and gives their ids in order. `onProgress` gets the count so far. */
 export async function insertQuestions(db, ownerId, questions, { importId = null, onProgress } = {}) {
-  await lockBank(db, ownerId);
+  await lockAccount(db, ownerId);
   await refuseOverflow(db, ownerId, questions.length);
   const ids = [];
   const batches = laidOut(questions);

@@ -1,11 +1,11 @@
 import { utils, write } from '@e965/xlsx';
 
 /** A multipart form for the import route. Fields that are not text go as JSON. */
-export function importForm(content, fields = {}) {
+export function importForm(content, fields = {}, fileName = 'questions.csv') {
   const form = new FormData();
   for (const [name, value] of Object.entries(fields))
     form.append(name, typeof value === 'string' ? value : JSON.stringify(value));
-  form.append('file', new Blob([content]), 'questions.csv');
+  form.append('file', new Blob([content]), fileName);
   return form;
 }
 
