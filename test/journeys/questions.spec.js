@@ -211,6 +211,7 @@ test('acceptance 12: deleting a question of a scheduled event is blocked, and th
   await button(page, 'Delete: What is 0 + 100?').click();
   await button(page, 'Delete').click();
   await expect(shown(page, 'This question is in use')).toBeVisible();
+  await expect(page.getByRole('link')).toHaveText(/Film Special.*The Anchor\sScheduled: take it out/);
   await expectAccessible(page);
   await page.getByRole('link', { name: 'Film Special' }).click();
   await expect(page).toHaveURL(new RegExp(`/events/${event.id}`));
