@@ -18,7 +18,14 @@ export function AskModal({ title, message, body, icon, danger, confirm = 'OK', c
             name={icon ?? (danger ? 'alert-outline' : 'help')}
             color={danger ? colors.danger : colors.primary}
           />
-          <AppText role="heading" aria-level={2} variant="title" center style={styles.title}>
+          <AppText
+            role="heading"
+            aria-level={2}
+            variant="title"
+            center
+            maxFontSizeMultiplier={1.5}
+            style={styles.title}
+          >
             {title}
           </AppText>
           {Boolean(message) && (

@@ -51,7 +51,14 @@ export function ModalFrame({ title, onClose, scroll = true, footer, children, ..
   return (
     <ModalSurface label={title} onClose={onClose} tall={!scroll} {...layer} {...shape}>
       <Row style={styles.header}>
-        <AppText role="heading" aria-level={2} variant="title" numberOfLines={2} style={styles.title}>
+        <AppText
+          role="heading"
+          aria-level={2}
+          variant="title"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.5}
+          style={styles.title}
+        >
           {title}
         </AppText>
         <IconButton icon="close" label="Close" onPress={() => onClose()} />
