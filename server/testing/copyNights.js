@@ -12,6 +12,10 @@ const COPIED_TABLES = [
 ];
 const OWN_IDS = ['id', 'event_id', 'round_id'];
 
+// The foreign keys' checks take most of the time, and the original has passed them. Only a superuser may skip them.
+const SKIP_CHECKS = sql`
+  select set_config('session_replication_role', 'replica', true) where current_setting('is_superuser') = 'on'`;
+
 function copyOf(column) {
   if (column === 'starts_at') return sql`starts_at - n * interval '1 week'`;
   return OWN_IDS.includes(column) ? sql`md5(${sql.ref(column)} || '/' || n)::uuid` : sql.ref(column);
@@ -24,11 +28,15 @@ export async function copyNights(db, eventId, count) {
       select column_name as name from information_schema.columns
       where table_name = ${table} and is_identity = 'NO' and is_generated = 'NEVER'`.execute(db);
     const columns = rows.map(({ name }) => name);
-    await sql`
+    const copying = sql`
       insert into ${sql.table(table)} (${sql.join(columns.map(sql.ref))})
       select ${sql.join(columns.map(copyOf))} from generate_series(1, ${count}::int) n, ${sql.table(table)}
       where ${sql.ref(table === 'events' ? 'id' : 'event_id')} = ${eventId}
-      order by n`.execute(db);
+      order by n`;
+    await db.transaction().execute(async (transaction) => {
+      await SKIP_CHECKS.execute(transaction);
+      await copying.execute(transaction);
+    });
     await sql`vacuum analyze ${sql.table(table)}`.execute(db);
   }
 }
