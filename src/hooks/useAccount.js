@@ -54,7 +54,9 @@ export const useUpdateProfile = () =>
 export const useSendConfirmationCode = () => useAccountAction((account) => account.sendConfirmationCode());
 
 export const useSetPassword = () =>
-  useAccountAction((account, change, { session }) => account.setPassword(change).then(session.setUser));
+  useAccountAction((account, change, { session }) =>
+    account.setPassword(change).then(({ token, ...user }) => session.start({ token, user })),
+  );
 
 export const useHoldings = () =>
   useQuery({ queryKey: ['account', 'holdings'], queryFn: useService(accountService).holdings });

@@ -11,7 +11,7 @@ export const accountService = (api) => ({
   get: () => api.get('/me'),
   update: (changes) => api.patch('/me', changes),
   sendConfirmationCode: () => api.post('/me/code', undefined, WHILE_MAILING),
-  setPassword: (change) => api.put('/me/password', change),
+  setPassword: (change) => api.put('/me/password', { ...change, renewToken: true }),
   holdings: () => api.get('/me/holdings'),
   remove: (proof) => api.delete('/me', proof, { timeout: 120 * SECOND }),
 });

@@ -28,10 +28,11 @@ export function createSession({ storage, tokenStorage, newId, onStorageChange })
     await storage.setItem(DEVICE_KEY, deviceId);
   }
 
+  /** Signs in. A new token for the same user, as after a change of password, keeps their co-host tokens. */
   async function start({ token, user }) {
     await tokenStorage.setItem(TOKEN_KEY, token);
     await storage.setItem(USER_KEY, JSON.stringify(user));
-    store.setState({ ...SIGNED_OUT, token, user });
+    store.setState((before) => ({ ...(before.user?.id !== user.id && SIGNED_OUT), token, user }));
   }
 
   /** An answer that arrives after signing out must not sign the user in again. */

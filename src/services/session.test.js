@@ -29,6 +29,15 @@ test("a refused co-host's token ends only that event, and a refused sign-in ends
   expect(await storage.getAllKeys()).toEqual(['tallyho.device']);
 });
 
+test("a renewed token keeps a co-host's tokens, and another user's sign-in does not", async () => {
+  await session.setEventToken('night', 'event-token');
+  await session.start({ ...HOST, token: 'renewed' });
+  expect([session.tokenFor(), session.tokenFor('night')]).toEqual(['renewed', 'event-token']);
+
+  await session.start({ token: 'other-token', user: { id: 'other' } });
+  expect(session.tokenFor('night')).toBe('other-token');
+});
+
 test('a profile that arrives after signing out signs nobody in', async () => {
   await session.end();
   await session.setUser(HOST.user);

@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { strFromU8, unzipSync } from 'fflate';
+import { apiCaller } from '../../server/testing/client.js';
 import { planNight } from '../../server/testing/nights.js';
 import { button, expect, expectAccessible, field, shown, test } from '../support/journey.js';
 import { signInByCode, typeMailedCode } from '../support/signIn.js';
@@ -52,11 +53,15 @@ test('a host sets their name, defaults and password, and signs in with it', asyn
   await field(page, 'New password').fill('marmalade tram quartet');
   await button(page, 'Save').click();
   await expect(shown(page, 'Password saved')).toBeVisible();
+  expect((await host.send('GET', '/me')).status, 'The token from before the change').toBe(401);
+  const renewed = apiCaller(host.url, await page.evaluate(() => localStorage.getItem('tallyho.token')));
+  expect(await renewed.get('/me')).toMatchObject({ hasPassword: true });
+  const elsewhere = await server.signIn(host.user.email);
 
   await row(page, 'Sign out everywhere').click();
   await button(page, 'Sign out everywhere').click();
   await page.getByRole('tab', { name: 'Password' }).click();
-  expect((await host.send('GET', '/me')).status).toBe(401);
+  for (const device of [renewed, elsewhere]) expect((await device.send('GET', '/me')).status).toBe(401);
   await field(page, 'E-mail').fill(host.user.email);
   await field(page, 'Password').fill('marmalade tram quartet');
   await button(page, 'Sign in').click();
