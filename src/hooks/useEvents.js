@@ -36,5 +36,3 @@ export const useDeleteEvent = (eventId) => useEventMutation(eventId, useService(
 export const useChangeStatus = (eventId) => useEventMutation(eventId, useService(eventService).changeStatus);
 
 export const useSeatTeam = (eventId) => useEventMutation(eventId, useService(eventService).seatTeam);
-
-export const useRemoveEventTeam = (eventId) => useEventMutation(eventId, useService(eventService).removeTeam);

@@ -1,0 +1,3 @@
+import { askBeforeUnload } from './unloading.js';
+
+test('a phone has no page to unload', () => expect(askBeforeUnload()).toBeUndefined());
