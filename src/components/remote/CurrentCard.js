@@ -1,12 +1,15 @@
 import { formatPoints } from '@tallyho/rules/points';
 import { stepOnScreen } from '@tallyho/rules/slides';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout.js';
 import { stepPlace, stepTitle } from '../../utils/stepText.js';
 import { AppText, Badge, Card, Row, Stack } from '../base/index.js';
+import { Miniature } from '../slides/Miniature.js';
 import { AnswerBox } from './AnswerBox.js';
 import { QuestionScript } from './QuestionScript.js';
 import { TableScript } from './TableScript.js';
+
+const ROOM_FOR_BOTH = 640;
 
 function StateBadge({ state, remote, isReading }) {
   if (isReading) return <Badge tone="neutral" text="Reading" />;
@@ -41,11 +44,12 @@ function Script({ show, step, slide, isOnScreen }) {
   );
 }
 
-/** The slide that the host is at, as something to read out. One with little to read shows its `miniature` too. */
-export function CurrentCard({ show, state, slide, isOnScreen, remote, isReading, miniature, children }) {
-  const { fontScale } = useLayout();
+/** The slide that the host is at, as something to read out, under its miniature if there is room and it `canDraw`. */
+export function CurrentCard({ show, state, slide, isOnScreen, remote, isReading, canDraw, children }) {
+  const { height, fontScale, isPhone } = useLayout();
   const step = stepOnScreen(show, state);
   const hasLittleToRead = slide.kind === 'podium' || !(slide.prompt || slide.rows);
+  const hasRoom = isPhone ? hasLittleToRead : height / fontScale >= ROOM_FOR_BOTH;
   return (
     <Card role="region" aria-label="Current slide" style={styles.fill}>
       <Row wrap>
@@ -57,7 +61,11 @@ export function CurrentCard({ show, state, slide, isOnScreen, remote, isReading,
           {state.slideIndex + 1}/{show.deck.length}
         </AppText>
       </Row>
-      {hasLittleToRead && miniature}
+      {canDraw && hasRoom && (
+        <View style={!isPhone && { maxWidth: height * (slide.prompt || slide.rows ? 0.5 : 0.86) }}>
+          <Miniature aria-hidden slide={slide} />
+        </View>
+      )}
       <Stack style={styles.fill}>
         <Script show={show} step={step} slide={slide} isOnScreen={isOnScreen} />
       </Stack>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { tieToBreak, worthSkipping } from '@tallyho/rules/cues';
 import { StyleSheet } from 'react-native';
 import { useHandBack } from '../../hooks/useHandBack.js';
+import { useLayout } from '../../hooks/useLayout.js';
 import { useStatusSteps } from '../../hooks/useStatusSteps.js';
 import { nameTeams } from '../../utils/eventText.js';
 import { stepTitle } from '../../utils/stepText.js';
@@ -20,10 +21,11 @@ const STATUS_STEPS = {
 };
 
 function Prompt({ text, error, children }) {
+  const { fontScale } = useLayout();
   return (
     <Card stripe style={styles.prompt}>
       <Row wrap>
-        <AppText variant="label" numberOfLines={4} style={styles.text}>
+        <AppText variant="label" numberOfLines={4} style={{ flex: 1, minWidth: 120 * fontScale }}>
           {text}
         </AppText>
         {children}
@@ -97,6 +99,5 @@ export function Prompts({ show, state, next, remote, actions }) {
 
 const styles = StyleSheet.create({
   prompt: { paddingVertical: 8, paddingRight: 8 },
-  text: { flex: 1, minWidth: 120 },
   wholeLine: { width: '100%' },
 });

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { roundHandedIn } from '@tallyho/rules/cues';
 import { applyCommand, relocate, showOf } from '@tallyho/rules/presentation';
 import { visibleSlide } from '@tallyho/rules/slides';
 import { useMemo, useState } from 'react';
@@ -18,6 +19,8 @@ import { StepButtons } from './StepButtons.js';
 const NARROW = 380;
 const SERVER_ONLY_KINDS = ['league', 'results'];
 
+const canDrawHere = (slide) => !SERVER_ONLY_KINDS.includes(slide.kind);
+
 function badgeOf({ connection, displays }, width) {
   if (displays > 1) return { badge: `${displays} displays` };
   if (displays === 1) return { badge: width < NARROW ? 'Connected' : 'Display connected' };
@@ -28,15 +31,9 @@ function badgeOf({ connection, displays }, width) {
 /** `remote` is from `useRemote`. While the host is `reading`, the same buttons turn the deck on this phone alone. */
 export function Remote({ event, entries, rankings, remote, reading, setReading }) {
   const navigation = useNavigation();
-  const { width, isPhone } = useLayout();
+  const { width, fontScale } = useLayout();
   const show = useMemo(() => showOf(event, entries), [event, entries]);
   const [modal, open] = useState(null);
-
-  /** With no `round`, Scoring stays where it was left. */
-  function openScoring(round) {
-    const place = { eventId: event.id, ...(round && { round: round.index + 1 }) };
-    navigation.navigate('Scoring', place, { pop: true, merge: true });
-  }
 
   const room = useDriving(show, entries, remote);
   const read = (command) => setReading((at) => applyCommand(show, relocate(show, at ?? room.state), command));
@@ -44,6 +41,12 @@ export function Remote({ event, entries, rankings, remote, reading, setReading }
   const next = applyCommand(show, state, { cmd: 'next' });
   const isLast = next.slideIndex === state.slideIndex && next.standingsPage === state.standingsPage;
   const canStep = Boolean(reading) || remote.canDrive;
+
+  function openScoring(round = roundHandedIn(show, state)) {
+    const place = { eventId: event.id, ...(round && { round: round.index + 1 }) };
+    navigation.navigate('Scoring', place, { pop: true, merge: true });
+  }
+
   const actions = {
     open,
     openScoring,
@@ -52,11 +55,10 @@ export function Remote({ event, entries, rankings, remote, reading, setReading }
     presentHere: () => navigation.navigate('Present', { eventId: event.id }),
   };
 
-  const own = visibleSlide(show, { ...state, blanked: false });
+  const [own, coming] = [state, next].map((at) => visibleSlide(show, { ...at, blanked: false }));
   // The server's slide is what the room sees: it has the league's table, and none of this phone's unsent marks.
   const isOnScreen = !reading && !remote.isOffline && remote.slide?.key === own.key;
   const slide = isOnScreen ? remote.slide : own;
-  const miniature = (isOnScreen || !SERVER_ONLY_KINDS.includes(slide.kind)) && <Miniature aria-hidden slide={slide} />;
 
   function stopReading(isToBeShown) {
     if (isToBeShown) room.drive({ cmd: 'jump', slideIndex: state.slideIndex });
@@ -66,7 +68,7 @@ export function Remote({ event, entries, rankings, remote, reading, setReading }
   return (
     <>
       <RemoteFrame
-        {...badgeOf(remote, width)}
+        {...badgeOf(remote, width / fontScale)}
         actions={[
           { icon: 'checkbox-marked-outline', label: 'Scoring', onPress: () => openScoring() },
           { icon: 'dots-horizontal', label: 'More', onPress: () => open('more') },
@@ -78,7 +80,8 @@ export function Remote({ event, entries, rankings, remote, reading, setReading }
             <Dock show={show} state={state} remote={remote} actions={actions} />
           )
         }
-        miniature={miniature}
+        nextMiniature={!isLast && canDrawHere(coming) && <Miniature aria-hidden slide={coming} />}
+        slideKey={slide.key}
         isUrgent={!reading && (remote.isOffline || remote.isControlBusy)}
         steps={<StepButtons disabled={!canStep} isLast={isLast} isPrivate={Boolean(reading)} send={actions.send} />}
         next={
@@ -91,7 +94,7 @@ export function Remote({ event, entries, rankings, remote, reading, setReading }
         {!reading && <Prompts {...{ show, state, next, remote, actions }} />}
         <CurrentCard
           {...{ show, state, slide, isOnScreen, remote }}
-          miniature={isPhone && miniature}
+          canDraw={isOnScreen || canDrawHere(slide)}
           isReading={Boolean(reading)}
         >
           {!reading && <SheetsMarked {...{ show, state, rankings }} onPress={openScoring} />}

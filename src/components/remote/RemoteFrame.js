@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout.js';
 import { radii } from '../../theme.js';
@@ -7,17 +8,17 @@ import { Card, PageFrame, Stack } from '../base/index.js';
 const ROOMY = 760;
 const ROOM_FOR_TOOLS = 640;
 
-const Scrolling = ({ children, style }) => (
-  <ScrollView tabIndex={0} style={styles.scroll} contentContainerStyle={[styles.content, style]}>
+const Scrolling = ({ children, ref }) => (
+  <ScrollView ref={ref} tabIndex={0} style={styles.scroll} contentContainerStyle={styles.content}>
     {children}
   </ScrollView>
 );
 
 /**
  * Keeps `steps` under the thumb, whatever comes and goes above them, and a dock that `isUrgent` in sight. Beyond a
- * phone there is room above the tools for the `miniature`.
+ * phone there is room above the tools for the `nextMiniature`.
  */
-export function RemoteFrame({ next, dock, isUrgent, steps, miniature, children, ...topBar }) {
+export function RemoteFrame({ next, dock, isUrgent, steps, nextMiniature, slideKey, children, ...topBar }) {
   const { height, fontScale, isPhone } = useLayout();
   const isRoomy = height / fontScale >= ROOMY;
   const areToolsPinned = height / fontScale >= (isUrgent ? ROOMY : ROOM_FOR_TOOLS);
@@ -29,11 +30,17 @@ export function RemoteFrame({ next, dock, isUrgent, steps, miniature, children, 
   );
   const stepRow = <View style={{ minHeight: isRoomy ? 124 : 72 }}>{steps}</View>;
 
+  // Each slide is read from its top, however far down the last one was read.
+  const script = useRef(null);
+  useEffect(() => {
+    script.current.scrollTo({ y: 0, animated: false });
+  }, [slideKey]);
+
   return (
     <PageFrame tight scroll={false} title="Remote" {...topBar}>
       {isPhone ? (
         <>
-          <Scrolling>
+          <Scrolling ref={script}>
             {!areToolsPinned && isUrgent && dock}
             {children}
             {!areToolsPinned && (isUrgent ? next : tools)}
@@ -43,11 +50,12 @@ export function RemoteFrame({ next, dock, isUrgent, steps, miniature, children, 
         </>
       ) : (
         <View style={styles.columns}>
-          <Scrolling>{children}</Scrolling>
+          <Scrolling ref={script}>{children}</Scrolling>
           <Stack style={styles.side}>
-            <Scrolling style={styles.toBottom}>
-              {miniature && areToolsPinned && <Card style={styles.bezel}>{miniature}</Card>}
-              {tools}
+            <Scrolling>
+              {nextMiniature && areToolsPinned && <Card style={styles.bezel}>{nextMiniature}</Card>}
+              {next}
+              <View style={styles.toBottom}>{dock}</View>
             </Scrolling>
             {stepRow}
           </Stack>
@@ -60,8 +68,8 @@ export function RemoteFrame({ next, dock, isUrgent, steps, miniature, children, 
 const styles = StyleSheet.create({
   scroll: { flex: 1, borderRadius: radii.control },
   content: { flexGrow: 1, gap: 10 },
-  toBottom: { justifyContent: 'flex-end' },
-  bezel: { padding: 8, marginBottom: 'auto' },
+  toBottom: { marginTop: 'auto' },
+  bezel: { padding: 8 },
   columns: { flex: 1, flexDirection: 'row', gap: 16 },
   side: { width: '46%', maxWidth: 440 },
 });

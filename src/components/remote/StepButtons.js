@@ -9,11 +9,11 @@ export const StepButtons = memo(function StepButtons({ disabled, isLast, isPriva
   const canGoOn = !disabled && !isLast;
   return (
     <View style={styles.row}>
-      <Tappable disabled={disabled} onPress={() => send({ cmd: 'back' })} style={styles.button}>
+      <Tappable eager disabled={disabled} onPress={() => send({ cmd: 'back' })} style={styles.button}>
         <Icon name="chevron-left" />
         <AppText variant="heading">Back</AppText>
       </Tappable>
-      <Tappable disabled={!canGoOn} onPress={() => send({ cmd: 'next' })} style={[styles.button, styles.next]}>
+      <Tappable eager disabled={!canGoOn} onPress={() => send({ cmd: 'next' })} style={[styles.button, styles.next]}>
         {!isPrivate && canGoOn && <LinearGradient colors={colors.hero} style={styles.gradient} />}
         <AppText variant="title" color={colors.black} maxFontSizeMultiplier={1.2} style={styles.nextText}>
           Next

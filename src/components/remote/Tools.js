@@ -1,14 +1,18 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
+import { useLayout } from '../../hooks/useLayout.js';
 import { Button, Columns } from '../base/index.js';
+
+const ROOM_FOR_TWO = 240;
 
 const Tool = ({ on, ...button }) => <Button variant={on ? 'accent' : 'quiet'} style={styles.tool} {...button} />;
 
 /** Takes plain values, so that most moves of the deck leave it alone. `revealedAt` is the slide to hide again, if any. */
 export const Tools = memo(function Tools({ hasAnswer, revealedAt, hasStandings, blanked, disabled, send, open }) {
+  const { width, fontScale } = useLayout();
   const revealed = revealedAt !== null;
   return (
-    <Columns count={2}>
+    <Columns count={width / fontScale < ROOM_FOR_TWO ? 1 : 2}>
       <Tool
         on={revealed}
         icon={revealed ? 'eye-off' : 'eye'}

@@ -12,7 +12,7 @@ export function DescriptionCard({ post, draftDate }) {
         value={post.description}
         error={post.problem}
         onChange={post.setDescription}
-        inputStyle={{ minHeight: isPhone ? 310 : 220, lineHeight: 22 }}
+        inputStyle={{ minHeight: isPhone ? 280 : 200 }}
       />
       {draftDate && !post.description.includes(draftDate) && (
         <MenuRow

@@ -14,7 +14,7 @@ import { ShareButton } from './ShareButton.js';
 
 /** The Share screen for one version of a night's results, which `query` has loaded. */
 export function SharePage({ title, query }) {
-  const { isWide } = useLayout();
+  const { isWide, hasLargeText } = useLayout();
   const results = query.data;
   const post = usePost(results);
   const page = usePublicPage('events', results.event, results.url);
@@ -22,7 +22,7 @@ export function SharePage({ title, query }) {
   return (
     <PageFrame
       title={title}
-      badge={page.published ? 'Published' : 'Private until shared'}
+      badge={page.published ? 'Published' : hasLargeText ? 'Private' : 'Private until shared'}
       footer={!isWide && shareButton}
     >
       <SyncBanner eventId={results.event.id} />
