@@ -1,9 +1,10 @@
 // A new build waits behind the old one, which goes on serving the windows that run it. It takes over once they have
 // all closed, or as soon as the only window has just been opened.
-import { MINUTE } from '@tallyho/rules/time';
+import { MINUTE, SECOND } from '@tallyho/rules/time';
 import { Platform } from 'react-native';
 
 const WINDOW_LOCK = 'tallyho.window';
+const CHECK_EVERY = 3 * SECOND;
 
 async function isOnlyWindow() {
   const { held } = await navigator.locks.query();
@@ -27,6 +28,17 @@ async function register(isUnused) {
   await registration.update();
 }
 
+/** A first visit's install is thrown away if the network drops, so it is tried again until there is a build. */
+async function registerUntilInstalled(isUnused) {
+  // With no network, the build that is installed stays.
+  await register(isUnused).catch(() => {});
+  const watcher = setInterval(async () => {
+    const registration = await navigator.serviceWorker.getRegistration();
+    if (registration?.active) clearInterval(watcher);
+    else if (!registration?.installing) register(isUnused).catch(() => {});
+  }, CHECK_EVERY);
+}
+
 /** Lets the built web app start with no network. Browsers allow it only over https or on localhost. */
 export function keepAppOffline() {
   if (Platform.OS !== 'web' || process.env.NODE_ENV !== 'production' || !navigator.serviceWorker) return;
@@ -34,6 +46,5 @@ export function keepAppOffline() {
   let touched = false;
   for (const name of ['pointerdown', 'keydown', 'input']) addEventListener(name, () => (touched = true), true);
   const isUnused = () => !touched && performance.now() < MINUTE;
-  // With no network, the build that is installed stays.
-  addEventListener('load', () => register(isUnused).catch(() => {}));
+  addEventListener('load', () => registerUntilInstalled(isUnused));
 }
