@@ -10,12 +10,13 @@ function tablePage(name, { teams }, page) {
   return `${name} · ${first} ${first === last ? 'of' : 'to'} ${last}`;
 }
 
+const numberAndClue = (step) => questionNumber(step) + (step.part > 0 ? `, clue ${step.part}` : '');
+
 const TITLES = {
   title: (event) => event.title,
   roundIntro: (event, { round }) => `Round ${round.index + 1} · ${round.title}`,
   wager: (event, step) => `Q${questionNumber(step)} · Wagers on ${step.question.category}`,
-  question: (event, step) =>
-    `Q${questionNumber(step)}${step.part > 0 ? `, clue ${step.part}` : ''} · ${step.question.prompt}`,
+  question: (event, step) => `Q${numberAndClue(step)} · ${step.question.prompt}`,
   answer: (event, step) => `Answer ${questionNumber(step)} · ${step.question.answer}`,
   handIn: () => 'Hand in your sheets',
   standings: (event, { part }) => tablePage('Standings', event, part),
@@ -29,6 +30,18 @@ const TITLES = {
 };
 
 export const stepTitle = (event, step) => TITLES[step.kind](event, step);
+
+const TITLES_FOR_ROOM = {
+  ...TITLES,
+  roundIntro: (event, { round }) => `Round ${round.index + 1}`,
+  wager: (event, step) => `Question ${questionNumber(step)}, wagers`,
+  question: (event, step) => `Question ${numberAndClue(step)}`,
+  answer: (event, step) => `Answer ${questionNumber(step)}`,
+  tieBreak: () => 'Tie-break',
+};
+
+/** For a screen that the room can see: it gives nothing away. */
+export const stepTitleForRoom = (event, step) => TITLES_FOR_ROOM[step.kind](event, step);
 
 /** "Round 3 · question 1 of 9". */
 export function stepPlace(event, step) {

@@ -22,11 +22,16 @@ async function planPictureNight(host) {
 test('a night is finished on a laptop with no network, scoring in a second window', async ({ host, open }) => {
   const event = await planPictureNight(host);
   const tv = await pairPage(await open('/tv', { on: TV }), host, event.id);
-  const laptop = await open(`/app/events/${event.id}/remote`, { as: host, on: LAPTOP });
+  const laptop = await open('/health', { as: host, on: LAPTOP });
+  // The Wi-Fi drops once, just as the app starts to make its offline copy.
+  let drops = 0;
+  await laptop.context().route('**/sw.js', (route) => ((drops += 1), route.abort()), { times: 1 });
+  await laptop.goto(`/app/events/${event.id}/remote`);
   await button(laptop, 'Next').click();
   await expect(slideOn(tv)).toContainText('2 questions');
   await expect.poll(() => storedPictures(laptop)).toBe(1);
   await laptop.evaluate(() => navigator.serviceWorker.ready);
+  expect(drops).toBe(1);
 
   await laptop.context().setOffline(true);
   await laptop.goto(`/app/events/${event.id}/present`);
@@ -52,6 +57,15 @@ test('a night is finished on a laptop with no network, scoring in a second windo
     await press('ArrowDown', 'Ben Nevis');
     await press('ArrowRight', 'Argon');
     await expectAccessible(laptop);
+  });
+
+  await test.step('the room sees the list of slides too, so it has no question or answer', async () => {
+    await laptop.mouse.move(600, 690);
+    await button(laptop, 'More').click();
+    await button(laptop, 'Jump to slide').click();
+    await expect(laptop.getByRole('dialog')).toContainText(/Question 2.*Answer 2/);
+    await expect(laptop.getByRole('dialog')).not.toContainText(/mountain|noble|Nevis|Argon/);
+    await button(laptop, 'Close').click();
   });
 
   await laptop.mouse.move(600, 700);

@@ -8,7 +8,7 @@ export function PresenterMenu({ menu, setMenu, show, state, send, onHandBack }) 
   const scoring = useOpenScoring(show.event.id);
   const close = () => setMenu(null);
 
-  if (menu === 'jump') return <JumpModal show={show} state={state} send={send} onClose={close} />;
+  if (menu === 'jump') return <JumpModal theRoomSees show={show} state={state} send={send} onClose={close} />;
   if (menu === 'countdown') return <CountdownModal state={state} send={send} onClose={close} />;
   const items = [
     { icon: 'format-list-numbered', label: 'Jump to slide', onPress: () => setMenu('jump') },

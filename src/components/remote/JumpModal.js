@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { roundName } from '../../utils/eventText.js';
-import { stepTitle } from '../../utils/stepText.js';
+import { stepTitle, stepTitleForRoom } from '../../utils/stepText.js';
 import { ChoiceField, MenuRow, ModalFrame, TYPE_ICONS } from '../base/index.js';
 
 const ICONS = {
@@ -21,12 +21,16 @@ const ICONS = {
 
 const sectionOf = ({ kind, round }) => round?.id ?? (kind === 'title' ? 'start' : 'finale');
 
-/** The deck, a round at a time. */
-export function JumpModal({ show: { event, deck, voidedIds }, state: { slideIndex }, send, onClose }) {
+/** The deck, a round at a time. Where `theRoomSees` it, it has only numbers. */
+export function JumpModal({ show: { event, deck, voidedIds }, state: { slideIndex }, send, theRoomSees, onClose }) {
+  const titleOf = theRoomSees ? stepTitleForRoom : stepTitle;
   const [section, setSection] = useState(sectionOf(deck[Math.max(1, slideIndex)]));
   const sections = [
     { value: 'start', label: 'Start' },
-    ...event.rounds.map((round) => ({ value: round.id, label: roundName(round) })),
+    ...event.rounds.map((round) => ({
+      value: round.id,
+      label: theRoomSees ? `Round ${round.index + 1}` : roundName(round),
+    })),
     { value: 'finale', label: 'Finale' },
   ];
 
@@ -45,7 +49,7 @@ export function JumpModal({ show: { event, deck, voidedIds }, state: { slideInde
               <MenuRow
                 key={index}
                 icon={ICONS[step.kind] ?? TYPE_ICONS[step.question.type].name}
-                label={stepTitle(event, step)}
+                label={titleOf(event, step)}
                 hint={voidedIds.includes(step.question?.id) && 'Voided, so Next skips it'}
                 selected={index === slideIndex}
                 onPress={() => jump(index)}
