@@ -11,8 +11,9 @@ function slideOf(question, points) {
 }
 
 /** A question, however little of it is written, as the room will see it with its answer. */
-export function QuestionPreview({ question }) {
-  const points = useUser()?.defaultPoints ?? 1;
+export function QuestionPreview({ question, points: given }) {
+  const user = useUser();
+  const points = given ?? user?.defaultPoints ?? 1;
   // Typing comes first, and the preview catches up.
   const settled = useDeferredValue(question);
   const slide = useMemo(() => slideOf(settled, points), [settled, points]);

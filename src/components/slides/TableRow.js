@@ -34,20 +34,21 @@ function Movement({ places, tone, size }) {
 export function TableRow({ row, tone, size, widths }) {
   const { name, colour, total, movement, separatedBy } = row;
   const ink = PLATE_INKS[tone];
+  const shield = <TeamShield name={name} colour={colour} size={size * 1.5} />;
   return (
     <Plate role="listitem" tone={tone} size={size * 0.85} style={styles.row}>
       <SlideText size={size} weight="black" color={ink} style={{ minWidth: widths.rank }}>
         {formatRank(row)}
       </SlideText>
-      <View>
-        <TeamShield name={name} colour={colour} size={size * 1.5} />
-        {/* A yellow shield would vanish on the leader's amber. */}
-        {tone === 'lit' && (
-          <View style={styles.rim}>
-            <SlideIcon name="shield-outline" size={size * 1.5} color={ink} />
-          </View>
-        )}
-      </View>
+      {/* A yellow shield would vanish on the leader's amber. */}
+      {tone === 'lit' ? (
+        <View>
+          {shield}
+          <SlideIcon name="shield-outline" size={size * 1.5} color={ink} style={styles.rim} />
+        </View>
+      ) : (
+        shield
+      )}
       <Fit
         largest={size}
         likely={Math.floor(size * Math.sqrt(LETTERS_AT_FULL_SIZE / name.length))}
