@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { canPresent } from '@tallyho/rules/eventStates';
-import { useState } from 'react';
 import { Backdrop, PageFrame, QueryState } from '../components/base/index.js';
 import { NothingToPresent } from '../components/remote/NothingToPresent.js';
 import { Remote } from '../components/remote/Remote.js';
@@ -9,10 +8,10 @@ import { useEvent, useNight } from '../hooks/useNight.js';
 import { useKeepPictures } from '../hooks/usePictures.js';
 import { useRemote } from '../hooks/useRemote.js';
 
-function RemotePage({ eventId, ...kept }) {
+function RemotePage({ eventId, remote }) {
   const { query, event, entries, rankings } = useNight(eventId);
   if (event && query.error?.status !== 404 && canPresent(event.status))
-    return <Remote {...{ event, entries, rankings }} {...kept} />;
+    return <Remote {...{ event, entries, rankings, remote }} />;
   return (
     <PageFrame title="Remote">
       <QueryState query={query}>{({ status }) => <NothingToPresent status={status} />}</QueryState>
@@ -24,9 +23,8 @@ export default function RemoteScreen({ route }) {
   const { eventId } = route.params;
   const { data: event } = useEvent(eventId);
   const remote = useRemote(eventId, Boolean(event) && canPresent(event.status));
-  const [reading, setReading] = useState(null);
   useKeepPictures(event);
   useKeepAwake();
-  // Under Scoring it keeps its control and the host's place in reading, but is not drawn again for each mark.
-  return useIsFocused() ? <RemotePage {...{ eventId, remote, reading, setReading }} /> : <Backdrop />;
+  // Under Scoring it keeps its socket, and so its control, but is not drawn again for each mark.
+  return useIsFocused() ? <RemotePage eventId={eventId} remote={remote} /> : <Backdrop />;
 }

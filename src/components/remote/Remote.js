@@ -5,6 +5,7 @@ import { visibleSlide } from '@tallyho/rules/slides';
 import { useMemo, useState } from 'react';
 import { useDriving } from '../../hooks/useDriving.js';
 import { useLayout } from '../../hooks/useLayout.js';
+import { useReadingPlace } from '../../hooks/useReadingPlace.js';
 import { Miniature } from '../slides/Miniature.js';
 import { CurrentCard } from './CurrentCard.js';
 import { Dock, ReadingDock } from './Dock.js';
@@ -29,14 +30,15 @@ function badgeOf({ connection, displays }, width) {
 }
 
 /** `remote` is from `useRemote`. While the host is `reading`, the same buttons turn the deck on this phone alone. */
-export function Remote({ event, entries, rankings, remote, reading, setReading }) {
+export function Remote({ event, entries, rankings, remote }) {
   const navigation = useNavigation();
   const { width, fontScale } = useLayout();
   const show = useMemo(() => showOf(event, entries), [event, entries]);
   const [modal, open] = useState(null);
+  const [reading, moveReading] = useReadingPlace(event.id);
 
   const room = useDriving(show, entries, remote);
-  const read = (command) => setReading((at) => applyCommand(show, relocate(show, at ?? room.state), command));
+  const read = (command) => moveReading((at) => applyCommand(show, relocate(show, at ?? room.state), command));
   const state = reading ? relocate(show, reading) : room.state;
   const next = applyCommand(show, state, { cmd: 'next' });
   const isLast = next.slideIndex === state.slideIndex && next.standingsPage === state.standingsPage;
@@ -62,7 +64,7 @@ export function Remote({ event, entries, rankings, remote, reading, setReading }
 
   function stopReading(isToBeShown) {
     if (isToBeShown) room.drive({ cmd: 'jump', slideIndex: state.slideIndex });
-    setReading(null);
+    moveReading(() => null);
   }
 
   return (
