@@ -1,18 +1,21 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { createRemoteControl } from '../services/remoteControl.js';
 import { useToast } from './useOverlays.js';
 import { useServices } from './useServices.js';
 
+const linkOf = ({ connection, displays, isOffline, inControl }) => ({ connection, displays, isOffline, inControl });
+
 /**
- * This device as a remote for an event, while `enabled`: its `control` and what that holds, whether it
+ * This device as a remote for an event, while `enabled`: its `control` and how that is connected, whether it
  * `canDrive` just now, and if another remote does (`isControlBusy`), whether this one `lostControl` to it.
  */
 export function useRemote(eventId, enabled) {
   const services = useServices();
   const toast = useToast();
   const control = useMemo(() => createRemoteControl(services, eventId), [services, eventId]);
-  const room = useStore(control.store);
+  const room = useStore(control.store, useShallow(linkOf));
   const [hadControl, setHadControl] = useState(false);
   if (room.inControl && !hadControl) setHadControl(true);
   const lostControl = hadControl && !room.inControl;

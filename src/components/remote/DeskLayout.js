@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout.js';
 import { radii } from '../../theme.js';
-import { Card, PageFrame, Stack } from '../base/index.js';
+import { Card, Stack } from '../base/index.js';
 
 /** Heights, at the usual size of text, from which Next is at its largest, and the tools stay put above it. */
 const ROOMY = 760;
@@ -18,7 +18,7 @@ const Scrolling = ({ children, ref }) => (
  * Keeps `steps` under the thumb, whatever comes and goes above them, and a dock that `isUrgent` in sight. Beyond a
  * phone there is room above the tools for the `nextMiniature`.
  */
-export function RemoteFrame({ next, dock, isUrgent, steps, nextMiniature, slideKey, children, ...topBar }) {
+export function DeskLayout({ next, dock, isUrgent, steps, nextMiniature, slideKey, children }) {
   const { height, fontScale, isPhone } = useLayout();
   const isRoomy = height / fontScale >= ROOMY;
   const areToolsPinned = height / fontScale >= (isUrgent ? ROOMY : ROOM_FOR_TOOLS);
@@ -36,32 +36,28 @@ export function RemoteFrame({ next, dock, isUrgent, steps, nextMiniature, slideK
     script.current.scrollTo({ y: 0, animated: false });
   }, [slideKey]);
 
-  return (
-    <PageFrame tight scroll={false} title="Remote" {...topBar}>
-      {isPhone ? (
-        <>
-          <Scrolling ref={script}>
-            {!areToolsPinned && isUrgent && dock}
-            {children}
-            {!areToolsPinned && (isUrgent ? next : tools)}
-          </Scrolling>
-          {areToolsPinned && tools}
-          {stepRow}
-        </>
-      ) : (
-        <View style={styles.columns}>
-          <Scrolling ref={script}>{children}</Scrolling>
-          <Stack style={styles.side}>
-            <Scrolling>
-              {nextMiniature && areToolsPinned && <Card style={styles.bezel}>{nextMiniature}</Card>}
-              {next}
-              <View style={styles.toBottom}>{dock}</View>
-            </Scrolling>
-            {stepRow}
-          </Stack>
-        </View>
-      )}
-    </PageFrame>
+  return isPhone ? (
+    <>
+      <Scrolling ref={script}>
+        {!areToolsPinned && isUrgent && dock}
+        {children}
+        {!areToolsPinned && (isUrgent ? next : tools)}
+      </Scrolling>
+      {areToolsPinned && tools}
+      {stepRow}
+    </>
+  ) : (
+    <View style={styles.columns}>
+      <Scrolling ref={script}>{children}</Scrolling>
+      <Stack style={styles.side}>
+        <Scrolling>
+          {nextMiniature && areToolsPinned && <Card style={styles.bezel}>{nextMiniature}</Card>}
+          {next}
+          <View style={styles.toBottom}>{dock}</View>
+        </Scrolling>
+        {stepRow}
+      </Stack>
+    </View>
   );
 }
 
