@@ -25,7 +25,7 @@ test('a night is finished on a laptop with no network, scoring in a second windo
   const laptop = await open('/health', { as: host, on: LAPTOP });
   // The Wi-Fi drops once, just as the app starts to make its offline copy.
   let drops = 0;
-  await laptop.context().route('**/sw.js', (route) => ((drops += 1), route.abort()), { times: 1 });
+  await laptop.context().route('**/printService-*.js', (route) => ((drops += 1), route.abort()), { times: 1 });
   await laptop.goto(`/app/events/${event.id}/remote`);
   await button(laptop, 'Next').click();
   await expect(slideOn(tv)).toContainText('2 questions');

@@ -75,7 +75,7 @@ test('each printout fills its pages on A4 and Letter, and markup in a name stays
 
   await choose("Host's script");
   await button(page, 'Rounds: All 2 rounds').click();
-  await button(page, `1. ${MARKUP}`).click();
+  await button(page, `1 · ${MARKUP}`).click();
   const script = await print(page, 'script');
   await expect(script.body).toContainText(/Answer: Femur\s+Also accept: Thigh bone.*Clue 2, 3 points/s);
   await expect(script.body).not.toContainText('Name this peak');
