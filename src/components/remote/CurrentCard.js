@@ -54,7 +54,7 @@ export function CurrentCard({ show, state, slide, isOnScreen, remote, isReading,
     <Card role="region" aria-label="Current slide" style={styles.fill}>
       <Row wrap>
         <StateBadge state={state} remote={remote} isReading={isReading} />
-        <AppText variant="caption" style={{ flex: 1, minWidth: 80 * fontScale }}>
+        <AppText variant="caption" style={{ flex: 1, minWidth: 96 * fontScale }}>
           {stepPlace(show.event, step)}
         </AppText>
         <AppText variant="caption">
