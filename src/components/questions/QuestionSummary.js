@@ -1,11 +1,8 @@
 import { QUESTION_STATUS_LABELS } from '@tallyho/rules/questions';
 import { StyleSheet } from 'react-native';
-import { useLayout } from '../../hooks/useLayout.js';
 import { colors } from '../../theme.js';
 import { filingOf, historyOf } from '../../utils/questionText.js';
 import { AppText, Badge, QuestionTypeIcon, Row, Stack } from '../base/index.js';
-
-const ROOM_BESIDE_BADGE = 360;
 
 const STATUS_LOOKS = {
   unverified: { tone: 'neutral' },
@@ -37,16 +34,13 @@ export function QuestionHeading({ question, lines, children }) {
 
 /** A question of the bank as lists show it. */
 export function QuestionSummary({ question }) {
-  const { width, fontScale } = useLayout();
   return (
     <QuestionHeading question={question} lines={3}>
       <AppText variant="caption" numberOfLines={2}>
         {filingOf(question)}
       </AppText>
-      <Row gap={6} wrap={width / fontScale < ROOM_BESIDE_BADGE}>
-        <Stack>
-          <QuestionStatusBadge status={question.status} />
-        </Stack>
+      <Row wrap gap={6}>
+        <QuestionStatusBadge status={question.status} />
         <AppText variant="caption" style={styles.history}>
           {historyOf(question) || 'Never used'}
         </AppText>
