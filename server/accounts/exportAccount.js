@@ -1,6 +1,7 @@
 // "Download my data": a zip with a JSON file for each table and a file for each image, read from one snapshot of the
 // database and only as fast as the other end takes it.
 import { Readable, addAbortSignal } from 'node:stream';
+import { setImmediate as serveOthers } from 'node:timers/promises';
 import { HOUR } from '@tallyho/rules/time';
 import { sql } from 'kysely';
 import { camelCase } from '../core/database.js';
@@ -9,7 +10,6 @@ import { allowPauses, inSnapshot } from '../core/transactions.js';
 import { EXPORTED_TABLES } from './exportedTables.js';
 
 const ROWS_A_FETCH = 1000;
-// So that PostgreSQL writes the next rows while the last are compressed.
 const READ_AHEAD = { objectMode: false, highWaterMark: 2 * 1024 * 1024 };
 // Each download holds one of the pool's connections, and live nights need the rest.
 const DOWNLOADS_AT_ONCE = 3;
@@ -28,8 +28,12 @@ async function* tableAsJson(run, rows) {
   const nextBatch = () => run(sql`fetch ${sql.lit(ROWS_A_FETCH)} from exported`);
   await run(sql`declare exported no scroll cursor for ${rows}`);
   yield '[';
-  for (let batch = await nextBatch(), comma = ''; batch.length > 0; batch = await nextBatch(), comma = ',') {
-    yield comma + batch.map((row) => `\n${row.json}`).join(',');
+  for (let batch = await nextBatch(), comma = ''; batch.length > 0; comma = ',') {
+    // The next fetch is sent first, so that PostgreSQL works while this batch is zipped.
+    const coming = nextBatch();
+    await Promise.race([coming, serveOthers()]);
+    yield `${comma}\n${batch.map((row) => row.json).join(',\n')}`;
+    batch = await coming;
   }
   await run(sql`close exported`);
   yield '\n]\n';
