@@ -24,3 +24,12 @@ export function questionResults(event, entries) {
       }));
   });
 }
+
+/** Those results in the order asked, each with its `roundTitle`, `number`, `prompt` and `answer`. */
+export const inAskedOrder = (event, results) =>
+  event.rounds.flatMap(({ title: roundTitle, questions }) =>
+    questions.flatMap(({ id, prompt, answer }, index) => {
+      const result = results.find(({ questionId }) => questionId === id);
+      return result ? { roundTitle, number: index + 1, prompt, answer, ...result } : [];
+    }),
+  );

@@ -1,14 +1,12 @@
 // Which teams take part in an event.
 import { tableProblems } from '@tallyho/rules/events';
-import { unmarkedTeams } from '@tallyho/rules/marking';
-import { rankEvent } from '@tallyho/rules/rankings';
 import { tidy } from '@tallyho/rules/text';
-import { conflict, notFound, refuseProblems } from '../core/errors.js';
+import { notFound, refuseProblems } from '../core/errors.js';
 import { loadScoredNight } from '../scores/scoredNights.js';
 import { resolveTeam } from '../teams/teams.js';
 import { changeEvent, lockTeams } from './changeEvent.js';
 import { selectEventTeams } from './loadEvent.js';
-import { refuseIfOver, refusePastLimits } from './refusals.js';
+import { refuseIfOver, refusePastLimits, refuseWithdrawing } from './refusals.js';
 
 function tableLabelOf(text) {
   const tableLabel = tidy(text ?? '') || null;
@@ -55,14 +53,10 @@ export const seatTeam = (deps, ownerId, eventId, { tableLabel: text, ...team }) 
     return { ...eventTeam, tableLabel };
   });
 
-/** Takes teams off an event that the transaction holds. A team with a mark has played, and stays. */
+/** Takes teams off an event that the transaction holds. */
 export async function withdrawTeams(db, event, teamIds) {
-  const leaving = event.teams.filter((team) => teamIds.includes(team.teamId));
-  if (leaving.length === 0) return;
-  refuseIfOver(event);
-  const unmarked = unmarkedTeams(rankEvent(event, (await loadScoredNight(db, event.id)).entries));
-  const played = leaving.find((team) => !findTeam(unmarked, team.teamId));
-  if (played) throw conflict('team_has_marks', `${played.name} has marks in this event, so it can't be taken off`);
+  if (!event.teams.some((team) => teamIds.includes(team.teamId))) return;
+  refuseWithdrawing(event, (await loadScoredNight(db, event.id)).entries, teamIds);
   await db.deleteFrom('eventTeams').where('eventId', '=', event.id).where('teamId', 'in', teamIds).execute();
 }
 

@@ -1,5 +1,4 @@
 import { isMark } from '@tallyho/rules/entries';
-import { canDelete } from '@tallyho/rules/eventStates';
 import { settledFieldProblems } from '@tallyho/rules/events';
 import { conflict } from '../core/errors.js';
 import { loadEntries } from '../scores/loadEntries.js';
@@ -7,6 +6,7 @@ import { changeEvent } from './changeEvent.js';
 import { createDraft } from './createDraft.js';
 import { eventColumns } from './eventColumns.js';
 import { loadEvent } from './loadEvent.js';
+import { refuseDeleting } from './refusals.js';
 
 export async function createEvent(deps, ownerId, fields) {
   const id = await deps.db.transaction().execute((db) => createDraft(db, ownerId, fields));
@@ -27,6 +27,6 @@ export const updateEvent = (deps, eventId, changes) =>
 
 export const deleteEvent = (deps, eventId) =>
   changeEvent(deps, eventId, async ({ db }, event) => {
-    if (!canDelete(event.status)) throw conflict('event_in_use', 'Only a draft or a cancelled event can be deleted');
+    refuseDeleting(event);
     await db.deleteFrom('events').where('id', '=', eventId).execute();
   });

@@ -1,5 +1,14 @@
-// The refusals that several changes to an event share.
-import { canChangeRounds, isOver } from '@tallyho/rules/eventStates';
+// How the rules of an event are put as refusals. Nothing here reads the database.
+import { isMark } from '@tallyho/rules/entries';
+import {
+  STATUS_LABELS,
+  canChangeRounds,
+  canDelete,
+  canMove,
+  isOver,
+  needsConditions,
+  unmetConditions,
+} from '@tallyho/rules/eventStates';
 import { limitPassed } from '@tallyho/rules/events';
 import { conflict, notFound } from '../core/errors.js';
 
@@ -13,6 +22,31 @@ export function refuseIfRoundsFixed(event) {
   if (canChangeRounds(event.status)) return;
   if (!event.lockedAt) refuseIfOver(event);
   throw conflict('event_locked', 'Rounds, questions and points are fixed once the event has gone live');
+}
+
+export function refuseMove(event, status) {
+  if (!canMove(event.status, status)) {
+    throw conflict('wrong_status', `An event can't go from ${STATUS_LABELS[event.status]} to ${STATUS_LABELS[status]}`);
+  }
+  const conditions = needsConditions(event.status, status) ? unmetConditions(event) : [];
+  if (conditions.length > 0) throw conflict('not_ready', conditions.join('. '), { conditions });
+}
+
+export function requireCompleted(event) {
+  if (event.status !== 'completed') throw conflict('not_completed', 'Only a completed event can be published');
+  return event;
+}
+
+export function refuseDeleting(event) {
+  if (!canDelete(event.status)) throw conflict('event_in_use', 'Only a draft or a cancelled event can be deleted');
+}
+
+/** A team with a mark has played, and stays. */
+export function refuseWithdrawing(event, entries, teamIds) {
+  refuseIfOver(event);
+  const marked = new Set(entries.filter(isMark).map(({ teamId }) => teamId));
+  const played = event.teams.find(({ teamId }) => teamIds.includes(teamId) && marked.has(teamId));
+  if (played) throw conflict('team_has_marks', `${played.name} has marks in this event, so it can't be taken off`);
 }
 
 export function refusePastLimits(event, more) {

@@ -1,4 +1,3 @@
-import { STATUS_LABELS, canMove, needsConditions, unmetConditions } from '@tallyho/rules/eventStates';
 import { questionIdsOf } from '@tallyho/rules/events';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
 import { conflict } from '../core/errors.js';
@@ -6,15 +5,8 @@ import { applyEditsHeldUntilLive } from '../scores/heldEdits.js';
 import { changeEvent } from './changeEvent.js';
 import { withdrawTeams } from './checkIn.js';
 import { COPIED_FIELDS, loadEvent } from './loadEvent.js';
+import { refuseMove } from './refusals.js';
 import { clearResults, storeResults } from './results.js';
-
-function refuseMove(event, status) {
-  if (!canMove(event.status, status)) {
-    throw conflict('wrong_status', `An event can't go from ${STATUS_LABELS[event.status]} to ${STATUS_LABELS[status]}`);
-  }
-  const conditions = needsConditions(event.status, status) ? unmetConditions(event) : [];
-  if (conditions.length > 0) throw conflict('not_ready', conditions.join('. '), { conditions });
-}
 
 /** From here on, edits to the bank never rewrite this night. */
 async function keepOwnCopy({ db, clock }, event) {

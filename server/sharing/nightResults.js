@@ -1,18 +1,13 @@
 import { rankEvent } from '@tallyho/rules/rankings';
 import { leadOf } from '@tallyho/rules/standings';
 import { nextQuizSentence, nightStory } from '@tallyho/rules/story';
-import { conflict } from '../core/errors.js';
 import { inSnapshot } from '../core/transactions.js';
 import { loadEvent } from '../events/loadEvent.js';
+import { requireCompleted } from '../events/refusals.js';
 import { leagueStandings } from '../leagues/standings.js';
 import { loadScoredNight } from '../scores/scoredNights.js';
 import { resultsLink } from './publicLinks.js';
 import { listShareAssets, resultsVersion } from './shareAssets.js';
-
-export function requireCompleted(event) {
-  if (event.status !== 'completed') throw conflict('not_completed', 'Only a completed event can be published');
-  return event;
-}
 
 export async function loadNight(deps, eventId) {
   const event = await loadEvent(deps, eventId);

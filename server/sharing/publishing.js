@@ -1,6 +1,6 @@
 import { changeEvent } from '../events/changeEvent.js';
+import { requireCompleted } from '../events/refusals.js';
 import { getLeague } from '../leagues/leagues.js';
-import { requireCompleted } from './nightResults.js';
 import { leagueLink, resultsLink } from './publicLinks.js';
 
 async function publish({ db, clock }, table, record, link) {

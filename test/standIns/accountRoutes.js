@@ -3,7 +3,8 @@ import { CODE, emailProblems, plainCode, profileProblems } from '@tallyho/rules/
 import { AI_UNAVAILABLE } from '@tallyho/rules/ai';
 import { emailKey } from '@tallyho/rules/text';
 import { refuseProblems, unauthorized, unavailable } from '../../server/core/errors.js';
-import { asList, now } from './records.js';
+import { asList } from '../../server/core/records.js';
+import { now } from './records.js';
 
 const newAccount = (email) => ({
   user: {

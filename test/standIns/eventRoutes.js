@@ -1,19 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { teamNamed } from '@tallyho/rules/checkIn';
-import {
-  canChangeRounds,
-  canDelete,
-  canMove,
-  isOver,
-  needsConditions,
-  unmetConditions,
-} from '@tallyho/rules/eventStates';
+import { canChangeRounds, isOver } from '@tallyho/rules/eventStates';
 import { eventProblems, questionIdsOf, sizeOf } from '@tallyho/rules/events';
-import { unmarkedTeams } from '@tallyho/rules/marking';
 import { compareNames, searchKey } from '@tallyho/rules/text';
-import { conflict, refuseProblems } from '../../server/core/errors.js';
-import { refuseIfOver } from '../../server/events/refusals.js';
-import { asList, completedNights, create, diaryOf, now, pageOf, rankingsOf, recordOf, wholeEvent } from './records.js';
+import { refuseProblems } from '../../server/core/errors.js';
+import { asList } from '../../server/core/records.js';
+import { refuseDeleting, refuseIfOver, refuseMove, refuseWithdrawing } from '../../server/events/refusals.js';
+import { completedNights, create, diaryOf, entriesOf, now, pageOf, pick, recordOf, wholeEvent } from './records.js';
 import { applyEditsHeldUntilLive } from './scoreRoutes.js';
 import { createTeam, unmergedTeams } from './teamRoutes.js';
 
@@ -37,19 +30,15 @@ function checked(account, event) {
   return event;
 }
 
-function withdraw(account, event, teamId) {
-  const isUnmarked = unmarkedTeams(rankingsOf(account, event)).some((row) => row.teamId === teamId);
-  if (!isUnmarked) throw conflict('team_has_marks', 'That team has marks in this event');
-  event.night.teams = event.night.teams.filter((place) => place.teamId !== teamId);
+function withdraw(account, event, teamIds) {
+  refuseWithdrawing(wholeEvent(account, event), entriesOf(event), teamIds);
+  event.night.teams = event.night.teams.filter(({ teamId }) => !teamIds.includes(teamId));
 }
 
 function move(account, event, { status, noShowTeamIds = [] }) {
   const whole = wholeEvent(account, event);
-  if (!canMove(event.status, status)) throw conflict('wrong_status', 'The event cannot take that step');
-  const conditions = needsConditions(event.status, status) ? unmetConditions(whole) : [];
-  if (conditions.length > 0) throw conflict('not_ready', conditions.join('. '), { conditions });
-
-  for (const teamId of noShowTeamIds) withdraw(account, event, teamId);
+  refuseMove(whole, status);
+  if (status === 'completed') withdraw(account, event, noShowTeamIds);
   event.status = status;
   if (status !== 'live' || event.lockedAt) return;
   event.lockedAt = now();
@@ -91,7 +80,7 @@ export const eventRoutes = {
     wholeEvent(account, Object.assign(event, checked(account, { ...event, ...body }))),
 
   'DELETE /events/:event'({ account, event }) {
-    if (!canDelete(event.status)) throw conflict('event_in_use', 'Only a draft or a cancelled event can be deleted');
+    refuseDeleting(event);
     account.event.delete(event.id);
   },
 
@@ -111,15 +100,13 @@ export const eventRoutes = {
     return place();
   },
 
-  'DELETE /events/:event/teams/:team': ({ account, event, team }) => withdraw(account, event, team.id),
+  'DELETE /events/:event/teams/:team': ({ account, event, team }) => withdraw(account, event, [team.id]),
 
   'GET /events/:event/repeats'({ account, event }) {
     const heard = diaryOf(account).filter((other) => other.lockedAt && other.venueName === event.venueName);
     const repeats = questionIdsOf(wholeEvent(account, event)).flatMap((questionId) => {
       const last = heard.findLast((other) => other.id !== event.id && questionIdsOf(other).includes(questionId));
-      return last
-        ? { questionId, eventId: last.id, title: last.title, startsAt: last.startsAt, timeZone: last.timeZone }
-        : [];
+      return last ? { questionId, eventId: last.id, ...pick(last, 'title', 'startsAt', 'timeZone') } : [];
     });
     return asList(repeats);
   },

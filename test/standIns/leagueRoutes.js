@@ -1,7 +1,8 @@
 import { leagueProblems } from '@tallyho/rules/leagues';
 import { leadOf, nightsOfTeam, rankLeague, seasonRace } from '@tallyho/rules/standings';
 import { conflict, refuseProblems } from '../../server/core/errors.js';
-import { all, asList, completedNights, create, linkOf, now, pageOf } from './records.js';
+import { asList } from '../../server/core/records.js';
+import { all, completedNights, create, linkOf, now, pageOf } from './records.js';
 
 const DEFAULTS = { bestOf: null, placePoints: null, attendancePoints: 0, status: 'active' };
 

@@ -2,7 +2,8 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { canPresent } from '@tallyho/rules/eventStates';
 import { CODE_ALPHABET, CODE_LENGTH, tidyCode } from '@tallyho/rules/pairing';
 import { conflict, notFound } from '../../server/core/errors.js';
-import { asList, now } from './records.js';
+import { asList } from '../../server/core/records.js';
+import { now } from './records.js';
 
 /** Pairing: `{id, code, secret}`, and once it is claimed its `account`, `event` and `claimedAt`. */
 function findPairing(store, matches) {

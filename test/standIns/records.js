@@ -19,7 +19,6 @@ export const createStore = () => ({
 export const now = () => new Date().toISOString();
 export const pick = (record, ...fields) => Object.fromEntries(fields.map((field) => [field, record[field]]));
 export const all = (account, kind) => [...account[kind].values()];
-export const asList = (items) => ({ items, total: items.length });
 
 export function pageOf(items, query) {
   const offset = Number(query.get('offset'));

@@ -65,17 +65,9 @@ function createRoom(account, event) {
     for (const member of members) member.send({ type: 'slide', ...screen() });
   }
 
-  return {
-    join,
-    hear,
-    announce,
-    leave: (member) =>
-      seat(
-        members.filter((other) => other !== member),
-        member,
-      ),
-    hasDisplay: (code) => members.some((member) => member.code === code),
-  };
+  const othersThan = (member) => members.filter((other) => other !== member);
+  const leave = (member) => seat(othersThan(member), member);
+  return { join, hear, announce, leave, hasDisplay: (code) => members.some((member) => member.code === code) };
 }
 
 export function createRooms(store) {

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { entryKey } from '@tallyho/rules/entries';
 import { HOLD_MESSAGES, contest, gateOf } from '@tallyho/rules/outcomes';
-import { all, asList, entriesOf, now, pageOf, rankingsOf, wholeEvent } from './records.js';
+import { asList } from '../../server/core/records.js';
+import { all, entriesOf, now, pageOf, rankingsOf, wholeEvent } from './records.js';
 
 /** Decides one edit, and adds what it brought about to `changes`. */
 function settle(account, event, edit, changes) {

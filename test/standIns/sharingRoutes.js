@@ -1,16 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { questionResults } from '@tallyho/rules/questionResults';
+import { inAskedOrder, questionResults } from '@tallyho/rules/questionResults';
 import { shareAssetProblems } from '@tallyho/rules/sharing';
 import { leadOf, rankLeague } from '@tallyho/rules/standings';
 import { nightStory } from '@tallyho/rules/story';
 import { conflict, refuseProblems } from '../../server/core/errors.js';
+import { asList } from '../../server/core/records.js';
+import { requireCompleted } from '../../server/events/refusals.js';
 import { seasonOf } from './leagueRoutes.js';
-import { asList, entriesOf, imageUrlOf, linkOf, now, rankingsOf, wholeEvent } from './records.js';
-
-function completed(event) {
-  if (event.status !== 'completed') throw conflict('not_completed', 'Only a completed event can be published');
-  return event;
-}
+import { entriesOf, imageUrlOf, linkOf, now, rankingsOf, wholeEvent } from './records.js';
 
 function setPublished(prefix, record, publishedAt) {
   const link = linkOf(prefix, record);
@@ -23,14 +20,14 @@ const currentAssets = (event) =>
   event.night.shareAssets.filter((asset) => asset.resultsVersion === resultsVersion(event));
 
 export const sharingRoutes = {
-  'POST /events/:event/publish': ({ event }) => setPublished('r', completed(event), now()),
+  'POST /events/:event/publish': ({ event }) => setPublished('r', requireCompleted(event), now()),
   'DELETE /events/:event/publish': ({ event }) => setPublished('r', event, null),
   'POST /leagues/:league/publish': ({ league }) => setPublished('l', league, now()),
   'DELETE /leagues/:league/publish': ({ league }) => setPublished('l', league, null),
 
   // Unlike the server's, these never tell of the next night.
   'GET /events/:event/results'({ account, event }) {
-    const whole = wholeEvent(account, completed(event));
+    const whole = wholeEvent(account, requireCompleted(event));
     const { rounds, teams, ...outline } = whole;
     const rankings = rankingsOf(account, event);
     const lead = event.leagueId && leadOf(rankLeague(seasonOf(account, account.league.get(event.leagueId))));
@@ -48,13 +45,7 @@ export const sharingRoutes = {
 
   'GET /events/:event/question-stats'({ account, event }) {
     const whole = wholeEvent(account, event);
-    const stats = questionResults(whole, entriesOf(event)).map((result) => {
-      const round = whole.rounds.find(({ questionIds }) => questionIds.includes(result.questionId));
-      const place = round.questionIds.indexOf(result.questionId);
-      const { prompt, answer } = round.questions[place];
-      return { ...result, roundTitle: round.title, number: place + 1, prompt, answer };
-    });
-    return asList(stats);
+    return asList(inAskedOrder(whole, questionResults(whole, entriesOf(event))));
   },
 
   'POST /media 201'() {
