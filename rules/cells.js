@@ -27,8 +27,10 @@ export const placeOf = ({ teamId, round, question }) =>
 
 /** The entry that an edit would replace, unless there is none or it was cleared. */
 export function findEntry(entries, edit) {
-  const { key } = ENTRY_KINDS[edit.kind];
-  const found = entries.find((entry) => entry.kind === edit.kind && key.every((id) => entry[id] === edit[id]));
+  const [id, otherId = id] = ENTRY_KINDS[edit.kind].key;
+  const found = entries.find(
+    (entry) => entry.kind === edit.kind && entry[otherId] === edit[otherId] && entry[id] === edit[id],
+  );
   return found && !isCleared(found) ? found : undefined;
 }
 

@@ -37,6 +37,9 @@ export const useScoreboard = () => use(ScoreboardContext);
 /** A part of the scoreboard's state. */
 export const useBoard = (select) => useStore(useScoreboard().store, select);
 
+/** A part of the action that Undo would take back, if there is one. */
+export const useLastAction = (select) => useStore(useScoreboard().history, ({ undoable }) => select(undoable.at(-1)));
+
 export const useBoardEvent = () => useBoard((state) => state.event);
 
 export const useIsLocked = () => useBoard((state) => Boolean(state.lockedBecause));

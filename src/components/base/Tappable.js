@@ -1,5 +1,5 @@
 import { Platform, Pressable, StyleSheet } from 'react-native';
-import { takeLift } from '../../services/device/taps.js';
+import { pressOnLift } from '../../services/device/taps.js';
 
 /**
  * Anything that can be tapped: it has a role, and shows that it is pressed or disabled. An `eager` one, for what a
@@ -21,7 +21,7 @@ export function Tappable({ role = 'button', label, disabled, eager, style, press
       aria-selected={Platform.OS === 'web' ? undefined : props['aria-pressed']}
       disabled={disabled}
       onKeyDown={Platform.OS === 'web' && role !== 'button' ? pressOnSpace : undefined}
-      onPressOut={eager && !disabled ? (event) => takeLift(event) && props.onPress(event) : undefined}
+      onPressOut={eager && !disabled ? pressOnLift(props.onPress) : undefined}
       style={({ pressed }) => [style, pressed && pressedStyle, disabled && styles.disabled]}
       {...props}
     />

@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
 import { useCursor } from '../../hooks/useCellCursor.js';
-import { useBoard } from '../../hooks/useScoreboard.js';
+import { useLastAction } from '../../hooks/useScoreboard.js';
 import { TOUCH, colors, radii } from '../../theme.js';
 import { IconButton } from '../base/index.js';
 
 export function useUndoKey() {
   const cursor = useCursor();
-  const disabled = useBoard((state) => state.undoable.length === 0);
+  const disabled = !useLastAction(Boolean);
   return { icon: 'undo', label: 'Undo', disabled, onPress: cursor.undo };
 }
 

@@ -22,9 +22,9 @@ const isPlainTap = () => performance.now() - landedAt < LONGEST_TAP && landedAt 
 const needsFocus = () =>
   Dimensions.get('window').width >= widths.phone || document.activeElement.matches(':focus-visible');
 
-/** Takes the lift of a finger that can only have been a tap, and gives whether it did. No click follows one taken. */
-export function takeLift(event) {
-  if (Platform.OS !== 'web' || event.nativeEvent?.type !== 'touchend' || !isPlainTap() || needsFocus()) return false;
+/** Gives an `onPressOut` that presses at once if the touch can only have been a tap. No click follows then. */
+export const pressOnLift = (onPress) => (event) => {
+  if (Platform.OS !== 'web' || event.nativeEvent?.type !== 'touchend' || !isPlainTap() || needsFocus()) return;
   event.preventDefault();
-  return event.isDefaultPrevented();
-}
+  if (event.isDefaultPrevented()) onPress(event);
+};

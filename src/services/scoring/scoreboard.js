@@ -2,7 +2,8 @@
  * What the Scoring screen shows and does, in a store so that a tap redraws only the parts that it changed.
  *
  * Its state is `{event, entries, rankings, entriesByTeam, rowsByTeam, save, lockedBecause, correcting, fixes}` from the
- * night, with the other `scorers`, the `teamId` in hand, the actions that are `undoable` and the open `modal`.
+ * night, with the other `scorers`, the `teamId` in hand and the open `modal`. `history` holds the actions that are
+ * `undoable`, apart, so that a mark has every part look at the store only once.
  */
 import { awaitingVerdict, reverseOf, stands } from '@tallyho/rules/cells';
 import { indexEvent, readEdit } from '@tallyho/rules/edits';
@@ -43,7 +44,8 @@ function withLookups(night, listsBefore = []) {
 
 /** `night.save(edits)` stores what is recorded, and gives whether it did. `tick` and `toast` answer the scorer. */
 export function createScoreboard(night, { tick, toast }) {
-  const store = createStore(() => ({ ...withLookups(night), scorers: [], teamId: null, undoable: [], modal: null }));
+  const store = createStore(() => ({ ...withLookups(night), scorers: [], teamId: null, modal: null }));
+  const history = createStore(() => ({ undoable: [] }));
 
   /** Saves edits as one action for Undo, which returns to `cell`. If any is refused, saves none and gives the reason. */
   function record(edits, label, cell) {
@@ -58,16 +60,17 @@ export function createScoreboard(night, { tick, toast }) {
     if (changes.length === 0) return;
     const steps = changes.map(({ entry }) => ({ entry, reverse: reverseOf(entry, entriesOf(state, entry.teamId)) }));
     if (!state.save(changes.map(({ edit }) => edit))) return 'Not saved';
-    store.setState({ undoable: [...state.undoable.slice(1 - UNDO_DEPTH), { label, cell, steps }] });
+    history.setState(({ undoable }) => ({ undoable: [...undoable.slice(1 - UNDO_DEPTH), { label, cell, steps }] }));
     tick();
   }
 
   /** Takes back this device's last action, leaving what another scorer has changed since. Gives the action's cell. */
   function undo() {
     const state = store.getState();
-    const action = state.undoable.at(-1);
+    const { undoable } = history.getState();
+    const action = undoable.at(-1);
     if (!action || state.lockedBecause) return;
-    store.setState({ undoable: state.undoable.slice(0, -1) });
+    history.setState({ undoable: undoable.slice(0, -1) });
     const own = action.steps.filter(({ entry }) => stands(entry, entriesOf(state, entry.teamId)));
     if (own.length === 0) toast(`Not undone, as it was changed since: ${action.label}`, { tone: 'danger' });
     else if (state.save(own.map(({ reverse }) => reverse))) {
@@ -93,12 +96,13 @@ export function createScoreboard(night, { tick, toast }) {
 
   return {
     store,
+    history,
     entriesOf: (teamId) => entriesOf(store.getState(), teamId),
     nextMissing,
     nextSheet,
     record,
     undo,
-    forgetActions: () => store.setState({ undoable: [] }),
+    forgetActions: () => history.setState({ undoable: [] }),
     follow: (latest) => store.setState((state) => withLookups(latest, state.entriesByTeam)),
     chooseTeam,
     startOn: (round) => chooseTeam(nextSheet(round)?.teamId ?? null),

@@ -39,8 +39,8 @@ export const SheetActions = memo(function SheetActions({ team, round, onPickTeam
       {!locked && (
         <>
           <UndoButton />
-          <Button variant="quiet" title="All wrong" onPress={() => markAll(false)} style={style} />
-          <Button variant="quiet" title="All right" onPress={() => markAll(true)} style={style} />
+          <Button eager variant="quiet" title="All wrong" onPress={() => markAll(false)} style={style} />
+          <Button eager variant="quiet" title="All right" onPress={() => markAll(true)} style={style} />
         </>
       )}
       {isDone ? <NextStepButton round={round} otherwise={onward} style={style} /> : onward}

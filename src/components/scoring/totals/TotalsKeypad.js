@@ -3,7 +3,7 @@ import { roundMaximum } from '@tallyho/rules/points';
 import { useState } from 'react';
 import { useCursor, useCursorState } from '../../../hooks/useCellCursor.js';
 import { useLayout } from '../../../hooks/useLayout.js';
-import { useBoard, useBoardEvent, useTeamEntries } from '../../../hooks/useScoreboard.js';
+import { useBoardEvent, useLastAction, useTeamEntries } from '../../../hooks/useScoreboard.js';
 import { useUndoKey } from '../UndoButton.js';
 import { DigitKeypad } from '../cells/DigitKeypad.js';
 import { Keys, numberKeys } from '../cells/Keys.js';
@@ -19,7 +19,7 @@ function highestKey(maximum, height) {
 /** The cursor has moved on by the time a half is added, so it goes to the total just entered unless one is in hand. */
 function useHalfKey(round, inHand) {
   const cursor = useCursor();
-  const last = useBoard((state) => state.undoable.at(-1)?.cell);
+  const last = useLastAction((action) => action?.cell);
   const justEntered = last?.part === 'total' && last.round.id === round.id ? last : null;
   const entries = [...useTeamEntries(inHand?.teamId), ...useTeamEntries(justEntered?.teamId)];
   const totalIn = (cell) => cell && findEntry(entries, placeOf(cell));
