@@ -1,12 +1,13 @@
 import { findEntry, placeOf, verdictOf } from '@tallyho/rules/cells';
 import { isCleared } from '@tallyho/rules/entries';
 import { formatPoints } from '@tallyho/rules/points';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../../hooks/useLayout.js';
 import { useVoidedIds } from '../../../hooks/useScoreboard.js';
 import { colors } from '../../../theme.js';
 import { describeValue } from '../../../utils/describeEdit.js';
 import { answerText, scoreText } from '../../../utils/scoreWords.js';
-import { AppText, Icon, Row, Stack } from '../../base/index.js';
+import { ActionRow, AppText, Icon, Row, Stack } from '../../base/index.js';
 import { ScorePart } from './ScorePart.js';
 
 const SIGNS = {
@@ -24,21 +25,27 @@ function howMarked(entry) {
 
 function MarkLine({ number, question, entry, voided }) {
   const verdict = verdictOf(entry);
-  return (
-    <Row wrap style={[styles.line, styles.mark]}>
-      <Row style={styles.words}>
-        {' '}
-        <Icon size={18} {...SIGNS[voided ? null : verdict]} />
-        {/* The team is looking, and an unmarked question may not have been asked yet. */}
-        <AppText style={styles.words}>
-          {verdict === null ? `Question ${number}` : `${number}. ${answerText(question)}`}
-        </AppText>
-      </Row>
+  const { hasLargeText } = useLayout();
+  const figures = (
+    <Row>
       <AppText variant="caption">{voided ? 'Void' : howMarked(entry)}</AppText>
       <AppText variant="strong" style={styles.points}>
         {formatPoints((!voided && entry?.points) || 0)}
       </AppText>
     </Row>
+  );
+  return (
+    <View style={!hasLargeText && styles.line}>
+      <ActionRow least={155} actions={figures}>
+        <Row>
+          {!hasLargeText && <Icon size={18} {...SIGNS[voided ? null : verdict]} />}
+          {/* The team is looking, and an unmarked question may not have been asked yet. */}
+          <AppText style={styles.words}>
+            {verdict === null ? `Question ${number}` : `${number}. ${answerText(question)}`}
+          </AppText>
+        </Row>
+      </ActionRow>
+    </View>
   );
 }
 
@@ -80,8 +87,7 @@ export function RoundMarks({ row: { teamId, name, roundScores, jokerRoundId }, r
 }
 
 const styles = StyleSheet.create({
-  mark: { justifyContent: 'flex-end', rowGap: 0 },
-  words: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
+  words: { flex: 1, minWidth: 0, paddingRight: 6 },
   line: { paddingHorizontal: 10 },
   points: { minWidth: 30, textAlign: 'right' },
 });

@@ -1,8 +1,8 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAsk } from '../../../hooks/useOverlays.js';
 import { useIsLocked, useScoreboard } from '../../../hooks/useScoreboard.js';
 import { TOUCH, colors, radii } from '../../../theme.js';
-import { AppText, Badge, IconButton, Row } from '../../base/index.js';
+import { ActionRow, AppText, Badge, IconButton, Row } from '../../base/index.js';
 
 /** One part of a team's total. `removal` is `{what, edits}`: its name, and the edits that take it away. */
 export function ScorePart({ title, badge, points, removal }) {
@@ -15,11 +15,8 @@ export function ScorePart({ title, badge, points, removal }) {
     if (confirmed) board.record(removal.edits, `removing ${removal.what}`);
   }
 
-  return (
-    <Row wrap gap={4} style={styles.part}>
-      <AppText variant="strong" style={styles.title}>
-        {title}
-      </AppText>
+  const figures = (
+    <Row gap={4}>
       {badge && <Badge text={badge} style={styles.badge} />}
       {removal && !locked && (
         <IconButton
@@ -34,18 +31,27 @@ export function ScorePart({ title, badge, points, removal }) {
       </AppText>
     </Row>
   );
+  return (
+    <View style={styles.part}>
+      <ActionRow least={120} gap={4} actions={figures}>
+        <AppText variant="strong" style={styles.title}>
+          {title}
+        </AppText>
+      </ActionRow>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
   part: {
     minHeight: TOUCH,
-    justifyContent: 'flex-end',
+    justifyContent: 'center',
     marginTop: 10,
     paddingHorizontal: 10,
     borderRadius: radii.control,
     backgroundColor: colors.surfaceMuted,
   },
-  title: { flexGrow: 1, flexShrink: 1, paddingVertical: 6 },
+  title: { paddingVertical: 6 },
   badge: { alignSelf: 'center' },
   points: { minWidth: 30, textAlign: 'right' },
 });
