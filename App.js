@@ -6,16 +6,13 @@ import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashBoundary } from './src/components/base/CrashBoundary.js';
-import { IconSet } from './src/components/base/Icon.js';
 import { OverlayProvider } from './src/components/base/OverlayProvider.js';
 import { ServicesProvider } from './src/hooks/useServices.js';
 import { Navigation } from './src/navigation.js';
 import NoServerScreen from './src/screens/NoServerScreen.js';
 
-const FONTS = { Montserrat_500Medium, Montserrat_700Bold, Montserrat_900Black, ...IconSet.font };
-
 export default function App({ services }) {
-  const [fontsLoaded, fontError] = useFonts(FONTS);
+  const [fontsLoaded, fontError] = useFonts({ Montserrat_500Medium, Montserrat_700Bold, Montserrat_900Black });
   const canDraw = Boolean(fontsLoaded || fontError);
   if (!services) return canDraw && <NoServerScreen />;
   return (

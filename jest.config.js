@@ -1,7 +1,3 @@
-import { execSync } from 'node:child_process';
-
-execSync('node scripts/icons.js');
-
 // These ship as ES modules, so Babel must see them too.
 const UNTRANSPILED = [
   '(jest-)?react-native',

@@ -1,7 +1,4 @@
-const { execSync } = require('node:child_process');
 const { getDefaultConfig } = require('expo/metro-config');
-
-execSync('node scripts/icons.js', { cwd: __dirname });
 
 const config = getDefaultConfig(__dirname);
 // The QR decoder for browsers, so that it comes from our own server.

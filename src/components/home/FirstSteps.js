@@ -4,9 +4,9 @@ import { colors } from '../../theme.js';
 import { AppText, Columns, Icon, Row, Stack } from '../base/index.js';
 
 const STEPS = [
-  { icon: 'numeric-1-circle', title: 'Plan', text: 'Add rounds, write or import questions, and check the teams in.' },
-  { icon: 'numeric-2-circle', title: 'Host', text: 'Pair the TV, then present and score from your phone.' },
-  { icon: 'numeric-3-circle', title: 'Share', text: 'Post the podium. The league table follows by itself.' },
+  { title: 'Plan', text: 'Add rounds, write or import questions, and check the teams in.' },
+  { title: 'Host', text: 'Pair the TV, then present and score from your phone.' },
+  { title: 'Share', text: 'Post the podium. The league table follows by itself.' },
 ];
 
 /** How a night goes, for someone who has not run one yet. */
@@ -14,9 +14,9 @@ export function FirstSteps() {
   const { isWide } = useLayout();
   return (
     <Columns count={isWide ? 3 : 1} gap={0}>
-      {STEPS.map(({ icon, title, text }) => (
+      {STEPS.map(({ title, text }, index) => (
         <Row key={title} gap={12} style={styles.step}>
-          <Icon name={icon} size={36} color={colors.accent} />
+          <Icon name={`numeric-${index + 1}-circle`} size={36} color={colors.accent} />
           <Stack fill gap={2}>
             <AppText variant="heading" color={colors.white}>
               {title}

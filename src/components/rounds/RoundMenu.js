@@ -24,15 +24,15 @@ export function RoundMenu({ event, round, edits }) {
     await attempt(() => deleteRound.mutateAsync(round.id), `Removed ${round.title}`);
   }
 
-  const moveItem = (direction, icon, index) => ({
-    icon,
+  const moveItem = (direction, index) => ({
+    icon: `arrow-${direction}`,
     label: `Move round ${direction}`,
     disabled: !event.rounds[index],
     onPress: () => edits.moveRound(round, index),
   });
   const items = [
-    moveItem('up', 'arrow-up', round.index - 1),
-    moveItem('down', 'arrow-down', round.index + 1),
+    moveItem('up', round.index - 1),
+    moveItem('down', round.index + 1),
     { icon: 'trash-can-outline', label: 'Remove round', danger: true, onPress: remove },
   ];
 

@@ -43,11 +43,11 @@ export function RoundQuestionModal({ event, round, question, repeat, edits, edit
   });
   const destinations = event.rounds.filter((other) => other.id !== round.id).map(asDestination);
 
-  const moveButton = (direction, icon, to) => (
+  const moveButton = (direction, to) => (
     <Button
       fill
       variant="quiet"
-      icon={icon}
+      icon={`arrow-${direction}`}
       title={`Move ${direction}`}
       disabled={!round.questions[to]}
       onPress={() => edits.moveQuestion({ ...place, position: to })}
@@ -60,8 +60,8 @@ export function RoundQuestionModal({ event, round, question, repeat, edits, edit
       {editable && (
         <>
           <Row wrap>
-            {moveButton('up', 'arrow-up', position - 1)}
-            {moveButton('down', 'arrow-down', position + 1)}
+            {moveButton('up', position - 1)}
+            {moveButton('down', position + 1)}
           </Row>
           <View>
             {destinations.length > 0 && (

@@ -1,4 +1,4 @@
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { colors, fonts } from '../../theme.js';
 import { AppText } from '../base/AppText.js';
 import { Icon } from '../base/Icon.js';
@@ -9,11 +9,17 @@ export function SlideText({ size, weight = 'bold', color = colors.white, align, 
   return <AppText allowFontScaling={false} style={[styles.text, styles[weight], type, style]} {...props} />;
 }
 
-export const SlideIcon = (props) => <Icon color={colors.white} {...props} />;
+/** Takes its full room even before the icon font has loaded, so that text fitted beside it still fits afterwards. */
+export const SlideIcon = ({ size, color = colors.white, ...props }) => (
+  <View style={[styles.icon, { width: size, height: size }]}>
+    <Icon size={size} color={color} {...props} />
+  </View>
+);
 
 const styles = StyleSheet.create({
   // In a browser one long word would widen its row, and scripts that Montserrat lacks would come out thin.
   text: Platform.OS === 'web' ? { minWidth: 0, fontWeight: '700', fontSynthesis: 'none' } : {},
   bold: { fontFamily: fonts.bold },
   black: { fontFamily: fonts.black },
+  icon: { alignItems: 'center', justifyContent: 'center' },
 });
