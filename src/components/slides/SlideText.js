@@ -10,8 +10,8 @@ export function SlideText({ size, weight = 'bold', color = colors.white, align, 
 }
 
 /** Takes its full room even before the icon font has loaded, so that text fitted beside it still fits afterwards. */
-export const SlideIcon = ({ size, color = colors.white, ...props }) => (
-  <View style={[styles.icon, { width: size, height: size }]}>
+export const SlideIcon = ({ size, color = colors.white, style, ...props }) => (
+  <View style={[styles.icon, { width: size, height: size }, style]}>
     <Icon size={size} color={color} {...props} />
   </View>
 );
