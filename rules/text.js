@@ -1,20 +1,24 @@
+// Most texts are, and then skip Unicode's normal forms, which are slow over a whole import.
+const isAscii = (text) => !/[^ -~]/.test(text);
+
+const evenlySpaced = (text) => text.trim().replace(/\s{2,}|[^\S ]/g, ' ');
+
 /** Trims, collapses runs of spaces and settles on one Unicode spelling. */
-export const tidy = (text) =>
-  text
-    .normalize('NFC')
-    .trim()
-    .replace(/\s{2,}|[^\S ]/g, ' ');
+export const tidy = (text) => evenlySpaced(text.normalize('NFC'));
 
 /** Equal for two names that count as the same. Going through upper case makes ß and ss, or σ and ς, agree. */
-export const nameKey = (name) => tidy(name.normalize('NFKC').toUpperCase().toLowerCase());
+export const nameKey = (name) =>
+  isAscii(name) ? evenlySpaced(name.toLowerCase()) : tidy(name.normalize('NFKC').toUpperCase().toLowerCase());
 
 /** What a search compares: no letter case and no accents. */
-export const searchKey = (text) =>
-  nameKey(text)
+export function searchKey(text) {
+  if (isAscii(text)) return nameKey(text);
+  return nameKey(text)
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/[’‘]/g, "'")
     .replace(/ς/g, 'σ');
+}
 
 export const emailKey = (email) => email.trim().toLowerCase();
 

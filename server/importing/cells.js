@@ -6,6 +6,7 @@ import { DIFFICULTY_WORDS, TYPE_WORDS } from './vocabulary.js';
 export const SAMPLE_ROWS = 200;
 
 export function readDifficulty(cell) {
+  if (!cell) return undefined;
   const key = searchKey(cell).replace(/[.!]$/, '');
   const number = Number(/^\d+(?=$|[.,]0+$|\s|\/5$)/.exec(key)?.[0] ?? DIFFICULTY_WORDS.get(key.split(' ').at(-1)));
   return DIFFICULTIES.includes(number) ? number : undefined;
