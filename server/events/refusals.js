@@ -1,5 +1,5 @@
 // How the rules of an event are put as refusals. Nothing here reads the database.
-import { isMark } from '@tallyho/rules/entries';
+import { withdrawalProblem } from '@tallyho/rules/checkIn';
 import {
   STATUS_LABELS,
   canChangeRounds,
@@ -41,12 +41,11 @@ export function refuseDeleting(event) {
   if (!canDelete(event.status)) throw conflict('event_in_use', 'Only a draft or a cancelled event can be deleted');
 }
 
-/** A team with a mark has played, and stays. */
 export function refuseWithdrawing(event, entries, teamIds) {
   refuseIfOver(event);
-  const marked = new Set(entries.filter(isMark).map(({ teamId }) => teamId));
-  const played = event.teams.find(({ teamId }) => teamIds.includes(teamId) && marked.has(teamId));
-  if (played) throw conflict('team_has_marks', `${played.name} has marks in this event, so it can't be taken off`);
+  const leaving = event.teams.filter(({ teamId }) => teamIds.includes(teamId));
+  const problem = leaving.map((team) => withdrawalProblem(team, entries)).find(Boolean);
+  if (problem) throw conflict('team_has_marks', problem);
 }
 
 export function refusePastLimits(event, more) {
