@@ -8,8 +8,8 @@ import { createNightView } from './nightView.js';
 import { createScorerLink } from './scorerLink.js';
 import { createServerCopy, isKept } from './serverCopy.js';
 
-// On a slow phone too.
-const AFTER_THE_PAINT = 50;
+// Two frames: enough on a slow phone, while any more only keeps other scorers waiting.
+const AFTER_THE_PAINT = 32;
 
 /** One event on this device, shared by every screen that shows it. */
 export function createNight(account, eventId) {
