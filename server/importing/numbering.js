@@ -1,7 +1,7 @@
 // The "1." that writers put in front of a question. Slides number questions themselves.
 import { countsUp, shareOf } from './cells.js';
 
-const NUMBERING = /^(?:q(?:uestion)? ?(\d{1,3})[.):]? |\(?(\d{1,3})[.):] ) *(?=\S)/i;
+const NUMBERING = /^(?:q(?:uestion)? ?(\d{1,3})[.):]?|\(?(\d{1,3})[.):])\p{Zs}+(?=\S)/iu;
 
 export const numberOf = (text) => NUMBERING.exec(text)?.slice(1).find(Boolean);
 

@@ -199,3 +199,14 @@ test('the code fence around a table or a list that was copied from a chat is pas
     assert.deepEqual([answersOf(reading), reading.problems], [['Seine', 'Tiber'], []]);
   }
 });
+
+test("a web page's no-break spaces hide neither a question's number nor its round", async () => {
+  const pasted = (...lines) => read(lines.map((line) => line.replaceAll(' ', '\u00a0')));
+  const list = await pasted('Round 1: Art', '1. Who?', 'Answer: Miró', 'Round 2: Maps', '1. Where?', 'Answer: Oslo');
+  assert.deepEqual(
+    list.questions.map(({ category, prompt }) => `${category}: ${prompt}`),
+    ['Art: Who?', 'Maps: Where?'],
+  );
+  const table = await pasted('Question,Answer', '1. Who?,Miró', '2. Where?,Oslo');
+  assert.equal(table.questions[1].prompt, 'Where?');
+});

@@ -18,10 +18,11 @@ const STYLES = {
   afterTheQuestionMark: /^(.+\?["”’)]?) ([^?\n]+)$/,
 };
 
-/** Without Markdown's marks, or the tab that Word puts after the number of a list's item. */
+/** Without a web page's no-break spaces, Markdown's marks, or the tab that Word puts after the number of a list's item. */
 const cleanLine = (line) =>
   line
     .trim()
+    .replaceAll('\u00a0', ' ')
     .replace(/\*\*(\S[^*]*)\*\*/g, '$1')
     .replace(/^(#+|[-*•])\s+|^([-=_]{3,}|```\w*)$/, '')
     .replace(/^\*([^*]+)\*$/, '$1')
