@@ -2,6 +2,7 @@ import { shareAssetProblems } from '@tallyho/rules/sharing';
 import { SECOND } from '@tallyho/rules/time';
 import { useEffect, useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
+import { createStore } from 'zustand';
 import { shareGraphic } from '../services/device/graphics.js';
 import { useGraphics } from './useGraphics.js';
 import { useKeepShareAssets } from './useKeepShareAssets.js';
@@ -9,22 +10,31 @@ import { useKeepShareAssets } from './useKeepShareAssets.js';
 // A capture holds a browser still, so the first comes once the screen is painted and before the host can be typing.
 const FIRST_GLANCE = 0.3 * SECOND;
 
+const wordsOf = (description, story) => ({
+  description,
+  edited: description !== story,
+  problem: shareAssetProblems({ description }).description,
+});
+
 /**
- * The post about one version of a night's results: its graphic in the chosen format, and its description. The server
- * gets the square unasked, so the link unfurls with the picture from the moment that it is published.
+ * The post about one version of a night's results: its graphic in the chosen format, and a store of its `words`. The
+ * server gets the square unasked, so the link unfurls with the picture from the moment that it is published.
  */
 export function usePost(results) {
   const { event, story, shareAssets } = results;
   const [format, setFormat] = useState('square');
-  const [draft, setDraft] = useState(shareAssets[0]?.edited ? shareAssets[0].description : null);
+  // In a store, so that a key draws only the description again.
+  const [words] = useState(() =>
+    createStore(() => wordsOf(shareAssets[0]?.edited ? shareAssets[0].description : story, story)),
+  );
   const { graphicOf, toCapture } = useGraphics(event);
   const keepAssets = useKeepShareAssets(results, graphicOf);
-  const description = draft ?? story;
-  const problem = shareAssetProblems({ description }).description;
 
-  const words = problem ? { description: story, edited: false } : { description, edited: draft !== null };
-  const keep = (shape = 'square') => keepAssets.mutate({ format: shape, ...words });
-  const keepAfterTyping = useDebouncedCallback(() => problem || keep(), SECOND, { flushOnExit: true });
+  function keep(shape = 'square') {
+    const { description, edited } = words.getState().problem ? wordsOf(story, story) : words.getState();
+    keepAssets.mutate({ format: shape, description, edited });
+  }
+  const keepAfterTyping = useDebouncedCallback(() => words.getState().problem || keep(), SECOND, { flushOnExit: true });
   const keepAfterGlance = useDebouncedCallback(keep, FIRST_GLANCE);
 
   const lacksSquare = !shareAssets.some((asset) => asset.format === 'square');
@@ -36,12 +46,10 @@ export function usePost(results) {
     format,
     setFormat,
     toCapture,
-    description,
-    problem,
-    edited: description !== story,
+    words,
     /** Null goes back to the template's words. */
     setDescription(text) {
-      setDraft(text);
+      words.setState(wordsOf(text ?? story, story));
       keepAfterTyping();
     },
     keepError: keepAssets.error,

@@ -1,28 +1,30 @@
+import { useStore } from 'zustand';
 import { useLayout } from '../../hooks/useLayout.js';
 import { Button, Card, MenuRow, Notice, TextField } from '../base/index.js';
 
 export function DescriptionCard({ post, draftDate }) {
   const { isPhone } = useLayout();
+  const { description, edited, problem } = useStore(post.words);
   return (
     <Card>
       <TextField
         multiline
         label="Description"
         hint="Sharing copies this, with the public link, for you to paste."
-        value={post.description}
-        error={post.problem}
+        value={description}
+        error={problem}
         onChange={post.setDescription}
         inputStyle={{ minHeight: isPhone ? 280 : 200 }}
       />
-      {draftDate && !post.description.includes(draftDate) && (
+      {draftDate && !description.includes(draftDate) && (
         <MenuRow
           icon="calendar-plus"
           label="Add your draft's date"
           hint={draftDate}
-          onPress={() => post.setDescription(`${post.description.trimEnd()}\n\n${draftDate}`)}
+          onPress={() => post.setDescription(`${description.trimEnd()}\n\n${draftDate}`)}
         />
       )}
-      {post.edited && (
+      {edited && (
         <Button
           variant="link"
           icon="restore"

@@ -11,7 +11,7 @@ export function ShareButton({ post, page }) {
 
   async function share() {
     setIsSharing(true);
-    const text = `${post.description.trim()}\n\nFull results: ${page.url}`.trim();
+    const text = `${post.words.getState().description.trim()}\n\nFull results: ${page.url}`.trim();
     // Side by side, since a browser opens its share sheet only for a few seconds after a tap.
     const [copied, handOver] = await Promise.all([page.copyAndPublish(text), post.prepare()]);
     const news = [!page.published && 'Results published.', copied && 'Description copied: paste it with the picture.'];
