@@ -8,7 +8,7 @@
 
 export const SMALLEST = 5;
 const NEAR_ENOUGH = 0.93;
-const LEAST_SCALE = 0.75;
+const LEAST_SCALE = 0.65;
 
 export function startSearch(largest, likely = largest) {
   const size = Math.min(largest, likely);
