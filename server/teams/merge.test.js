@@ -42,6 +42,8 @@ test('a merge goes round by round, and the league table follows', async () => {
   const league = await host.post('/leagues', { name: 'Winter', rankingRule: 'placementPoints', ...season });
   const { event, duplicateId, survivorId, merge, table } = await sharedNight(host, { leagueId: league.id });
   await advance(host, event.id, 'completed');
+  // The lowest id, so that the merge leaves this night's first result, and with it half of its stamp, unwritten.
+  await host.post('/teams', { id: '00000000-0000-4000-8000-000000000000', name: 'Foxes' });
   await playNight(host, { 'The Bears': 9, Owls: 8, Foxes: 7 }, { leagueId: league.id });
 
   const { events } = await host.get(`/teams/${duplicateId}/merge?intoId=${survivorId}`);
