@@ -19,7 +19,7 @@ function badgeOf({ connection, displays }, width) {
 /** The remote's frame, which a change of slide does not draw again. `remote` is from `useRemote`. */
 export function Remote({ event, entries, rankings, remote }) {
   const navigation = useNavigation();
-  const { width, fontScale } = useLayout();
+  const { width } = useLayout();
   const show = useMemo(() => showOf(event, entries), [event, entries]);
   const [modal, open] = useState(null);
   const [reading] = useReadingPlace(event.id);
@@ -39,7 +39,7 @@ export function Remote({ event, entries, rankings, remote }) {
     { icon: 'dots-horizontal', label: 'More', onPress: () => open('more') },
   ];
   return (
-    <PageFrame tight scroll={false} title="Remote" actions={actions} {...badgeOf(remote, width / fontScale)}>
+    <PageFrame tight scroll={false} title="Remote" actions={actions} {...badgeOf(remote, width)}>
       <RemoteDesk {...{ show, entries, rankings, remote, modal, open, openScoring }} />
     </PageFrame>
   );
