@@ -27,6 +27,7 @@ export function createRealtime({ serverUrl, WebSocket, session, onNetworkChange 
       shouldReconnectOnClose: (closing) => !isRefusal(closing),
     });
     let status;
+    let token;
     let heardAt = 0;
     let pingedAt = 0;
     let silence;
@@ -54,7 +55,8 @@ export function createRealtime({ serverUrl, WebSocket, session, onNetworkChange 
     socket.onopen = () => {
       heard();
       if (role === 'display') return;
-      send({ type: 'hello', role, token: session.tokenFor(eventId), deviceId: session.store.getState().deviceId });
+      token = session.tokenFor(eventId);
+      send({ type: 'hello', role, token, deviceId: session.store.getState().deviceId });
     };
     socket.onmessage = ({ data }) => {
       heard();
@@ -72,7 +74,12 @@ export function createRealtime({ serverUrl, WebSocket, session, onNetworkChange 
       if (!isLively && (status === 'open' || status === 'offline')) socket.reconnect();
     }
 
-    const heartbeat = setInterval(ping, HEARTBEAT);
+    // A change of password ends the old token's sockets, and gives this device a new one.
+    const hasNewToken = () => token && (session.tokenFor(eventId) ?? token) !== token;
+    const heartbeat = setInterval(
+      () => (status === 'refused' && hasNewToken() ? socket.reconnect() : ping()),
+      HEARTBEAT,
+    );
     const stopWaking = onNetworkChange?.(wake);
     report('connecting');
     return {

@@ -1,3 +1,4 @@
+import { REFUSED } from '@tallyho/rules/sockets';
 import { createRealtime } from './realtime.js';
 import { createRemoteControl } from './remoteControl.js';
 import { scriptedSockets } from './testing/scriptedSockets.js';
@@ -52,4 +53,17 @@ test('a phone that was locked says hello again as it wakes, and a live socket is
   wake();
   await jest.advanceTimersByTimeAsync(10);
   expect(opened[1].sent).toEqual([{ type: 'hello', role: 'remote', token: 'token', deviceId: 'phone' }]);
+});
+
+test('a refused remote stays away until the device has a new token', async () => {
+  const { opened } = await connect();
+  opened[0].close();
+  opened[0].emit('close', { code: REFUSED });
+  await jest.advanceTimersByTimeAsync(5000);
+  expect(opened).toHaveLength(1);
+
+  const tokenFor = jest.spyOn(session, 'tokenFor').mockReturnValue('renewed');
+  await jest.advanceTimersByTimeAsync(4000);
+  tokenFor.mockRestore();
+  expect(opened.map(({ sent }) => sent[0].token)).toEqual(['token', 'renewed']);
 });
