@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { askBeforeUnload } from '../services/device/unloading.js';
 import { useAsk } from './useOverlays.js';
 
@@ -9,7 +9,16 @@ const DISCARD = { title: 'Discard your changes?', danger: true, confirm: 'Discar
 export function useGuardedClose(unsaved, onClose, question = DISCARD) {
   const navigation = useNavigation();
   const ask = useAsk();
-  usePreventRemove(unsaved, async ({ data }) => (await ask(question)) && navigation.dispatch(data.action));
+  const isAsking = useRef(false);
+
+  // A browser's Back can be pressed again while the question is up.
+  async function confirm() {
+    if (isAsking.current) return false;
+    isAsking.current = true;
+    return ask(question).finally(() => (isAsking.current = false));
+  }
+
+  usePreventRemove(unsaved, async ({ data }) => (await confirm()) && navigation.dispatch(data.action));
   useEffect(() => (unsaved ? askBeforeUnload() : undefined), [unsaved]);
-  return async () => (!unsaved || (await ask(question))) && onClose();
+  return async () => (!unsaved || (await confirm())) && onClose();
 }

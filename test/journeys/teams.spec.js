@@ -1,6 +1,12 @@
 import { playNight } from '../../server/testing/nights.js';
 import { button, expect, expectAccessible, field, shown, test } from '../support/journey.js';
 
+const pressBack = (page) =>
+  page.evaluate(() => {
+    history.back();
+    return new Promise((resolve) => addEventListener('popstate', () => resolve()));
+  });
+
 test('a new team is checked against those there are, then found, archived and restored', async ({ host, open }) => {
   await host.post('/teams', { name: 'Quizzly Bears' });
   const page = await open('/app/', { as: host });
@@ -16,9 +22,13 @@ test('a new team is checked against those there are, then found, archived and re
   await expectAccessible(page);
 
   await test.step("the browser's Back and Reload ask before what was typed is lost", async () => {
-    await page.evaluate(() => history.back());
+    for (let press = 0; press < 2; press += 1) {
+      await pressBack(page);
+      await expect(button(page, 'Keep editing')).toBeVisible();
+      await expect(page).toHaveURL('/app/teams');
+    }
     await button(page, 'Keep editing').click();
-    await expect(page).toHaveURL('/app/teams');
+    await expect(button(page, 'Keep editing')).toBeHidden();
     const asked = page.waitForEvent('dialog');
     await page.evaluate(() => void setTimeout(() => location.reload()));
     await (await asked).dismiss();
@@ -42,7 +52,7 @@ test('a new team is checked against those there are, then found, archived and re
 
   await button(page, 'New team').click();
   await field(page, 'Team name').fill('Second Thoughts');
-  await page.evaluate(() => history.back());
+  await pressBack(page);
   await button(page, 'Discard').click();
   await expect(page).toHaveURL(/\/app\/?$/);
   await expect(button(page, 'New league')).toBeVisible();
