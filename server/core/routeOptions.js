@@ -5,7 +5,8 @@ import { id } from './shapes.js';
 const IDS_IN_PATH = { params: z.object({}).catchall(id) };
 
 const optionsWith = (config, usualShapes) => (summary, shapes) => ({
-  config,
+  // A copy, since plugins write their settings for a route into it.
+  config: { ...config },
   schema: { summary, ...usualShapes, ...shapes },
 });
 
