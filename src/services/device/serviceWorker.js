@@ -4,39 +4,33 @@ import { MINUTE, SECOND } from '@tallyho/rules/time';
 import { Platform } from 'react-native';
 
 const WINDOW_LOCK = 'tallyho.window';
-const CHECK_EVERY = 3 * SECOND;
+const CHECK_EVERY = 2 * SECOND;
 
 async function isOnlyWindow() {
   const { held } = await navigator.locks.query();
   return held.filter((lock) => lock.name === WINDOW_LOCK).length === 1;
 }
 
-async function register(isUnused) {
+// With no network, the build that is installed stays.
+const installNewest = () =>
+  navigator.serviceWorker
+    .register('/app/sw.js', { scope: '/' })
+    .then((registration) => registration.update())
+    .catch(() => {});
+
+/**
+ * Looks again and again, since a first visit's install is thrown away if the network drops, and a window that has just
+ * closed lets go of its lock a moment later.
+ */
+async function tendBuilds(isUnused) {
   const { serviceWorker } = navigator;
-  const registration = await serviceWorker.register('/app/sw.js', { scope: '/' });
-
-  async function switchIfHarmless() {
-    if (!registration.waiting || !serviceWorker.controller || !isUnused() || !(await isOnlyWindow())) return;
-    serviceWorker.addEventListener('controllerchange', () => location.reload());
-    registration.waiting.postMessage({ type: 'SKIP_WAITING' });
+  const { active, installing, waiting } = (await serviceWorker.getRegistration()) ?? {};
+  if (!active && !installing) await installNewest();
+  else if (waiting && serviceWorker.controller && (await isOnlyWindow()) && isUnused()) {
+    serviceWorker.oncontrollerchange = () => location.reload();
+    waiting.postMessage({ type: 'SKIP_WAITING' });
   }
-
-  const watchInstall = () => registration.installing?.addEventListener('statechange', switchIfHarmless);
-  registration.addEventListener('updatefound', watchInstall);
-  watchInstall();
-  await switchIfHarmless();
-  await registration.update();
-}
-
-/** A first visit's install is thrown away if the network drops, so it is tried again until there is a build. */
-async function registerUntilInstalled(isUnused) {
-  // With no network, the build that is installed stays.
-  await register(isUnused).catch(() => {});
-  const watcher = setInterval(async () => {
-    const registration = await navigator.serviceWorker.getRegistration();
-    if (registration?.active) clearInterval(watcher);
-    else if (!registration?.installing) register(isUnused).catch(() => {});
-  }, CHECK_EVERY);
+  if (!active || isUnused()) setTimeout(tendBuilds, CHECK_EVERY, isUnused);
 }
 
 /** Lets the built web app start with no network. Browsers allow it only over https or on localhost. */
@@ -46,5 +40,8 @@ export function keepAppOffline() {
   let touched = false;
   for (const name of ['pointerdown', 'keydown', 'input']) addEventListener(name, () => (touched = true), true);
   const isUnused = () => !touched && performance.now() < MINUTE;
-  addEventListener('load', () => registerUntilInstalled(isUnused));
+  addEventListener('load', () => {
+    installNewest();
+    tendBuilds(isUnused);
+  });
 }
