@@ -24,6 +24,8 @@ async function loadFirstOutcomes(db, eventId, edits) {
 
 async function settleNewEdits(deps, eventId, edits) {
   const { db } = deps;
+  // Batches that waited for the event while sharing its teams would hold off a merge or a deletion for ever.
+  await sql`select pg_advisory_xact_lock(uuid_hash_extended(${eventId}, 0))`.execute(db);
   await lockTeams(db, teamIdsOf(edits));
   await lockEvents(db, [eventId]);
   const outcomes = await loadFirstOutcomes(db, eventId, edits);
