@@ -33,7 +33,8 @@ test('acceptance 9: four scores entered offline outlast a reload, and reach the 
   const secondWindow = await page.context().newPage();
   await secondWindow.goto(gridOf(event));
   await cell(secondWindow, 'Bravo', 1).click();
-  await secondWindow.close();
+  // It stays open: a page that is going away slips out of Chromium's pretended outage, and may send its queue.
+  await page.bringToFront();
   await expect(cell(page, 'Bravo', 1)).toBeChecked();
   await expectAccessible(page);
   expect(await cell(page, 'Bravo', 3).boundingBox()).toEqual(place);
