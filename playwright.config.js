@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { launchOptions } from './test/support/chromium.js';
 
@@ -5,7 +6,7 @@ export default defineConfig({
   testDir: 'test/journeys',
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  workers: availableParallelism() < 4 ? 2 : 3,
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
