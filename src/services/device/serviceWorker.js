@@ -42,6 +42,7 @@ export function keepAppOffline() {
   const isUnused = () => !touched && performance.now() < MINUTE;
   addEventListener('load', () => {
     installNewest();
-    tendBuilds(isUnused);
+    // Not amid the page's first requests: a browser puts off the switch while the old build has work.
+    setTimeout(tendBuilds, CHECK_EVERY, isUnused);
   });
 }
