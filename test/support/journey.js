@@ -7,7 +7,7 @@ export { expect };
 export { LAPTOP, PHONE, TV } from './chromium.js';
 
 // Chromium itself reports each refused or failed request, which journeys bring about on purpose.
-const NETWORK_REPORT = /^(Failed to load resource|WebSocket connection to)/;
+const NETWORK_REPORT = /^(Failed to load resource|WebSocket connection to|An unknown error .* fetching the script)/;
 
 function watchForFaults(context, faults) {
   context.on('weberror', (error) => faults.push(error.error().stack));
