@@ -1,4 +1,3 @@
-import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { launchOptions } from './test/support/chromium.js';
 
@@ -6,7 +5,7 @@ export default defineConfig({
   testDir: 'test/journeys',
   fullyParallel: true,
   forbidOnly: true,
-  workers: availableParallelism() < 4 ? 2 : 3,
+  workers: 2,
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
