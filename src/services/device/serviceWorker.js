@@ -27,7 +27,8 @@ async function tendBuilds(isUnused) {
   const { active, installing, waiting } = (await serviceWorker.getRegistration()) ?? {};
   if (!active && !installing) await installNewest();
   else if (waiting && serviceWorker.controller && (await isOnlyWindow()) && isUnused()) {
-    serviceWorker.oncontrollerchange = () => location.reload();
+    // The switch can come minutes late, when a reload would interrupt the night.
+    serviceWorker.oncontrollerchange = () => isUnused() && location.reload();
     waiting.postMessage({ type: 'SKIP_WAITING' });
   }
   if (!active || isUnused()) setTimeout(tendBuilds, CHECK_EVERY, isUnused);
@@ -42,7 +43,7 @@ export function keepAppOffline() {
   const isUnused = () => !touched && performance.now() < MINUTE;
   addEventListener('load', () => {
     installNewest();
-    // Not amid the page's first requests: a browser puts off the switch while the old build has work.
+    // Not amid the page's first requests: one that meets the old worker as it stops puts the switch off.
     setTimeout(tendBuilds, CHECK_EVERY, isUnused);
   });
 }
