@@ -23,15 +23,23 @@ export const lockEvents = (db, eventIds) =>
     .forNoKeyUpdate()
     .execute();
 
+/** Locks an event after its teams, which are `teamIds` or those that `prepare(db)` locks. Gives what that gave. */
+export async function holdEvent(db, eventId, { teamIds = [], prepare } = {}) {
+  // Changes that waited for the event while sharing its teams could hold off a merge or a deletion for ever.
+  await sql`select pg_advisory_xact_lock(uuid_hash_extended(${eventId}, 0))`.execute(db);
+  if (teamIds.length > 0) await lockTeams(db, teamIds);
+  const prepared = await prepare?.(db);
+  await lockEvents(db, [eventId]);
+  return prepared;
+}
+
 /**
  * Runs `change(deps, event, prepared)` in a transaction that holds the event, and then tells the event's sockets.
- * `prepare(db)` runs before the event is locked, which is the time to lock teams.
+ * `teams` says which to lock first, as for `holdEvent`.
  */
-export async function changeEvent(deps, eventId, change, { teamIds = [], prepare } = {}) {
+export async function changeEvent(deps, eventId, change, teams) {
   const result = await deps.db.transaction().execute(async (db) => {
-    if (teamIds.length > 0) await lockTeams(db, teamIds);
-    const prepared = await prepare?.(db);
-    await lockEvents(db, [eventId]);
+    const prepared = await holdEvent(db, eventId, teams);
     const inTransaction = { ...deps, db };
     return change(inTransaction, await loadEvent(inTransaction, eventId), prepared);
   });

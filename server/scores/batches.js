@@ -2,7 +2,7 @@ import { DAY } from '@tallyho/rules/time';
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { badRequest, conflict } from '../core/errors.js';
-import { changeEvent, lockEvents, lockTeams } from '../events/changeEvent.js';
+import { changeEvent, holdEvent } from '../events/changeEvent.js';
 import { loadEvent } from '../events/loadEvent.js';
 import { storeResults } from '../events/results.js';
 import { loadRevision, nextRevision } from './changes.js';
@@ -24,10 +24,7 @@ async function loadFirstOutcomes(db, eventId, edits) {
 
 async function settleNewEdits(deps, eventId, edits) {
   const { db } = deps;
-  // Batches that waited for the event while sharing its teams would hold off a merge or a deletion for ever.
-  await sql`select pg_advisory_xact_lock(uuid_hash_extended(${eventId}, 0))`.execute(db);
-  await lockTeams(db, teamIdsOf(edits));
-  await lockEvents(db, [eventId]);
+  await holdEvent(db, eventId, { teamIds: teamIdsOf(edits) });
   const outcomes = await loadFirstOutcomes(db, eventId, edits);
   const fresh = new Map();
   for (const edit of edits) if (!outcomes.has(edit.opId) && !fresh.has(edit.opId)) fresh.set(edit.opId, edit);
