@@ -130,6 +130,31 @@ test('only a tap marks: no scroll, pinch or cancelled touch does, and a long pre
   expect((await host.get(`/events/${event.id}/history`)).total).toBe(3);
 });
 
+test('two thumbs whose taps overlap mark both cells', async ({ host, open }) => {
+  const event = await planNight(host, { rounds: [roundOf(sums(3))] });
+  const page = await open(scoringPath(event, 'grid'), { as: host });
+  const devTools = await page.context().newCDPSession(page);
+
+  async function thumbOn(team, id) {
+    const { x, y } = await cell(page, team, 1).boundingBox();
+    return { id, x: x + 20, y: y + 20 };
+  }
+  const [left, right] = [await thumbOn('Alpha', 0), await thumbOn('Bravo', 1)];
+  const steps = [
+    ['touchStart', left],
+    ['touchStart', left, right],
+    ['touchMove', { ...left, x: left.x + 2 }, right],
+    ['touchEnd', left],
+    ['touchEnd', right],
+  ];
+  const startedAt = Date.now() / 1000;
+  for (const [index, [type, ...touchPoints]] of steps.entries()) {
+    await devTools.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: startedAt + index * 0.06 });
+  }
+  await expectSavedTotals(host, event, { Alpha: 1, Bravo: 1 });
+  expect((await host.get(`/events/${event.id}/history`)).total).toBe(2);
+});
+
 test('the grid works by keyboard, as a spreadsheet does', async ({ host, open }) => {
   const event = await planNight(host, { rounds: [roundOf([...sums(2), BET, CASCADING], { pointsPerQuestion: 4 })] });
   const page = await open(scoringPath(event, 'grid'), { as: host, on: LAPTOP });
