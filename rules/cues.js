@@ -33,12 +33,14 @@ export function missingSheets(show, state) {
 }
 
 /** The sheets that a table lacks as it comes up. Turning the pages of one that is already up raises none again. */
-export function newlyMissingSheets(show, from, to) {
+function newlyMissingSheets(show, from, to) {
   const isAlreadyUp = missingSheets(show, from).length > 0 && roundHandedIn(show, from) === roundHandedIn(show, to);
   return isAlreadyUp ? [] : missingSheets(show, to);
 }
 
 const isInFinale = (show, state) => FINALE_KINDS.includes(stepOnScreen(show, state).kind);
+
+const entersFinale = (show, from, to) => isInFinale(show, to) && !isInFinale(show, { ...from, standingsPage: null });
 
 const NOTHING_OPEN = { missing: [], bets: [], noShows: [], level: [] };
 
@@ -51,6 +53,12 @@ function withoutExcused(missing, excused, latestRound) {
     .map(({ round, teams }) => ({ round, teams: teams.filter((team) => !isExcused(round, team)) }))
     .filter(({ teams }) => teams.length > 0);
 }
+
+/** The missing sheets to ask about between two states. Those that were `excused` come up again for the finale. */
+export const sheetsToRaise = (show, from, to, excused) =>
+  entersFinale(show, from, to)
+    ? missingSheets(show, to)
+    : withoutExcused(newlyMissingSheets(show, from, to), excused, roundHandedIn(show, to));
 
 function betsOpenIn(rounds, show, entries) {
   const withBets = rounds.filter((round) => round?.questions.some(({ type }) => type === 'bet'));
@@ -66,22 +74,20 @@ function betsOpenIn(rounds, show, entries) {
  */
 export function openPoints(show, from, to, { entries = [], excused = [] } = {}) {
   if (['scoringClosed', 'completed'].includes(show.event.status)) return NOTHING_OPEN;
-  const entersFinale = isInFinale(show, to) && !isInFinale(show, { ...from, standingsPage: null });
-  const missing = entersFinale
-    ? missingSheets(show, to)
-    : withoutExcused(newlyMissingSheets(show, from, to), excused, roundHandedIn(show, to));
+  const opensFinale = entersFinale(show, from, to);
+  const missing = sheetsToRaise(show, from, to, excused);
   const raisesTable = isOnTable(show, to) && !isOnTable(show, from);
   const bets = betsOpenIn(
-    entersFinale ? show.event.rounds : raisesTable ? [roundHandedIn(show, to)] : [],
+    opensFinale ? show.event.rounds : raisesTable ? [roundHandedIn(show, to)] : [],
     show,
     entries,
   );
-  if (missing.length === 0 && !entersFinale) return { ...NOTHING_OPEN, bets };
+  if (missing.length === 0 && !opensFinale) return { ...NOTHING_OPEN, bets };
 
   const rankings = show.rankingsAfter();
   const unmarked = unmarkedTeams(rankings);
   const hasMarks = unmarked.length < rankings.length;
-  const level = entersFinale && hasMarks ? levelOnPodium(rankings) : [];
+  const level = opensFinale && hasMarks ? levelOnPodium(rankings) : [];
   return { missing, bets, noShows: hasMarks ? unmarked : [], level };
 }
 

@@ -1,4 +1,4 @@
-import { missingSheets, newlyMissingSheets } from '@tallyho/rules/cues';
+import { missingSheets, sheetsToRaise } from '@tallyho/rules/cues';
 import { OPENING_STATE, applyCommand, relocate } from '@tallyho/rules/presentation';
 import { useEffect, useMemo, useState } from 'react';
 
@@ -19,6 +19,7 @@ function pickUp(show, last) {
  */
 export function useLocalPresentation(show, { state: last, save }) {
   const [{ shown, waiting }, setPosition] = useState(() => pickUp(show, last));
+  const [excused, setExcused] = useState([]);
   const state = useMemo(() => relocate(show, shown), [show, shown]);
   const missing = useMemo(() => (waiting ? missingSheets(show, relocate(show, waiting)) : []), [show, waiting]);
 
@@ -31,12 +32,16 @@ export function useLocalPresentation(show, { state: last, save }) {
     setPosition((position) => {
       const from = relocate(show, position.shown);
       const to = applyCommand(show, from, command, now);
-      const mustAsk = newlyMissingSheets(show, from, to).length > 0;
+      const mustAsk = sheetsToRaise(show, from, to, excused).length > 0;
       return mustAsk ? { shown: from, waiting: to } : { shown: to, waiting: null };
     });
   }
 
-  const decide = (showAnyway) => setPosition({ shown: showAnyway ? waiting : shown, waiting: null });
+  function decide(showAnyway) {
+    if (showAnyway) setExcused([...excused, ...missing]);
+    setPosition({ shown: showAnyway ? waiting : shown, waiting: null });
+  }
+
   if (waiting && missing.length === 0) decide(true);
 
   return { state, send, missing, decide };

@@ -1,4 +1,5 @@
-import { planNight } from '../../server/testing/nights.js';
+import { buildDeck } from '@tallyho/rules/deck';
+import { planNight, sendEdits, sums, totalEdit } from '../../server/testing/nights.js';
 import { LAPTOP, TV, button, expect, expectAccessible, shown, test } from '../support/journey.js';
 import { cell, expectSavedTotals } from '../support/scoring.js';
 import { pairPage, slideOn, uploadPicture } from '../support/slides.js';
@@ -97,6 +98,23 @@ test('a night is finished on a laptop with no network, scoring in a second windo
   await expect(slideOn(tv)).toContainText('In second place');
   await button(laptop, 'Next').click();
   await expect(slideOn(tv)).toContainText(/Tonight's winners.*Bravo/);
+});
+
+test("a presenting device asks about a late team's first sheet once", async ({ host, open }) => {
+  const rounds = ['Science', 'Music', 'Film'].map((title) => ({ title, questions: sums(1) }));
+  const event = await planNight(host, { rounds });
+  const fivePoints = (team, round) => totalEdit(event, team, round, 5);
+  await sendEdits(host, event, [fivePoints('Alpha', 0), fivePoints('Alpha', 1), fivePoints('Bravo', 1)]);
+  const laptop = await open(`/app/events/${event.id}/present`, { as: host, on: LAPTOP });
+  await expect(slideOn(laptop)).toContainText('2 teams checked in');
+  const [first, second] = buildDeck(event).flatMap(({ kind }, index) => (kind === 'standings' ? index : []));
+
+  for (let step = 0; step < first; step += 1) await laptop.keyboard.press('ArrowRight');
+  await expect(shown(laptop, 'Science: Bravo')).toBeVisible();
+  await button(laptop, 'Show anyway').click();
+  await expect(slideOn(laptop)).toContainText(/Alpha.*5/);
+  for (let step = first; step < second; step += 1) await laptop.keyboard.press('ArrowRight');
+  await expect(slideOn(laptop)).toContainText(/Alpha.*10/);
 });
 
 test('taps drive a phone, and signing out leaves no picture on it', async ({ host, open }) => {
