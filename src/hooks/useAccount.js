@@ -55,7 +55,7 @@ export const useSendConfirmationCode = () => useAccountAction((account) => accou
 
 export const useSetPassword = () =>
   useAccountAction((account, change, { session }) =>
-    account.setPassword(change).then(({ token, ...user }) => session.start({ token, user })),
+    session.renew(() => account.setPassword(change).then(({ token, ...user }) => ({ token, user }))),
   );
 
 export const useHoldings = () =>

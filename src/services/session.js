@@ -1,11 +1,14 @@
+import { SECOND } from '@tallyho/rules/time';
 import { createStore } from 'zustand/vanilla';
 
 const USER_KEY = 'tallyho.user';
 const DEVICE_KEY = 'tallyho.device';
 const CO_HOSTED_KEY = 'tallyho.coHosted';
 const TOKEN_KEY = 'tallyho.token';
+const RENEWAL_KEY = 'tallyho.renewalBeganAt';
 const eventTokenKey = (eventId) => `${TOKEN_KEY}.${eventId}`;
 
+const LONGEST_RENEWAL = 10 * SECOND;
 const SIGNED_OUT = { user: null, token: null, eventTokens: {}, lapsed: false };
 
 /**
@@ -33,6 +36,21 @@ export function createSession({ storage, tokenStorage, newId, onStorageChange })
     await tokenStorage.setItem(TOKEN_KEY, token);
     await storage.setItem(USER_KEY, JSON.stringify(user));
     store.setState((before) => ({ ...(before.user?.id !== user.id && SIGNED_OUT), token, user }));
+  }
+
+  /** Takes up the sign-in that `call` answers with. The old token stops working before that answer arrives. */
+  async function renew(call) {
+    await storage.setItem(RENEWAL_KEY, String(Date.now()));
+    try {
+      await start(await call());
+    } finally {
+      await storage.removeItem(RENEWAL_KEY);
+    }
+  }
+
+  async function waitForRenewal() {
+    const isUnderWay = async () => Math.abs(Date.now() - (await storage.getItem(RENEWAL_KEY))) < LONGEST_RENEWAL;
+    while (await isUnderWay()) await new Promise((resolve) => setTimeout(resolve, SECOND / 10));
   }
 
   /** An answer that arrives after signing out must not sign the user in again. */
@@ -63,6 +81,7 @@ export function createSession({ storage, tokenStorage, newId, onStorageChange })
   async function dropToken(refused) {
     const { token, eventTokens } = store.getState();
     if (refused === token) {
+      await waitForRenewal();
       // Another window may have signed in since, and its token is not this one's to remove.
       const stored = await tokenStorage.getItem(TOKEN_KEY);
       if (refused !== store.getState().token) return;
@@ -77,5 +96,5 @@ export function createSession({ storage, tokenStorage, newId, onStorageChange })
   // Signing out in one window must not leave the records on show in another.
   onStorageChange?.((key) => (key === USER_KEY || key === CO_HOSTED_KEY) && restore());
 
-  return { store, restore, start, setUser, setEventToken, end, dropToken, tokenFor };
+  return { store, restore, start, renew, setUser, setEventToken, end, dropToken, tokenFor };
 }

@@ -53,3 +53,23 @@ test('a window whose token is refused takes up the sign-in that another has made
   await session.dropToken(HOST.token);
   expect(session.tokenFor()).toBe('newer-token');
 });
+
+test.each([
+  ['arrives', async () => ({ ...HOST, token: 'renewed' }), 'renewed'],
+  ['is lost', () => Promise.reject(new Error('No answer')), null],
+])('windows that are refused during a renewal wait until its answer %s', async (_, answer, token) => {
+  const windows = [session, await openWindow()];
+  const tokensMeanwhile = [];
+  let refusals;
+  async function slowCall() {
+    refusals = windows.map((each) => each.dropToken(HOST.token));
+    await new Promise((resolve) => setTimeout(resolve, 20));
+    tokensMeanwhile.push(...windows.map((each) => each.tokenFor()));
+    return answer();
+  }
+  await Promise.allSettled([session.renew(slowCall)]);
+  await Promise.all(refusals);
+
+  expect(tokensMeanwhile).toEqual([HOST.token, HOST.token]);
+  expect(windows.map((each) => each.tokenFor())).toEqual([token, token]);
+});
