@@ -3,11 +3,12 @@ import { decodeHTMLStrict } from 'entities/decode';
 import { unescapeFormula } from '../core/csv.js';
 
 const ENTITY = /&(?=#?\w+;)/g;
+export const SPREADSHEET_ERROR = /^#(REF!|NAME\?|VALUE!|DIV\/0!|ERROR!|N\/A)$/;
 
 /** A cell that is one entity and nothing else is left alone: it answers a question about HTML. */
 export const readText = (cell) => (/^&#?\w+;$/.test(cell) ? cell : decodeHTMLStrict(unescapeFormula(cell)));
 
-export const writeText = (text) => text.replace(ENTITY, '&amp;');
+export const writeText = (text) => text.replace(ENTITY, '&amp;').replace(SPREADSHEET_ERROR, '&num;$1');
 
 /** Ends the heading of an exported list. */
 export const LIST_HINT = '(a | b)';

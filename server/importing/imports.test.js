@@ -69,6 +69,8 @@ test('an export imports to the same questions', async () => {
     { prompt: '=1+1', answer: "'=2", alternatives: ['two; or so', 'a|b'], tags: ['x, y'], sourceNote: '@home' },
     { prompt: 'What do "&amp;" and &lt; stand for,\nin HTML?', answer: '&amp;', category: 'Q&A;', difficulty: 1 },
     { type: 'multipleChoice', prompt: 'What is 1 + 2?', answer: '3', options: ['3', '1', '2'] },
+    { type: 'multipleChoice', prompt: 'Pooh?', answer: 'A. A. Milne', options: ['A. A. Milne', 'B. Potter'] },
+    { prompt: 'What does a failed lookup show?', answer: '#N/A' },
     { type: 'bet', prompt: '"Coldest, in °C?', answer: '-273"', difficulty: 5 },
     { type: 'cascading', prompt: 'Name it', answer: 'what is this one?', clues: ['Big 🐼', '北京', 'Last'] },
   ];

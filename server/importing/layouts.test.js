@@ -149,3 +149,17 @@ test('each reply settles one doubt, and leaves the next to be asked', async () =
   const settled = await read(content, numbers.replies[0].choices);
   assert.deepEqual([answersOf(settled), settled.doubt], [['Cod', 'Emu', 'Oak', 'Io'], null]);
 });
+
+test('options are found whatever follows their letters, and however they are spaced', async () => {
+  const options = ['Venus', 'Mars', 'Pluto'];
+  const ways = [') ', '. ', ': '].flatMap((mark) => ['\n', '\n\n'].map((gap) => [mark, gap]));
+  for (const [mark, gap] of [...ways, [') ', ' '], [': ', ' ']]) {
+    for (const label of ['1.', 'Q.']) {
+      const lettered = options.map((option, place) => 'ABC'[place] + mark + option).join(gap);
+      const list = `${label} Red planet?\n${lettered}\nAnswer: B`;
+      const { questions, problems } = await read(list);
+      const found = questions.map((question) => [question.prompt, question.options, question.answer]);
+      assert.deepEqual([found, problems], [[['Red planet?', options, 'Mars']], []], list);
+    }
+  }
+});

@@ -1,4 +1,5 @@
 /** Entry of a typed list: `{number, place, lines, isQuestion}`. `number` is its first line's, and `place` as typed. */
+import { LETTER_PREFIX } from './answerFormats.js';
 import { asks, shareOf } from './cells.js';
 import { numberOf, withoutNumber } from './numbering.js';
 import { namesRound } from './roundTitles.js';
@@ -10,9 +11,13 @@ const ANSWERS_HEADING = /^(?!.*question).{0,40}\banswers:?$/i;
 
 export const isMarkedAsQuestion = (line) => numberOf(line) !== undefined || QUESTION_LABEL.test(line);
 
-/** "A." is a label only under a "Q.", since it may also be an option's letter or an initial. */
-const withPlainLabel = (line, above = '') =>
-  (QUESTION_LABEL.test(above) ? line.replace(/^a\. /i, 'A:') : line).replace(ANSWER_LABEL, 'Answer: ');
+/** "A:" or "A." is an option's letter where a B follows. Else "A." is a label only under a "Q.": it may be an initial. */
+function withPlainLabel(lines, at) {
+  const [line, below = ''] = [lines[at], lines[at + 1] || lines[at + 2]];
+  if (/^a: (?=.* b: )(?=.* c: )/i.test(`${line} ${below}`)) return line.replace(/(?<=^| )([a-f]): /gi, '$1) ');
+  if (/^a[:.] /i.test(line) && /^b[:.] /i.test(below)) return line;
+  return (QUESTION_LABEL.test(lines[at - 1]) ? line.replace(/^a\. /i, 'A:') : line).replace(ANSWER_LABEL, 'Answer: ');
+}
 
 /** Each question with the lines that run on from it, and each other line by itself. */
 function gather(lines) {
@@ -22,9 +27,10 @@ function gather(lines) {
   let unanswered = null;
   lines.forEach((typed, at) => {
     if (!typed) return;
-    const line = withPlainLabel(typed, lines[at - 1]);
-    const [isAnswer, isQuestion] = [ANSWER_LABEL.test(line), startsQuestion(line)];
-    const runsOn = lines[at - 1] && !isQuestion && !namesRound(line) && !ANSWERS_HEADING.test(line);
+    const line = withPlainLabel(lines, at);
+    const [isAnswer, isQuestion] = [line.startsWith('Answer: '), startsQuestion(line)];
+    const follows = lines[at - 1] || LETTER_PREFIX.test(line);
+    const runsOn = follows && !isQuestion && !namesRound(line) && !ANSWERS_HEADING.test(line);
     if (isAnswer && entries.length > 0) {
       Object.assign(entries.at(-1), { isQuestion: true }).lines.push(line);
       unanswered = null;

@@ -207,6 +207,48 @@ test("a web page's no-break spaces hide neither a question's number nor its roun
     list.questions.map(({ category, prompt }) => `${category}: ${prompt}`),
     ['Art: Who?', 'Maps: Where?'],
   );
-  const table = await pasted('Question,Answer', '1. Who?,Miró', '2. Where?,Oslo');
-  assert.equal(table.questions[1].prompt, 'Where?');
+  const table = await pasted('Question,Answer', '1. Who?,Miró', '2. Où est Oslo ?,En Norvège');
+  assert.deepEqual([table.questions[1].prompt, table.questions[1].answer], ['Où est Oslo\u00a0?', 'En Norvège']);
+});
+
+test('a date is read as it is shown, also in a format with dots or foreign letters', async () => {
+  const shown = { 'dd.mm.yyyy': '20.07.1969', 'mmm. d, yyyy': 'Jul. 20, 1969', yyyy年m月d日: '1969年7月20日' };
+  const rows = Object.keys(shown).map((z) => ['When was the moon landing?', { t: 'n', v: 25404, z }]);
+  assert.deepEqual(
+    answersOf(await read(workbookOf({ Dates: [['Question', 'Answer'], ...rows] }))),
+    Object.values(shown),
+  );
+});
+
+test('a question that a comma has split is a problem, however many rows are like it', async () => {
+  const split = ['Which is bigger, Mars or Venus?,Venus', 'Who wrote Hello, Dolly?,Jerry Herman'];
+  for (const [lines, answers] of [
+    [['Question,Answer', ...split], []],
+    [['Question,Answer', ...split, 'Capital of Peru?,Lima'], ['Lima']],
+    [
+      ['Question,Answer,Category', ...split, 'Capital of Peru?,Lima', 'Name the song,Why?'],
+      ['Lima', 'Why?'],
+    ],
+  ]) {
+    const reading = await read(lines);
+    assert.deepEqual([answersOf(reading), reading.problems.map(({ row }) => row)], [answers, [2, 3]]);
+  }
+});
+
+test('quotation marks around first words stay, and those around a cell go, whatever the separator', async () => {
+  const rows = [
+    ['"Jaws" was by whom?', 'Spielberg'],
+    ['Capital of the USA?', '"Washington DC" '],
+    ['"In Peru?" ', 'Lima'],
+  ];
+  for (const separator of ',;\t|') {
+    for (const header of [[], [['Question', 'Answer']]]) {
+      const { questions } = await read([...header, ...rows].map((cells) => cells.join(separator)));
+      assert.deepEqual(
+        questions.map(({ prompt, answer }) => `${prompt} ${answer}`),
+        ['"Jaws" was by whom? Spielberg', 'Capital of the USA? Washington DC', 'In Peru? Lima'],
+        separator,
+      );
+    }
+  }
 });

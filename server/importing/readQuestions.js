@@ -2,13 +2,12 @@ import { hash } from 'node:crypto';
 import { questionContent, questionProblems } from '@tallyho/rules/questions';
 import { isStorable } from '@tallyho/rules/text';
 import { isPointer, rightOptions } from './answerFormats.js';
+import { SPREADSHEET_ERROR } from './cellText.js';
 import { readDifficulty, readType, sampleOf } from './cells.js';
 import { areNumbered, withoutNumbers } from './numbering.js';
 import { topicOf } from './roundTitles.js';
 import { rowReader } from './rowReader.js';
 import { slideDetector } from './slidCells.js';
-
-const SPREADSHEET_ERROR = /^#(REF!|NAME\?|VALUE!|DIV\/0!|ERROR!|N\/A)$/;
 
 /** The order follows from the texts, so what is saved is what the preview showed. */
 function shuffled(options, prompt) {
@@ -33,7 +32,9 @@ function readQuestion(cells, category, { read, answerFormat, isNumbered }) {
   const { prompt } = choice;
   if (!prompt && !choice.answer) return {};
   if (!prompt || !choice.answer) return { problem: `The ${prompt ? 'answer' : 'question'} is missing` };
-  if (SPREADSHEET_ERROR.test(choice.answer)) return { problem: `The answer is the spreadsheet error ${choice.answer}` };
+  if (SPREADSHEET_ERROR.test(choice.answer) && cells.includes(choice.answer)) {
+    return { problem: `The answer is the spreadsheet error ${choice.answer}` };
+  }
 
   const listed = choice.options.filter(Boolean);
   const right = listed.length > 0 ? rightOptions(answerFormat, choice) : [choice.answer];

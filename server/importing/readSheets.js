@@ -14,6 +14,9 @@ const ENCODINGS = ['utf-8', 'utf-16-le', 'utf-16-be', 'windows-1252'];
 // The guess favours the earlier ones, and it is commas that also turn up inside questions.
 const SEPARATORS = ['\t', ';', '|', ','];
 const ANY_SEPARATOR = /[\t;|,]/;
+// As in `"Jaws" was by whom?`. The guess would take all that follows for one cell.
+const QUOTED_FIRST_WORDS = /(^|[\t;|,])"[^"\t;|,\n]+"(?=[^"\t;|,\n])/gm;
+const SPACE_AFTER_QUOTED_CELL = /(?<!")" +(?=([\t;|,])|$)/gm;
 const NO_CELLS = [];
 // Markdown's rules, and the code fence around rows that were copied from a chat.
 const RULED_LINE = /^(:?[-=_]{3,}:?|```\w*)$/;
@@ -25,7 +28,10 @@ const isHeaderLine = (line) => namesQuestionAndAnswer(line.split(ANY_SEPARATOR, 
 function separatorOf(text) {
   const lines = topLines(text);
   const table = lines.slice(Math.max(lines.findIndex(isHeaderLine), 0)).join('\n');
-  return papaparse.parse(table.slice(0, 50_000), { preview: 20, delimitersToGuess: SEPARATORS }).meta.delimiter;
+  return papaparse.parse(table.slice(0, 50_000).replace(QUOTED_FIRST_WORDS, '$1'), {
+    preview: 20,
+    delimitersToGuess: SEPARATORS,
+  }).meta.delimiter;
 }
 
 function readRecords(text) {
@@ -37,9 +43,14 @@ function readRecords(text) {
     return cells;
   }
 
+  const delimiter = separatorOf(text);
+  // The parser would keep such a cell's quotation marks, and its own `rtrim` refuses quoted first words.
+  const closedUp = text.replace(SPACE_AFTER_QUOTED_CELL, (spaced, next = delimiter) =>
+    next === delimiter ? '"' : spaced,
+  );
   try {
-    return parse(text, {
-      delimiter: separatorOf(text),
+    return parse(closedUp, {
+      delimiter,
       record_delimiter: ['\r\n', '\n', '\r'],
       relax_quotes: true,
       relax_column_count: true,

@@ -6,6 +6,8 @@ import { placeOfHeading } from './headings.js';
 const SEPARATORS = ['\n', ';', ', '];
 // One option alone makes no sense, so looser marks divide these too.
 const OPTION_SEPARATORS = [...SEPARATORS, ' / ', ',', '/'];
+// A web page's no-break spaces would keep a slide's lines from wrapping. French punctuation needs its own.
+const GLUED_SPACE = /(?<!«)\u00a0(?![?!:;»])/g;
 
 /** Reads a row's cells by the roles of their columns. */
 export function rowReader(headings, roles) {
@@ -16,10 +18,11 @@ export function rowReader(headings, roles) {
   }
   const columns = Object.fromEntries(Object.keys(ROLE_LABELS).map((role) => [role, columnsOf(role)]));
 
-  const texts = (cells, role) => columns[role].map((column) => readText(cells[column] ?? '').trim());
-
   // An export's texts are exact, and nothing but bars divides its lists.
   const isExport = headings.some((heading) => heading.endsWith(LIST_HINT));
+
+  const read = isExport ? readText : (cell) => readText(cell).replace(GLUED_SPACE, ' ');
+  const texts = (cells, role) => columns[role].map((column) => read(cells[column] ?? '').trim());
 
   const list = (cells, role, separators) =>
     texts(cells, role).flatMap((text) => readList(text, isExport ? [] : separators));
@@ -31,11 +34,11 @@ export function rowReader(headings, roles) {
   const text = (cells, role) => texts(cells, role).find(Boolean) ?? '';
 
   /** Empty options keep their places, since a letter or number counts them. */
-  const choice = (cells) => ({
-    prompt: text(cells, 'prompt'),
-    answer: text(cells, 'answer'),
-    options: withoutLetters(items(cells, 'option', OPTION_SEPARATORS)),
-  });
+  function choice(cells) {
+    const listed = items(cells, 'option', OPTION_SEPARATORS);
+    const options = isExport ? listed : withoutLetters(listed);
+    return { prompt: text(cells, 'prompt'), answer: text(cells, 'answer'), options };
+  }
 
   const choices = (rows) =>
     columns.option.length === 0

@@ -20,9 +20,10 @@ function runawayProblem(cells) {
 const splitsThousands = ([first = '', second = '']) => /^\D?\d{1,3}$/.test(first) && /^\d{3}\b/.test(second);
 
 function looksSplit(cells, prompt) {
-  const [first = '', second = ''] = cells.slice(prompt);
+  const [first = '', second = '', third] = cells.slice(prompt);
   if (first.startsWith('"') && hasOddQuotes(first) && hasOddQuotes(second)) return true;
-  return !/[?.:…]$/.test(first) && END_OF_A_QUESTION.test(second);
+  const endsQuestion = END_OF_A_QUESTION.test(second) || (second.endsWith('?') && !asks(first) && Boolean(third));
+  return !/[?.:…]$/.test(first) && endsQuestion;
 }
 
 /** Gives a function that names the problem of a row whose cells have slid. */
@@ -38,7 +39,7 @@ export function slideDetector({ headings, rows }, roles) {
   // Rows of one length come from a spreadsheet, where a cell past the last column is a remark in the margin.
   const hasMargin = rows.every(({ cells }) => cells.length === usualLength) && !roles.some(isOption);
   const overflows = (cells) => filledWidth(cells) > width && !(hasMargin && cells[prompt]?.endsWith('?'));
-  const mayBeSplit = (cells) => isRagged || filledWidth(cells) > width;
+  const mayBeSplit = (cells) => isRagged || filledWidth(cells) > (filledWidth(headings) || width);
   const splitsAnswer = (cells) => !isOption(roles[answer + 1]) && splitsThousands(cells.slice(answer));
 
   const hasSlid = (cells) =>
