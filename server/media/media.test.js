@@ -62,6 +62,18 @@ test('an image of exactly 15 MB and 50 megapixels is taken', async () => {
   assert.equal((await upload(largest)).status, 201);
 });
 
+test('an image is never taken without its end, also when the bytes past the limit come late', async () => {
+  async function* pieces() {
+    yield '--edge\r\ncontent-disposition: form-data; name="file"; filename="photo.png"\r\n\r\n';
+    yield Buffer.concat([await picture().png().toBuffer()], LIMITS.imageBytes);
+    await pause(500);
+    yield 'the rest\r\n--edge--\r\n';
+  }
+  const headers = { authorization: `Bearer ${host.token}`, 'content-type': 'multipart/form-data; boundary=edge' };
+  const { status } = await fetch(`${server.url}/media`, { method: 'POST', headers, body: pieces(), duplex: 'half' });
+  assert.equal(status, 413);
+});
+
 test("an account's images stop at their count and at their size, also under parallel uploads", async (t) => {
   const usual = { ...LIMITS };
   t.after(() => Object.assign(LIMITS, usual));
