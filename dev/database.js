@@ -22,7 +22,7 @@ export async function prepareDatabase() {
   const db = openDatabase(addressOf('postgres'));
   try {
     const { rows } = await sql`select from pg_database where datname = ${NAME}`.execute(db);
-    if (rows.length === 0) await sql`create database ${sql.id(NAME)}`.execute(db);
+    if (rows.length === 0) await sql`create database ${sql.id(NAME)} template template0 encoding 'UTF8'`.execute(db);
   } catch (error) {
     giveUp(`Tallyho cannot use PostgreSQL at ${url.host || 'its socket'}: ${error.message || error.code}`);
   }

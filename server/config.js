@@ -8,15 +8,23 @@ const ORIGIN = /^[^/]*\/\/[^/?#]*\/*$/;
 const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'linklocal', 'uniquelocal'])]);
 const proxyList = z
   .string()
+  .refine((list) => !/\/0\b/.test(list), 'must not take in every address')
   .transform((list) => list.split(',').map((item) => item.trim()))
   .pipe(z.array(proxy));
 // Only the proxy that connects: whatever stands before its entry in X-Forwarded-For, the visitor may have written.
 const nearestProxy = z.stringbool().transform((isTrusted) => isTrusted && ((peer, hop) => hop === 0));
 const proxies = z.union([nearestProxy, proxyList], "must be true, false or the proxies' addresses");
 
+// PostgreSQL's addresses may leave out the host, even after a user.
+const isReadable = (url) => URL.canParse(url.replace('@/', '@localhost/'));
+const databaseAddress = z
+  .string('is missing')
+  .regex(/^postgres(ql)?:\/\//, { error: 'must start with postgres://', abort: true })
+  .refine(isReadable, 'must be an address, with any #, / or ? in its password percent-encoded');
+
 const settings = z
   .object({
-    DATABASE_URL: z.string('is missing').regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+    DATABASE_URL: databaseAddress,
     PUBLIC_URL: address(/^https?$/, 'https://quiz.example.org').pipe(z.string().regex(ORIGIN, 'must have no path')),
     SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.org'),
     MAIL_FROM: z.string('is missing').regex(/^[^\r\n]*\S@\S+$/, 'must be an e-mail address'),

@@ -32,3 +32,10 @@ test('a public address with a path is refused', () => {
   const settings = { ...REQUIRED, PUBLIC_URL: 'https://example.org/quiz' };
   assert.throws(() => readConfig(settings), { message: 'PUBLIC_URL must have no path' });
 });
+
+test('a setting that only its library would refuse is named too', () => {
+  assert.throws(() => readConfig({ ...REQUIRED, DATABASE_URL: 'postgres://me:pa#ss@host/db' }), /DATABASE_URL must/);
+  assert.throws(() => readConfig({ ...REQUIRED, TRUST_PROXY: '10.0.0.0/8, 0.0.0.0/0' }), /TRUST_PROXY must/);
+  const bySocket = 'postgres://me@/db?host=/run/postgresql';
+  assert.equal(readConfig({ ...REQUIRED, DATABASE_URL: bySocket, TRUST_PROXY: '10.0.0.0/8' }).databaseUrl, bySocket);
+});

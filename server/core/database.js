@@ -78,8 +78,18 @@ async function getMigrations() {
   return Object.fromEntries(files.map((file) => [file, { up: runFile(file) }]));
 }
 
+/** Other encodings refuse or miscount people's names. One that already holds records must still open. */
+async function refuseOtherEncodings(db) {
+  const { rows } = await sql`
+    select current_setting('server_encoding') as encoding where to_regclass('kysely_migration') is null`.execute(db);
+  const { encoding = 'UTF8' } = rows[0] ?? {};
+  if (encoding === 'UTF8') return;
+  throw new Error(`DATABASE_URL names a database in ${encoding}. Create it with: createdb -E UTF8 -T template0`);
+}
+
 /** The migrator holds a lock, so processes that start together migrate once. */
 export async function migrate(db) {
+  await refuseOtherEncodings(db);
   const { error } = await new Migrator({ db: db.withoutPlugins(), provider: { getMigrations } }).migrateToLatest();
   if (error) throw error;
 }

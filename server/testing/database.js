@@ -10,9 +10,9 @@ async function administer(statement) {
 }
 
 /** An empty database of its own, on the PostgreSQL server at DATABASE_URL. */
-export async function createTestDatabase() {
+export async function createTestDatabase(options = sql`encoding 'UTF8'`) {
   const name = `tallyho_test_${randomBytes(6).toString('hex')}`;
-  await administer(sql`create database ${sql.id(name)}`);
+  await administer(sql`create database ${sql.id(name)} template template0 ${options}`);
   return {
     url: Object.assign(new URL(SERVER_URL), { pathname: name }).href,
     drop: () => administer(sql`drop database ${sql.id(name)} with (force)`),
