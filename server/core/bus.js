@@ -16,6 +16,8 @@ import { DATABASE_PATIENCE, connectionSettings } from './database.js';
 
 const CHANNEL = 'tallyho';
 const MAX_NOTIFY_BYTES = 7999;
+// pg gives this error no code.
+const CONNECT_TIMED_OUT = 'timeout expired';
 
 /**
  * Its connection only ever asks for trifles, so it can tell a database that has gone silent from one that is busy with
@@ -32,6 +34,7 @@ export async function openBus(databaseUrl, { onSilence } = {}) {
   let closed = false;
   // Counted in beats and not by the clock, so that a stall of this process is not blamed on the database.
   let silentBeats = 0;
+  let isKnownSilent = false;
 
   // One query at a time, carrying all that was published meanwhile.
   async function sendOutbox() {
@@ -56,8 +59,12 @@ export async function openBus(databaseUrl, { onSilence } = {}) {
   function beat() {
     silentBeats += 1;
     if (silentBeats === 1) sending = sending.then(sendOutbox);
-    if (silentBeats * SECOND <= DATABASE_PATIENCE) return;
+    if (silentBeats * SECOND > DATABASE_PATIENCE) reportSilence();
+  }
+
+  function reportSilence() {
     silentBeats = 0;
+    isKnownSilent = true;
     socket.destroy();
     onSilence?.();
   }
@@ -74,13 +81,14 @@ export async function openBus(databaseUrl, { onSilence } = {}) {
     });
     await client.connect();
     await client.query(`listen ${CHANNEL}`);
+    isKnownSilent = false;
   }
 
   function reconnect() {
     sending = connect().then(
       () => publish({ type: 'resync' }),
       // A standby takes the connection and refuses to listen. Ending it leads to the next try.
-      () => socket.destroy(),
+      (error) => (error.message === CONNECT_TIMED_OUT && !isKnownSilent ? reportSilence() : socket.destroy()),
     );
   }
 

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { sql } from 'kysely';
 import { createTestDatabase } from '../testing/database.js';
+import { startDatabaseProxy } from '../testing/proxy.js';
 import { openBus } from './bus.js';
 import { openDatabase } from './database.js';
 
@@ -34,4 +35,16 @@ test('a lost connection comes back by itself and asks for a resync', async () =>
     select pg_terminate_backend(pid) from pg_stat_activity
     where datname = current_database() and pid <> pg_backend_pid() and backend_type = 'client backend'`.execute(db);
   assert.deepEqual(await heard, [{ type: 'resync' }]);
+});
+
+test('a database that goes silent just after cutting the connection is found out too', async (t) => {
+  const proxy = await startDatabaseProxy(database.url);
+  const onSilence = t.mock.fn(proxy.restore);
+  const bus = await openBus(proxy.url, { onSilence });
+  t.after(() => bus.close().then(proxy.close));
+  const heard = nextMessages(bus, 1);
+  proxy.cut();
+  proxy.hang();
+  assert.deepEqual(await heard, [{ type: 'resync' }]);
+  assert.equal(onSilence.mock.callCount(), 1);
 });
