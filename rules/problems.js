@@ -8,4 +8,6 @@ export const problemsOf = (messages) => Object.fromEntries(Object.entries(messag
 export const tooLong = (text, label, limit) =>
   text?.length > limit && characterCount(text) > limit && `${label} can be at most ${limit} characters`;
 
-export const missing = (text, message) => !text?.trim() && message;
+const VISIBLE = /[^\s\p{Default_Ignorable_Code_Point}]/u;
+
+export const missing = (text, message) => !VISIBLE.test(text ?? '') && message;
