@@ -15,7 +15,7 @@ const FORMAT_NAMES = {
   guid: 'an id',
   email: 'an e-mail address',
   date: 'a real date, as YYYY-MM-DD',
-  datetime: 'a real date and time, in ISO 8601',
+  datetime: 'a real date and time, such as 2027-03-14T19:30:00Z',
 };
 const UNITS = { string: ' characters', array: ' items' };
 

@@ -25,7 +25,7 @@ test('a bad field is refused with a message about it', async () => {
   const cases = [
     [{ title: ' ' }, 'Give the event a title'],
     [{ venueName: 'x'.repeat(101) }, 'A venue name can be at most 100 characters'],
-    [{ startsAt: '2027-02-30T20:00:00Z' }, 'The starts at must be a real date and time, in ISO 8601'],
+    [{ startsAt: '2027-02-30T20:00:00Z' }, 'The starts at must be a real date and time, such as 2027-03-14T19:30:00Z'],
     [{ timeZone: 'Europe/Atlantis' }, 'The time zone must be a name such as Europe/London'],
     [{ timeZone: '+01:00' }, 'The time zone must be a name such as Europe/London'],
     [{ defaultPoints: 2.3 }, 'Use whole or half points, such as 2 or 2.5'],
