@@ -47,6 +47,8 @@ function byNearerGuess({ tieBreakDistance: a }, { tieBreakDistance: b }) {
   return a - b;
 }
 
+const hasMark = (tally) => tally.roundScores.some((score) => score !== null);
+
 const lastMarkedRound = (tallies) =>
   Math.max(-1, ...tallies.map((tally) => tally.roundScores.findLastIndex((score) => score !== null)));
 
@@ -80,7 +82,8 @@ export function rankEvent(event, entries, { roundCount } = {}) {
   const rows = rankTallies(tallies);
 
   const earlier = afterRounds(tallies, Math.max(0, lastMarkedRound(tallies)));
-  const earlierRows = lastMarkedRound(earlier) < 0 ? rows : rankTallies(earlier);
+  // A team with no earlier mark had no place to move from.
+  const earlierRows = lastMarkedRound(earlier) < 0 ? [] : rankTallies(earlier).filter(hasMark);
   const earlierRanks = new Map(earlierRows.map((row) => [row.teamId, row.rank]));
 
   const rowsByTotal = new Map(rows.map((row) => [row.total, []]));
@@ -88,7 +91,7 @@ export function rankEvent(event, entries, { roundCount } = {}) {
 
   return rows.map((row) => ({
     separatedBy: separation(row, rowsByTotal.get(row.total)),
-    movement: earlierRanks.get(row.teamId) - row.rank,
+    movement: (earlierRanks.get(row.teamId) ?? row.rank) - row.rank,
     ...row,
   }));
 }

@@ -27,6 +27,11 @@ test('equal totals are split by the last marked round, and otherwise share a ran
   );
 });
 
+test('a late team has no movement on its first table', () => {
+  const rows = rank([...totals('r1', { A: 6, B: 4 }), ...totals('r2', { A: 2, B: 1, C: 7, D: 1 })]);
+  assert.equal(rows.map((row) => `${row.name} ${row.movement}`).join(', '), 'A 0, C 0, B -1, D 0, E 0');
+});
+
 test('the nearer guess comes before the last round, once the tie-break has an answer', () => {
   const edits = [...totals('r1', { A: 1, B: 5, C: 5 }), ...totals('r2', { A: 4 }), guess('B', 90), guess('C', 104)];
   assert.equal(table(rank(edits).slice(0, 3)), '1 A 5, =2 B 5, =2 C 5');

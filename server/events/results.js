@@ -15,8 +15,9 @@ export async function storeResults(db, eventIds) {
   const [ofTeams, ofQuestions] = [[], []];
   for await (const { event, entries } of scoredNights(db, eventIds)) {
     const eventId = event.id;
-    for (const { teamId, rank, total } of rankEvent(event, entries)) ofTeams.push({ eventId, teamId, rank, total });
-    for (const result of questionResults(event, entries)) ofQuestions.push({ eventId, ...result });
+    const rankings = rankEvent(event, entries);
+    for (const { teamId, rank, total } of rankings) ofTeams.push({ eventId, teamId, rank, total });
+    for (const result of questionResults(event, entries, rankings)) ofQuestions.push({ eventId, ...result });
   }
   await clearResults(db, eventIds);
   await sql`
