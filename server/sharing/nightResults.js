@@ -7,7 +7,7 @@ import { requireCompleted } from '../events/refusals.js';
 import { leagueStandings } from '../leagues/standings.js';
 import { loadScoredNight } from '../scores/scoredNights.js';
 import { resultsLink } from './publicLinks.js';
-import { listShareAssets, resultsVersion } from './shareAssets.js';
+import { listShareAssets, ownWords, resultsVersion } from './shareAssets.js';
 
 export async function loadNight(deps, eventId) {
   const event = await loadEvent(deps, eventId);
@@ -30,8 +30,8 @@ const nextEvent = ({ db, clock }, { ownerId, leagueId, venueName, startsAt }) =>
     .executeTakeFirst();
 
 /**
- * Results: `{event, rankings, lead, story, draftDate, url, resultsVersion, shareAssets}`, all that sharing a night
- * needs. The story announces only a scheduled date. `draftDate` is the sentence for a draft's, which the host may add.
+ * Results: `{event, rankings, lead, story, draftDate, url, resultsVersion, shareAssets, ownWords}`, all that sharing a
+ * night needs. The story announces only a scheduled date. `draftDate` is the sentence for a draft's, for the host to add.
  */
 export const loadResults = (outside, eventId) =>
   inSnapshot(outside, async (deps) => {
@@ -50,5 +50,6 @@ export const loadResults = (outside, eventId) =>
       url: resultsLink(deps, event).url,
       resultsVersion: await resultsVersion(deps.db, eventId),
       shareAssets: await listShareAssets(deps, eventId),
+      ownWords: await ownWords(deps.db, eventId),
     };
   });

@@ -24,6 +24,14 @@ export async function listShareAssets(deps, eventId) {
   return (await assets.orderBy('createdAt', 'desc').execute()).map((asset) => withImageUrl(deps, asset));
 }
 
+/** `{description, resultsVersion}` if the host wrote the latest description. It outlives the graphic that it came with. */
+export async function ownWords(db, eventId) {
+  const assets = db.selectFrom('shareAssets').select(['edited', 'description', 'resultsVersion']);
+  const { edited, ...words } =
+    (await assets.where('eventId', '=', eventId).orderBy('createdAt', 'desc').executeTakeFirst()) ?? {};
+  return edited ? words : null;
+}
+
 /** Keeps a graphic in place of the last one of its format. */
 export async function saveShareAsset(deps, ownerId, eventId, asset) {
   const { db, clock } = deps;

@@ -21,11 +21,14 @@ const wordsOf = (description, story) => ({
  * server gets the square unasked, so the link unfurls with the picture from the moment that it is published.
  */
 export function usePost(results) {
-  const { event, story, shareAssets } = results;
+  const { event, story, shareAssets, ownWords, resultsVersion } = results;
   const [format, setFormat] = useState('square');
   // In a store, so that a key draws only the description again.
   const [words] = useState(() =>
-    createStore(() => wordsOf(shareAssets[0]?.edited ? shareAssets[0].description : story, story)),
+    createStore(() => ({
+      ...wordsOf(ownWords?.description ?? story, story),
+      isOutdated: Boolean(ownWords) && ownWords.resultsVersion !== resultsVersion,
+    })),
   );
   const { graphicOf, toCapture } = useGraphics(event);
   const keepAssets = useKeepShareAssets(results, graphicOf);
@@ -49,7 +52,7 @@ export function usePost(results) {
     words,
     /** Null goes back to the template's words. */
     setDescription(text) {
-      words.setState(wordsOf(text ?? story, story));
+      words.setState({ ...wordsOf(text ?? story, story), isOutdated: false });
       keepAfterTyping();
     },
     keepError: keepAssets.error,

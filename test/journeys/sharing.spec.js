@@ -95,6 +95,22 @@ test('acceptance 11: sharing gives a podium image, a description and a public li
   expect((await viewer.request.get(unfurled)).status()).toBe(404);
 });
 
+test("the host's own description outlives a change of the results, with a warning", async ({ host, open }) => {
+  const event = await playNight(host, { Alpha: 2, Bravo: 1 });
+  const page = await open(`/app/events/${event.id}/share`, { as: host });
+  await field(page, 'Description').fill('The raffle raised £120.');
+  const kept = async () => (await host.get(`/events/${event.id}/results`)).ownWords?.description;
+  await expect.poll(kept).toBe('The raffle raised £120.');
+
+  await host.patch(`/teams/${event.teams[1].teamId}`, { name: 'Bravissimo' });
+  await page.reload();
+  await expect(field(page, 'Description')).toHaveValue('The raffle raised £120.');
+  await expect(shown(page, 'The results have changed since you wrote the description')).toBeVisible();
+  await button(page, 'Write it from the results again').tap();
+  await expect(field(page, 'Description')).toHaveValue(/Bravissimo/);
+  await expect(shown(page, 'The results have changed')).toHaveCount(0);
+});
+
 test('after a correction the posted link unfurls with a new graphic, which goes to the share sheet', async ({
   host,
   open,

@@ -159,6 +159,7 @@ async function share({ host }, event) {
   await readAll(
     host,
     `${path}/share-assets`,
+    `${path}/results`,
     `${path}/question-stats`,
     '/held-edits',
     '/venues',

@@ -31,6 +31,7 @@ export const sharingRoutes = {
     const { rounds, teams, ...outline } = whole;
     const rankings = rankingsOf(account, event);
     const lead = event.leagueId && leadOf(rankLeague(seasonOf(account, account.league.get(event.leagueId))));
+    const { edited, description, resultsVersion: writtenFor } = event.night.shareAssets[0] ?? {};
     return {
       event: outline,
       rankings,
@@ -40,6 +41,7 @@ export const sharingRoutes = {
       url: linkOf('r', event).url,
       resultsVersion: resultsVersion(event),
       shareAssets: currentAssets(event),
+      ownWords: edited ? { description, resultsVersion: writtenFor } : null,
     };
   },
 

@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { useLayout } from '../../hooks/useLayout.js';
 import { usePost } from '../../hooks/usePost.js';
 import { usePublicPage } from '../../hooks/usePublicPage.js';
-import { PageFrame, QueryState, Stack } from '../base/index.js';
+import { Notice, PageFrame, QueryState, Stack } from '../base/index.js';
 import { SyncBanner } from '../sync/SyncBanner.js';
 import { AfterNightCard } from './AfterNightCard.js';
 import { DescriptionCard } from './DescriptionCard.js';
@@ -17,6 +18,7 @@ export function SharePage({ title, query }) {
   const { isWide, hasLargeText } = useLayout();
   const results = query.data;
   const post = usePost(results);
+  const isOutdated = useStore(post.words, (words) => words.edited && words.isOutdated);
   const page = usePublicPage('events', results.event, results.url);
   const shareButton = <ShareButton post={post} page={page} />;
   return (
@@ -26,6 +28,7 @@ export function SharePage({ title, query }) {
       footer={!isWide && shareButton}
     >
       <SyncBanner eventId={results.event.id} />
+      <Notice tone="warning" text={isOutdated && 'The results have changed since you wrote the description.'} />
       <QueryState query={query}>
         {() => (
           <View style={[styles.parts, isWide && styles.sideBySide]}>
