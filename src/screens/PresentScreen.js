@@ -5,12 +5,26 @@ import { NothingToPresent } from '../components/remote/NothingToPresent.js';
 import { useGoBack } from '../hooks/useGoBack.js';
 import { useLastPresentation } from '../hooks/useLastPresentation.js';
 import { useNight } from '../hooks/useNight.js';
+import { useAsk } from '../hooks/useOverlays.js';
+
+const STOP_PRESENTING = {
+  icon: 'eye-off-outline',
+  title: 'Stop presenting?',
+  message: 'The next screen may show the answers, so take this one off the TV first.',
+  confirm: 'Stop',
+  cancel: 'Carry on',
+};
 
 export default function PresentScreen({ navigation, route }) {
   const { eventId } = route.params;
   const night = useNight(eventId);
   const last = useLastPresentation(eventId);
   const goBack = useGoBack();
+  const ask = useAsk();
+
+  async function leave() {
+    if (night.event.status === 'completed' || (await ask(STOP_PRESENTING))) goBack();
+  }
 
   if (night.event && canPresent(night.event.status) && last.loaded) {
     return (
@@ -18,7 +32,7 @@ export default function PresentScreen({ navigation, route }) {
         night={night}
         last={last}
         onHandBack={() => navigation.popTo('Remote', { eventId, handBack: 'true' })}
-        onLeave={goBack}
+        onLeave={leave}
       />
     );
   }

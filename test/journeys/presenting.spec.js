@@ -140,6 +140,11 @@ test('taps drive a phone, and signing out leaves no picture on it', async ({ hos
   await button(phone, 'Show anyway').tap();
   await expect(slide).toContainText('All to play for');
 
+  await button(phone, 'Stop presenting').tap();
+  await expect(shown(phone, 'The next screen may show the answers')).toBeVisible();
+  await button(phone, 'Stop').tap();
+  await expect(slide).toHaveCount(0);
+
   await expect.poll(() => storedPictures(phone)).toBe(1);
   await host.post('/auth/logout');
   await phone.goto('/app/');
