@@ -8,7 +8,10 @@ import { Button } from './Button.js';
 import { Icon } from './Icon.js';
 import { Row } from './Layout.js';
 
-/** It sits at the top and lets taps through, so that it never gets between a thumb and the next mark. */
+/**
+ * It sits at the top and lets taps through, so that it never gets between a thumb and the next mark. Its action lies
+ * over the screen's title, where no tap meant for the top bar's buttons can land on it.
+ */
 export function Toast({ toast, onDone }) {
   const { message, tone, action } = toast;
   const { top } = useSafeAreaInsets();
@@ -27,14 +30,14 @@ export function Toast({ toast, onDone }) {
 
   return (
     <View style={[styles.lane, { top: top + 18 }]}>
-      <View style={[styles.toast, failed && styles.failed]}>
+      <View style={[styles.toast, failed && styles.failed, action && styles.withAction]}>
+        {action && <Button variant="accent" title={action.label} onPress={act} />}
         <Row role={failed ? 'alert' : 'status'} style={styles.words}>
           <Icon name={failed ? 'alert-circle' : 'check-circle'} color={failed ? colors.white : colors.accent} />
           <AppText variant="strong" color={colors.white} style={styles.text}>
             {message}
           </AppText>
         </Row>
-        {action && <Button variant="accent" title={action.label} onPress={act} />}
       </View>
     </View>
   );
@@ -55,6 +58,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
     ...cardShadow,
   },
+  withAction: { width: '100%', paddingLeft: 6 },
   failed: { backgroundColor: colors.danger },
   words: { flexShrink: 1, pointerEvents: 'none' },
   text: { flexShrink: 1, fontSize: 14 },
