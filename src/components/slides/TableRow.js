@@ -84,6 +84,9 @@ export const HeldRow = ({ size }) => (
   </Plate>
 );
 
+/** Keeps a shorter column's rows level with its neighbour's. */
+export const BlankRow = () => <View style={styles.row} />;
+
 const styles = StyleSheet.create({
   row: { height: '18%' },
   rim: { position: 'absolute' },

@@ -5,7 +5,7 @@ import { countOf } from '@tallyho/rules/text';
 import { StyleSheet, View } from 'react-native';
 import { FitText } from './Fit.js';
 import { SlideFrame, SlideTag } from './SlideFrame.js';
-import { HeldRow, TableRow } from './TableRow.js';
+import { BlankRow, HeldRow, TableRow } from './TableRow.js';
 
 const ROWS_PER_COLUMN = TEAMS_PER_SLIDE / 2;
 const DIGIT_WIDTH = 0.68;
@@ -31,7 +31,8 @@ function TableSlide({ slide, heading, tag, hasLeaders = true }) {
       />
     )),
   ];
-  const columns = isSplit ? [cells.slice(0, ROWS_PER_COLUMN), cells.slice(ROWS_PER_COLUMN)] : [cells];
+  if (isSplit && count % 2 === 1) cells.push(<BlankRow key={count} />);
+  const columns = isSplit ? [cells.slice(0, cells.length / 2), cells.slice(cells.length / 2)] : [cells];
   const header = (
     <>
       <FitText role="heading" largest={58} weight="black">
@@ -46,7 +47,7 @@ function TableSlide({ slide, heading, tag, hasLeaders = true }) {
     <SlideFrame slide={slide} header={header} note={note}>
       <View role="list" style={styles.table}>
         {columns.map((column, index) => (
-          <View key={index} style={[styles.column, !isSplit && styles.alone]}>
+          <View key={index} style={styles.column}>
             {column}
           </View>
         ))}
@@ -67,6 +68,5 @@ export const LeagueSlide = ({ slide }) => <TableSlide slide={slide} heading={sli
 
 const styles = StyleSheet.create({
   table: { flex: 1, flexDirection: 'row', gap: 22 },
-  column: { flex: 1, gap: 12 },
-  alone: { justifyContent: 'center' },
+  column: { flex: 1, gap: 12, justifyContent: 'center' },
 });
