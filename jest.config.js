@@ -26,4 +26,5 @@ const project = (platform) => ({
   transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`],
 });
 
-export default { projects: ['ios', 'android'].map(project), testTimeout: 120_000 };
+// By default Jest leaves one core idle, which is half of a small machine.
+export default { projects: ['ios', 'android'].map(project), maxWorkers: 2, testTimeout: 120_000 };
