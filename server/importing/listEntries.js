@@ -11,7 +11,7 @@ const ANSWERS_HEADING = /^(?!.*question).{0,40}\banswers:?$/i;
 
 export const isMarkedAsQuestion = (line) => numberOf(line) !== undefined || QUESTION_LABEL.test(line);
 
-/** "A:" or "A." is an option's letter where a B follows. Else "A." is a label only under a "Q.": it may be an initial. */
+/** "A:" or "A." letters an option where a B follows. "A." may be an initial, so it is a label only under a "Q.". */
 function withPlainLabel(lines, at) {
   const [line, below = ''] = [lines[at], lines[at + 1] || lines[at + 2]];
   if (/^a: (?=.* b: )(?=.* c: )/i.test(`${line} ${below}`)) return line.replace(/(?<=^| )([a-f]): /gi, '$1) ');

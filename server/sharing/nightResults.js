@@ -31,7 +31,7 @@ const nextEvent = ({ db, clock }, { ownerId, leagueId, venueName, startsAt }) =>
 
 /**
  * Results: `{event, rankings, lead, story, draftDate, url, resultsVersion, shareAssets, ownWords}`, all that sharing a
- * night needs. The story announces only a scheduled date. `draftDate` is the sentence for a draft's, for the host to add.
+ * night needs. The story announces only a scheduled date. `draftDate` is a draft's sentence, which the host may add.
  */
 export const loadResults = (outside, eventId) =>
   inSnapshot(outside, async (deps) => {

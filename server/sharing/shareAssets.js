@@ -24,11 +24,15 @@ export async function listShareAssets(deps, eventId) {
   return (await assets.orderBy('createdAt', 'desc').execute()).map((asset) => withImageUrl(deps, asset));
 }
 
-/** `{description, resultsVersion}` if the host wrote the latest description. It outlives the graphic that it came with. */
+/** `{description, resultsVersion}` if the host wrote the latest description. It outlives its graphic. */
 export async function ownWords(db, eventId) {
-  const assets = db.selectFrom('shareAssets').select(['edited', 'description', 'resultsVersion']);
-  const { edited, ...words } =
-    (await assets.where('eventId', '=', eventId).orderBy('createdAt', 'desc').executeTakeFirst()) ?? {};
+  const latest = await db
+    .selectFrom('shareAssets')
+    .select(['edited', 'description', 'resultsVersion'])
+    .where('eventId', '=', eventId)
+    .orderBy('createdAt', 'desc')
+    .executeTakeFirst();
+  const { edited, ...words } = latest ?? {};
   return edited ? words : null;
 }
 

@@ -3,7 +3,7 @@ import { pressOnLift } from '../../services/device/taps.js';
 
 /**
  * Anything that can be tapped: it has a role, and shows that it is pressed or disabled. An `eager` one, for what a
- * thumb taps all night, answers sooner in a phone's browser, even while another finger is down, and takes no focus there.
+ * thumb taps all night, answers sooner in a phone's browser, even with another finger down, and takes no focus there.
  */
 export function Tappable({ role = 'button', label, disabled, eager, style, pressedStyle = styles.pressed, ...props }) {
   // react-native-web answers Space only on buttons, but it is the key for checkboxes, radios and tabs too.
