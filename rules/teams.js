@@ -16,6 +16,12 @@ export const teamProblems = ({ name, captainNickname, colour }) =>
 export const defaultColour = (name) =>
   TEAM_COLOURS[[...name].reduce((sum, letter) => sum + letter.codePointAt(0), 0) % TEAM_COLOURS.length];
 
+/** The colour that fewest of these teams have, for a new one among them. */
+export function spareColour(teams) {
+  const uses = TEAM_COLOURS.map((colour) => teams.filter((team) => team.colour === colour).length);
+  return TEAM_COLOURS[uses.indexOf(Math.min(...uses))];
+}
+
 /** Up to two letters for a team's shield. */
 export function initialsOf(name) {
   const words = name.replace(/^the\s+/i, '').match(/[\p{L}\p{N}]\S*/gu) ?? [name];

@@ -2,6 +2,7 @@ import { teamNamed } from '@tallyho/rules/checkIn';
 import { canChangeRounds } from '@tallyho/rules/eventStates';
 import { limitPassed } from '@tallyho/rules/events';
 import { similarTeams } from '@tallyho/rules/similarNames';
+import { spareColour } from '@tallyho/rules/teams';
 import { tidy } from '@tallyho/rules/text';
 import { findVenue } from '@tallyho/rules/venues';
 import { useCallback } from 'react';
@@ -54,7 +55,7 @@ export function useCheckIn(event) {
     const again = arrivals.find((team) => !isAbsent(team));
     const problem = again ? `${again.name} is already checked in` : limitPassed(event, { teams: arrivals.length });
     if (problem) throw new Error(problem);
-    return Promise.all(arrivals.map((team) => addTeam(team)));
+    return Promise.all(arrivals.map((team) => addTeam({ colour: spareColour(event.teams), ...team })));
   }
 
   return { absent, regulars: venue?.regulars.filter(isAbsent) ?? [], identify, register };

@@ -1,5 +1,5 @@
 import { similarTeams } from '@tallyho/rules/similarNames';
-import { TEAM_COLOURS, teamProblems } from '@tallyho/rules/teams';
+import { spareColour, teamProblems } from '@tallyho/rules/teams';
 import { useToast } from '../../hooks/useOverlays.js';
 import { useRecordForm } from '../../hooks/useRecordForm.js';
 import { useStoredTeams } from '../../hooks/useStored.js';
@@ -18,7 +18,7 @@ export function TeamFormModal({ team, onFound, onClose }) {
     initial: {
       name: team?.name ?? '',
       captainNickname: team?.captainNickname ?? '',
-      colour: team?.colour ?? TEAM_COLOURS[known.length % TEAM_COLOURS.length],
+      colour: team?.colour ?? spareColour(known),
     },
     check: teamProblems,
     async save(values, newId) {
