@@ -6,8 +6,10 @@ export const teamsMissing = (rankings, roundIndex) => rankings.filter((row) => r
 
 export const isRoundMarked = (rankings, roundIndex) => teamsMissing(rankings, roundIndex).length < rankings.length;
 
+export const hasMark = (row) => row.roundScores.some((score) => score !== null);
+
 /** The teams with no mark all night, which may not have turned up. */
-export const unmarkedTeams = (rankings) => rankings.filter((row) => row.roundScores.every((score) => score === null));
+export const unmarkedTeams = (rankings) => rankings.filter((row) => !hasMark(row));
 
 /** `{round, teams}` for each round that some teams have marks in and others lack. */
 export const markingGaps = (event, rankings) =>

@@ -4,6 +4,7 @@
  * no mark. `separatedBy` says why it ranks apart from an equal total. `movement` counts places gained in the last round.
  */
 import { isMark } from './entries.js';
+import { hasMark } from './marking.js';
 import { withRanks } from './ranks.js';
 
 export const SEPARATION_LABELS = { tieBreak: 'on the tie-break', lastRound: 'on the last round' };
@@ -46,8 +47,6 @@ function byNearerGuess({ tieBreakDistance: a }, { tieBreakDistance: b }) {
   if (a === null || b === null) return (a === null) - (b === null);
   return a - b;
 }
-
-const hasMark = (tally) => tally.roundScores.some((score) => score !== null);
 
 const lastMarkedRound = (tallies) =>
   Math.max(-1, ...tallies.map((tally) => tally.roundScores.findLastIndex((score) => score !== null)));

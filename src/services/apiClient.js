@@ -1,6 +1,6 @@
 import { SECOND } from '@tallyho/rules/time';
 
-const PATIENCE = 10 * SECOND;
+export const PATIENCE = 10 * SECOND;
 
 /** A failed call, with a message fit to show. `status` is 0 when the server could not be reached. */
 export class ApiError extends Error {

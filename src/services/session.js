@@ -1,5 +1,6 @@
 import { SECOND } from '@tallyho/rules/time';
 import { createStore } from 'zustand/vanilla';
+import { PATIENCE } from './apiClient.js';
 
 const USER_KEY = 'tallyho.user';
 const DEVICE_KEY = 'tallyho.device';
@@ -8,7 +9,6 @@ const TOKEN_KEY = 'tallyho.token';
 const RENEWAL_KEY = 'tallyho.renewalBeganAt';
 const eventTokenKey = (eventId) => `${TOKEN_KEY}.${eventId}`;
 
-const LONGEST_RENEWAL = 10 * SECOND;
 const SIGNED_OUT = { user: null, token: null, eventTokens: {}, lapsed: false };
 
 /**
@@ -49,7 +49,7 @@ export function createSession({ storage, tokenStorage, newId, onStorageChange })
   }
 
   async function waitForRenewal() {
-    const isUnderWay = async () => Math.abs(Date.now() - (await storage.getItem(RENEWAL_KEY))) < LONGEST_RENEWAL;
+    const isUnderWay = async () => Math.abs(Date.now() - (await storage.getItem(RENEWAL_KEY))) < PATIENCE;
     while (await isUnderWay()) await new Promise((resolve) => setTimeout(resolve, SECOND / 10));
   }
 
